@@ -1,0 +1,3 @@
+export interface Crypto {
+  getRandomBytes(byteCount: number): Uint8Array;
+}
