@@ -1,0 +1,47 @@
+import type { Quantity, Unit } from '../quantity/quantity';
+import type { ConsumptionOutcome } from '../stock/consumption';
+import { type Category, isFoodCategory } from './category';
+import type { ProductRecord } from './product-record';
+
+/** A product with the user's corrections applied over its fetched values. */
+export type Product = Omit<ProductRecord, 'barcode' | 'name' | 'category'> & {
+  id: string;
+  barcode: string | null;
+  genericFoodId: string | null;
+  /** The barcode stands in while `hasName` is false. */
+  name: string;
+  hasName: boolean;
+  category: Category;
+  /** The unit of every stored amount of this product. It is fixed while the product has packages. */
+  unit: Unit;
+  /** The size of one piece in grams, or in millilitres for a liquid. */
+  gramsPerPiece: number | null;
+  /** The size of the most recently stocked package. */
+  lastPackageSize: Quantity | null;
+  usualOutcome: Exclude<ConsumptionOutcome, 'discarded'> | null;
+  /** When the product database last returned the record; `null` for a product known only on this device. */
+  fetchedAtMs: number | null;
+};
+
+// Ids are derived from the barcode or the generic food, so that two phones agree on them.
+
+export function getBarcodeProductId(barcode: string): string {
+  return `barcode:${barcode}`;
+}
+
+export function getGenericProductId(genericFoodId: string): string {
+  return `generic:${genericFoodId}`;
+}
+
+export function getDefaultOutcome(product: Pick<Product, 'usualOutcome' | 'category'>): ConsumptionOutcome {
+  if (!isFoodCategory(product.category)) return 'used';
+  return product.usualOutcome ?? 'eaten';
+}
+
+/** Returns the piece size that follows from two sizes of the same package, one in pieces and one in g or ml. */
+export function deriveGramsPerPiece(firstSize: Quantity | null, secondSize: Quantity | null): number | null {
+  const sizes = [firstSize, secondSize];
+  const pieceSize = sizes.find((size) => size?.unit === 'pcs');
+  const measuredSize = sizes.find((size) => size !== null && size.unit !== 'pcs');
+  return pieceSize && measuredSize ? measuredSize.amountMilli / pieceSize.amountMilli : null;
+}

@@ -1,0 +1,21 @@
+import { allocateAmount, type PackageStock, sumRemainingMilli } from './package-order';
+
+/** `eaten` logs intake for the user, `used` is consumption by the household, `discarded` is waste. */
+export const CONSUMPTION_OUTCOMES = ['eaten', 'used', 'discarded'] as const;
+
+export type ConsumptionOutcome = (typeof CONSUMPTION_OUTCOMES)[number];
+
+export type ConsumptionRequest = {
+  /** `all` empties the package `packageId`, or every package when none is chosen. */
+  amountMilli: number | 'all';
+  packageId?: string;
+};
+
+/** Returns the packages that `request` draws from, with the amount taken from each. */
+export function planConsumption<Stock extends PackageStock>(packages: Stock[], request: ConsumptionRequest) {
+  const { amountMilli, packageId } = request;
+  if (amountMilli !== 'all') return allocateAmount(packages, amountMilli, packageId);
+
+  const emptiedPackages = packages.filter((stock) => packageId === undefined || stock.id === packageId);
+  return allocateAmount(emptiedPackages, sumRemainingMilli(emptiedPackages));
+}

@@ -1,0 +1,42 @@
+import { addDays, countDaysBetween, type LocalDate } from '../calendar/local-date';
+
+const RATE_WINDOW_DAYS = 28;
+const MIN_EVENT_COUNT = 2;
+const MAX_PREDICTION_DAYS = 3650;
+
+export type ConsumptionEvent = { date: LocalDate; amountMilli: number };
+
+type RateInput = { events: ConsumptionEvent[]; today: LocalDate; outOfStockDayCount?: number };
+
+/** Returns the first day whose events count toward the rate. */
+export function getRateWindowStart(today: LocalDate): LocalDate {
+  return addDays(today, 1 - RATE_WINDOW_DAYS);
+}
+
+/** Returns the amount consumed per day, or `null` while there are too few events. */
+export function calculateDailyRateMilli({ events, today, outOfStockDayCount = 0 }: RateInput): number | null {
+  const recentEvents = events
+    .map(({ date, amountMilli }) => ({ ageDays: countDaysBetween(date, today), amountMilli }))
+    .filter(({ ageDays, amountMilli }) => ageDays >= 0 && ageDays < RATE_WINDOW_DAYS && amountMilli > 0);
+  if (recentEvents.length < MIN_EVENT_COUNT) return null;
+
+  const eventAges = [...new Set(recentEvents.map((event) => event.ageDays))];
+  const daysSinceFirstEvent = Math.max(...eventAges);
+  const eventSpanDays = daysSinceFirstEvent - Math.min(...eventAges);
+  // The last event's amount lasts one more interval: 500 g on two Sundays is 1 kg in 14 days, not in 7.
+  const meanIntervalDays = eventAges.length > 1 ? eventSpanDays / (eventAges.length - 1) : 1;
+  const dayCount = Math.max(eventSpanDays + meanIntervalDays, daysSinceFirstEvent) - outOfStockDayCount;
+
+  const totalMilli = recentEvents.reduce((sum, event) => sum + event.amountMilli, 0);
+  return totalMilli / Math.max(dayCount, 1);
+}
+
+/** Returns the day on which `remainingMilli` is used up, or `null` while there are too few events. */
+export function predictRunOutDate(input: RateInput & { remainingMilli: number }): LocalDate | null {
+  const dailyRateMilli = calculateDailyRateMilli(input);
+  if (dailyRateMilli === null) return null;
+  return addDays(
+    input.today,
+    Math.min(Math.round(input.remainingMilli / dailyRateMilli), MAX_PREDICTION_DAYS),
+  );
+}
