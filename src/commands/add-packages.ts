@@ -1,0 +1,62 @@
+import type { LocalDate } from '../domain/calendar/local-date';
+import { MAX_PACKAGE_COUNT } from '../domain/limits';
+import { deriveGramsPerPiece } from '../domain/product/product';
+import { convertQuantity, type Quantity } from '../domain/quantity/quantity';
+import type { Expiry } from '../domain/stock/expiry';
+import { getProduct, hasPackages } from '../storage/queries/products';
+import { products } from '../storage/schema/products';
+import { packages } from '../storage/schema/stock';
+import { excludeFromUndo, insertRow, updateRow } from '../storage/write-rows';
+import { assertIntegerInRange, type CommandContext } from './command';
+import { correctProduct, type ProductCorrection } from './correct-product';
+import { ensureProduct, type ProductReference } from './ensure-product';
+
+export type AddPackagesInput = {
+  homeId: string;
+  product: ProductReference;
+  /** What the user entered about the product, such as the name of an unknown barcode. */
+  correction?: ProductCorrection;
+  /** The size of one package. */
+  size: Quantity;
+  packageCount: number;
+  expiry: Expiry | null;
+  /** The price of one package. */
+  priceKurus: number | null;
+  purchasedOn: LocalDate;
+};
+
+/** The first package sets the product's unit. */
+function initializeUnit(context: CommandContext, productId: string, size: Quantity): void {
+  if (hasPackages(context.transaction, productId)) return;
+  const { packageSize } = getProduct(context.transaction, productId);
+  updateRow(context, products, productId, {
+    unit: size.unit,
+    gramsPerPiece: deriveGramsPerPiece(packageSize, size) ?? undefined,
+  });
+}
+
+export function addPackages(
+  context: CommandContext,
+  input: AddPackagesInput,
+): { productId: string; packageIds: string[] } {
+  const { homeId, size, packageCount, expiry, priceKurus, purchasedOn, correction = {} } = input;
+  assertIntegerInRange('packageCount', packageCount, 1, MAX_PACKAGE_COUNT);
+
+  // Undo keeps the product, its name and its unit, because later packages may depend on them.
+  const productContext = excludeFromUndo(context);
+  const productId = ensureProduct(productContext, input.product);
+  correctProduct(productContext, { productId, correction });
+  initializeUnit(productContext, productId, size);
+
+  const { unit, gramsPerPiece } = getProduct(context.transaction, productId);
+  const initialMilli = convertQuantity(size, unit, gramsPerPiece);
+  if (initialMilli === null)
+    throw new Error(`size.unit "${size.unit}" does not convert to the unit "${unit}" of "${productId}"`);
+  assertIntegerInRange('initialMilli', initialMilli, 1);
+
+  updateRow(context, products, productId, { lastPackageSize: size });
+  const packageIds = Array.from({ length: packageCount }, () =>
+    insertRow(context, packages, { homeId, productId, initialMilli, expiry, priceKurus, purchasedOn }),
+  );
+  return { productId, packageIds };
+}

@@ -1,0 +1,15 @@
+import { productCorrections } from '../storage/schema/products';
+import { type RowValues, upsertRow } from '../storage/write-rows';
+import type { CommandContext } from './command';
+
+/** An `undefined` field is left as it is. `null` removes the correction, so that the fetched value applies. */
+export type ProductCorrection = RowValues<typeof productCorrections>;
+
+/** Stores values that the user entered. They override fetched values, also after a refresh or a merge. */
+export function correctProduct(
+  context: CommandContext,
+  { productId, correction }: { productId: string; correction: ProductCorrection },
+): void {
+  if (Object.values(correction).every((value) => value === undefined)) return;
+  upsertRow(context, productCorrections, productId, correction);
+}

@@ -1,0 +1,38 @@
+import { getBarcodeProductId } from '../domain/product/product';
+import type { ProductRecord } from '../domain/product/product-record';
+import { normalizeSearchText } from '../domain/text/normalize-search-text';
+import { products } from '../storage/schema/products';
+import { findRow, insertRow, upsertRow } from '../storage/write-rows';
+import type { CommandContext } from './command';
+import { saveProductRecord } from './save-product-record';
+
+/** The ways in which a user identifies a product that may not be stored yet. */
+export type ProductReference =
+  | { kind: 'stored'; productId: string }
+  | { kind: 'record'; record: ProductRecord }
+  | { kind: 'barcode'; barcode: string }
+  | { kind: 'name'; name: string };
+
+function ensureNamedProduct(context: CommandContext, name: string): string {
+  const productId = `name:${normalizeSearchText(name)}`;
+  if (!findRow(context.transaction, products, productId))
+    insertRow(context, products, { id: productId, name });
+  return productId;
+}
+
+/** Returns the id of the referenced product, and stores the product when it is new. */
+export function ensureProduct(context: CommandContext, reference: ProductReference): string {
+  switch (reference.kind) {
+    case 'stored':
+      return reference.productId;
+    case 'record':
+      return saveProductRecord(context, reference.record);
+    case 'barcode': {
+      const productId = getBarcodeProductId(reference.barcode);
+      upsertRow(context, products, productId, { barcode: reference.barcode });
+      return productId;
+    }
+    case 'name':
+      return ensureNamedProduct(context, reference.name);
+  }
+}

@@ -1,0 +1,31 @@
+import { findLatestPackage, listActivePackages } from '../storage/queries/packages';
+import { getProduct } from '../storage/queries/products';
+import { listAutomaticItems } from '../storage/queries/shopping-items';
+import { shoppingItems } from '../storage/schema/shopping-items';
+import type { StockKey } from '../storage/stock-key';
+import { deleteRow, upsertRow } from '../storage/write-rows';
+import type { CommandContext } from './command';
+
+/** Keeps one automatic list item for a product that is used up, and none for a product in stock. */
+export function reconcileAutomaticItem(context: CommandContext, key: StockKey): void {
+  const { transaction } = context;
+  const automaticItems = listAutomaticItems(transaction, key);
+  const isUsedUp =
+    listActivePackages(transaction, key).length === 0 && findLatestPackage(transaction, key) !== null;
+
+  if (!isUsedUp) {
+    for (const item of automaticItems) deleteRow(context, shoppingItems, item.id);
+  } else if (automaticItems.length === 0) {
+    const { homeId, productId } = key;
+    const { name, category } = getProduct(transaction, productId);
+    // The id is derived, so that two phones that finish the same product write the same row.
+    upsertRow(context, shoppingItems, `automatic:${homeId}:${productId}`, {
+      homeId,
+      productId,
+      name,
+      category,
+      automaticReason: 'usedUp',
+      isChecked: false,
+    });
+  }
+}

@@ -1,0 +1,39 @@
+import { getLocalDate } from '../domain/calendar/local-date';
+import type { Connection } from '../storage/connection';
+import { loadDeviceClock } from '../storage/device-clock';
+import { listStockChanges } from '../storage/projection/list-stock-changes';
+import { updateStockProjection } from '../storage/projection/update-stock-projection';
+import type { RowChange } from '../storage/write-rows';
+import type { Command, CommandContext } from './command';
+import { reconcileAutomaticItem } from './reconcile-automatic-item';
+
+/**
+ * Runs `command` in one transaction, together with what follows from its stock changes: the balances and
+ * the automatic list items. Pass the returned `changes` to the command `undoChanges` to undo it.
+ */
+export function runCommand<Input, Result>(
+  connection: Connection,
+  now: Date,
+  command: Command<Input, Result>,
+  input: Input,
+): { result: Result; changes: RowChange[] } {
+  return connection.transaction((transaction) => {
+    const changes: RowChange[] = [];
+    const { createTimestamp, saveClock } = loadDeviceClock(transaction, now);
+    const context: CommandContext = {
+      transaction,
+      now,
+      today: getLocalDate(now),
+      createTimestamp,
+      recordChange: (change) => changes.push(change),
+    };
+
+    const result = command(context, input);
+    for (const stockChange of listStockChanges(changes)) {
+      updateStockProjection(transaction, stockChange);
+      reconcileAutomaticItem(context, stockChange);
+    }
+    saveClock();
+    return { result, changes };
+  });
+}

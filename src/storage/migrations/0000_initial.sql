@@ -1,0 +1,168 @@
+CREATE TABLE `device_state` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`latest_timestamp` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `food_log_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`date` text NOT NULL,
+	`product_id` text,
+	`stock_action_id` text,
+	`name` text NOT NULL,
+	`amount_milli` integer NOT NULL,
+	`unit` text NOT NULL,
+	`nutrients` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `food_log_entries_by_date` ON `food_log_entries` (`date`);--> statement-breakpoint
+CREATE TABLE `homes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pending_lookups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`failed_attempt_count` integer NOT NULL,
+	`next_attempt_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `product_corrections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`name` text,
+	`brand` text,
+	`category` text,
+	`package_size` text,
+	`grams_per_piece` real,
+	`per_100` text,
+	`allergens` text,
+	`traces` text,
+	`ingredients_text` text
+);
+--> statement-breakpoint
+CREATE TABLE `products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`barcode` text,
+	`generic_food_id` text,
+	`unit` text,
+	`nutri_score` text,
+	`nova_group` integer,
+	`name` text,
+	`brand` text,
+	`category` text,
+	`package_size` text,
+	`grams_per_piece` real,
+	`per_100` text,
+	`allergens` text,
+	`traces` text,
+	`ingredients_text` text,
+	`category_tags` text,
+	`diet_tags` text,
+	`fetched_at_ms` integer,
+	`last_package_size` text,
+	`usual_outcome` text
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`active_home_id` text,
+	`reminder_days` integer,
+	`reminder_minute_of_day` integer
+);
+--> statement-breakpoint
+CREATE TABLE `shopping_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text,
+	`name` text NOT NULL,
+	`category` text NOT NULL,
+	`automatic_reason` text,
+	`is_checked` integer NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `shopping_items_by_home` ON `shopping_items` (`home_id`,`is_deleted`,`product_id`);--> statement-breakpoint
+CREATE TABLE `package_balances` (
+	`package_id` text PRIMARY KEY NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`remaining_milli` integer NOT NULL,
+	`status` text NOT NULL,
+	`ended_on` text,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `package_balances_by_product` ON `package_balances` (`home_id`,`product_id`,`ended_on`);--> statement-breakpoint
+CREATE INDEX `package_balances_by_end` ON `package_balances` (`home_id`,`ended_on`);--> statement-breakpoint
+CREATE TABLE `stock_movements` (
+	`package_id` text NOT NULL,
+	`event_timestamp` text NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`action_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`amount_milli` integer NOT NULL,
+	`remaining_milli` integer NOT NULL,
+	PRIMARY KEY(`package_id`, `event_timestamp`),
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `stock_movements_by_product` ON `stock_movements` (`home_id`,`product_id`,`event_timestamp`);--> statement-breakpoint
+CREATE INDEX `stock_movements_by_date` ON `stock_movements` (`home_id`,`kind`,`date`,`product_id`,`action_id`,`amount_milli`);--> statement-breakpoint
+CREATE TABLE `packages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`initial_milli` integer NOT NULL,
+	`expiry` text,
+	`price_kurus` integer,
+	`purchased_on` text NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `packages_by_product` ON `packages` (`product_id`,`home_id`,`created_timestamp`);--> statement-breakpoint
+CREATE TABLE `stock_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`package_id` text NOT NULL,
+	`action_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`operation` text NOT NULL,
+	`amount_milli` integer NOT NULL,
+	`date` text NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `stock_events_by_product` ON `stock_events` (`home_id`,`product_id`,`created_timestamp`);

@@ -1,0 +1,49 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import type { LocalDate } from '../../domain/calendar/local-date';
+import { compareConsumptionOrder, type PackageStock } from '../../domain/stock/package-order';
+import type { Connection } from '../connection';
+import { packages, stockEvents } from '../schema/stock';
+import { packageBalances } from '../schema/stock-projection';
+import { matchStockKey, type StockKey } from '../stock-key';
+
+export const STOCK_TABLES = [packages, stockEvents];
+
+export type Package = PackageStock & StockKey & { priceKurus: number | null; purchasedOn: LocalDate };
+
+function selectPackages(connection: Connection) {
+  return connection
+    .select({
+      id: packages.id,
+      homeId: packages.homeId,
+      productId: packages.productId,
+      initialMilli: packages.initialMilli,
+      remainingMilli: packageBalances.remainingMilli,
+      expiry: packages.expiry,
+      priceKurus: packages.priceKurus,
+      purchasedOn: packages.purchasedOn,
+    })
+    .from(packageBalances)
+    .innerJoin(packages, eq(packages.id, packageBalances.packageId));
+}
+
+/** In consumption order. */
+export function listActivePackages(connection: Connection, key: StockKey): Package[] {
+  return selectPackages(connection)
+    .where(and(matchStockKey(packageBalances, key), isNull(packageBalances.endedOn)))
+    .all()
+    .sort(compareConsumptionOrder);
+}
+
+export function findPackage(connection: Connection, packageId: string): Package | null {
+  return selectPackages(connection).where(eq(packageBalances.packageId, packageId)).all()[0] ?? null;
+}
+
+/** Returns the most recently stocked package, active or ended. */
+export function findLatestPackage(connection: Connection, key: StockKey): Package | null {
+  const [latestPackage] = selectPackages(connection)
+    .where(matchStockKey(packages, key))
+    .orderBy(desc(packages.createdTimestamp))
+    .limit(1)
+    .all();
+  return latestPackage ?? null;
+}

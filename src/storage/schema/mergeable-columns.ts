@@ -1,0 +1,28 @@
+import { integer, type SQLiteColumn, type SQLiteTable, text } from 'drizzle-orm/sqlite-core';
+import type { HybridTimestamp } from '../../domain/sync/hybrid-timestamp';
+
+export type MergeableRow = {
+  id: string;
+  createdTimestamp: HybridTimestamp;
+  fieldTimestamps: Record<string, HybridTimestamp>;
+  isDeleted: boolean;
+};
+
+export type MergeableTable = SQLiteTable & Record<keyof MergeableRow, SQLiteColumn>;
+
+/**
+ * The columns of every table that commands write. Only `write-rows.ts` sets them.
+ *
+ * A field's timestamp is its entry in `fieldTimestamps`, which lists the fields changed after the insert.
+ * Without an entry it is `createdTimestamp`, unless the value is `null`: that field was never written.
+ */
+export function createMergeableColumns() {
+  return {
+    id: text('id').primaryKey(),
+    createdTimestamp: text('created_timestamp').notNull(),
+    fieldTimestamps: text('field_timestamps', { mode: 'json' })
+      .$type<MergeableRow['fieldTimestamps']>()
+      .notNull(),
+    isDeleted: integer('is_deleted', { mode: 'boolean' }).notNull(),
+  };
+}

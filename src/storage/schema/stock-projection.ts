@@ -1,0 +1,49 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { STOCK_EVENT_KINDS } from '../../domain/stock/replay-stock-events';
+import { createStockKeyColumns } from './stock';
+
+// Both tables are derived from `packages` and `stock_events`. They are never shared or backed up.
+
+/** One row for each package that is not deleted. */
+export const packageBalances = sqliteTable(
+  'package_balances',
+  {
+    packageId: text('package_id').primaryKey(),
+    ...createStockKeyColumns(),
+    remainingMilli: integer('remaining_milli').notNull(),
+    status: text('status', { enum: ['active', 'finished', 'discarded'] }).notNull(),
+    /** The day on which the package became empty; `null` exactly while it is active. */
+    endedOn: text('ended_on'),
+  },
+  (table) => [
+    index('package_balances_by_product').on(table.homeId, table.productId, table.endedOn),
+    index('package_balances_by_end').on(table.homeId, table.endedOn),
+  ],
+);
+
+/** The amount that each event took from each package. */
+export const stockMovements = sqliteTable(
+  'stock_movements',
+  {
+    packageId: text('package_id').notNull(),
+    eventTimestamp: text('event_timestamp').notNull(),
+    ...createStockKeyColumns(),
+    actionId: text('action_id').notNull(),
+    kind: text('kind', { enum: STOCK_EVENT_KINDS }).notNull(),
+    date: text('date').notNull(),
+    amountMilli: integer('amount_milli').notNull(),
+    remainingMilli: integer('remaining_milli').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.packageId, table.eventTimestamp] }),
+    index('stock_movements_by_product').on(table.homeId, table.productId, table.eventTimestamp),
+    index('stock_movements_by_date').on(
+      table.homeId,
+      table.kind,
+      table.date,
+      table.productId,
+      table.actionId,
+      table.amountMilli,
+    ),
+  ],
+);
