@@ -43,7 +43,7 @@ const productionZone = {
 
 const deviceModules = {
   group: [
-    'expo-*',
+    '/expo-*',
     '!expo-router',
     '!expo-font',
     '!expo-status-bar',
@@ -55,7 +55,7 @@ const deviceModules = {
   message: 'Only src/adapters imports device and vendor modules. Use a service.',
 };
 const reactModules = {
-  group: ['react', 'react-native', 'react-native-*', 'expo-*', '@tanstack/*'],
+  group: ['react', 'react-native', 'react-native-*', '/expo-*', '@tanstack/*'],
   message: 'This layer runs without React.',
 };
 const packageRoots = ['lucide-react-native', 'date-fns', 'echarts', '@expo-google-fonts/inter'].map(
