@@ -1,0 +1,3 @@
+export const DIETS = ['vegan', 'vegetarian', 'glutenFree', 'lactoseFree', 'halal', 'lowSugar'] as const;
+
+export type Diet = (typeof DIETS)[number];
