@@ -1,0 +1,27 @@
+import type { PermissionStatus } from '../../src/services/permission';
+import { createObservable, type Observable } from './observable';
+
+export type FakePermission = {
+  permission: Observable<PermissionStatus>;
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** `promptAnswer` is the status that a request yields while `status` is `undetermined`. */
+  setPermission(status: PermissionStatus, promptAnswer?: PermissionStatus): void;
+};
+
+export function createFakePermission(): FakePermission {
+  const permission = createObservable<PermissionStatus>('granted');
+  let nextAnswer: PermissionStatus = 'granted';
+  return {
+    permission,
+    getPermission: async () => permission.get(),
+    async requestPermission() {
+      if (permission.get() === 'undetermined') permission.set(nextAnswer);
+      return permission.get();
+    },
+    setPermission(status, promptAnswer = 'granted') {
+      nextAnswer = promptAnswer;
+      permission.set(status);
+    },
+  };
+}
