@@ -1,43 +1,84 @@
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BarcodeScannerProps, Camera } from '../../src/services/camera';
+import type {
+  BarcodeScannerProps,
+  Camera,
+  CameraPreviewProps,
+  PhotoCaptureProps,
+  QrScannerProps,
+} from '../../src/services/camera';
 import { createFakePermission, type FakePermission } from './fake-permission';
-import { createEmitter, createObservable } from './observable';
+import { createEmitter, createObservable, type Observable } from './observable';
+
+type PreviewKind = 'barcode' | 'qrCode' | 'photo';
 
 export type FakeCamera = Camera &
   FakePermission & {
-    /** Reports one frame with `barcode`, a storage key. Throws when no barcode scanner is mounted. */
+    mountedPreview: Observable<PreviewKind | null>;
+    /** Reports one frame with `barcode`, a storage key. Throws when no `BarcodeScanner` is mounted. */
     scanBarcode(barcode: string): void;
+    /** Reports one frame with a QR code. Throws when no `QrScanner` is mounted. */
+    scanQrCode(text: string): void;
     /** Reports to the mounted preview that the camera cannot start. */
     emitError(): void;
     isTorchOn(): boolean;
   };
 
-const styles = StyleSheet.create({ preview: { position: 'absolute', inset: 0, backgroundColor: '#2A302C' } });
+const styles = StyleSheet.create({ preview: { backgroundColor: '#2A302C' } });
 
 export function createFakeCamera(): FakeCamera {
   const barcodes = createEmitter<string>();
+  const qrCodes = createEmitter<string>();
   const errors = createEmitter();
-  const torch = createObservable(false);
+  const torchState = createObservable(false);
+  const mountedPreview = createObservable<PreviewKind | null>(null);
 
-  function BarcodeScanner({ isTorchOn, onBarcodeScanned, onError }: BarcodeScannerProps) {
-    useEffect(() => barcodes.subscribe(onBarcodeScanned), [onBarcodeScanned]);
+  function Preview({ kind, isTorchOn, onError }: CameraPreviewProps & { kind: PreviewKind }) {
     useEffect(() => errors.subscribe(onError), [onError]);
     useEffect(() => {
-      torch.set(isTorchOn);
-      return () => torch.set(false);
+      torchState.set(isTorchOn);
+      return () => torchState.set(false);
     }, [isTorchOn]);
-    return <View testID="camera-preview" style={styles.preview} />;
+    useEffect(() => {
+      mountedPreview.set(kind);
+      return () => mountedPreview.set(null);
+    }, [kind]);
+    return <View testID="camera-preview" style={[StyleSheet.absoluteFill, styles.preview]} />;
+  }
+
+  function BarcodeScanner({ onBarcodeScanned, ...previewProps }: BarcodeScannerProps) {
+    useEffect(() => barcodes.subscribe(onBarcodeScanned), [onBarcodeScanned]);
+    return <Preview kind="barcode" {...previewProps} />;
+  }
+
+  function QrScanner({ onQrCodeScanned, ...previewProps }: QrScannerProps) {
+    useEffect(() => qrCodes.subscribe(onQrCodeScanned), [onQrCodeScanned]);
+    return <Preview kind="qrCode" {...previewProps} />;
+  }
+
+  function PhotoCapture({ ref, onReady, ...previewProps }: PhotoCaptureProps) {
+    useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: 'memory://photo.jpg' }) }), []);
+    useEffect(() => {
+      onReady();
+    }, [onReady]);
+    return <Preview kind="photo" {...previewProps} />;
   }
 
   return {
     ...createFakePermission(),
     BarcodeScanner,
+    QrScanner,
+    PhotoCapture,
+    mountedPreview,
     scanBarcode(barcode) {
       if (!barcodes.hasListeners()) throw new Error(`No BarcodeScanner is mounted to receive ${barcode}`);
       barcodes.emit(barcode);
     },
+    scanQrCode(text) {
+      if (!qrCodes.hasListeners()) throw new Error('No QrScanner is mounted');
+      qrCodes.emit(text);
+    },
     emitError: errors.emit,
-    isTorchOn: torch.get,
+    isTorchOn: torchState.get,
   };
 }

@@ -1,10 +1,9 @@
-import type { PermissionStatus } from '../../src/services/permission';
+import type { PermissionRequester, PermissionStatus } from '../../src/services/permission';
 import { createObservable, type Observable } from './observable';
 
-export type FakePermission = {
+export type FakePermission = PermissionRequester & {
+  /** Initially `granted`. */
   permission: Observable<PermissionStatus>;
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
   /** `promptAnswer` is the status that a request yields while `status` is `undetermined`. */
   setPermission(status: PermissionStatus, promptAnswer?: PermissionStatus): void;
 };

@@ -1,24 +1,42 @@
+import type { AdBanner } from './ad-banner';
+import type { AppInfo } from './app-info';
 import type { Camera } from './camera';
+import type { ChartSurface } from './chart-surface';
 import type { Clock } from './clock';
 import type { Crypto } from './crypto';
 import type { Database } from './database';
 import type { DatePicker } from './date-picker';
+import type { Entitlements } from './entitlements';
+import type { FileStorage } from './file-storage';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
+import type { NotificationScheduler } from './notification-scheduler';
 import type { ProductDatabase } from './product-database';
 import type { SecretStore } from './secret-store';
+import type { Sharing } from './sharing';
+import type { SpeechRecognizer } from './speech-recognizer';
+import type { TextRecognizer } from './text-recognizer';
 
 /** Everything that the app needs from the device or the network. The entry point supplies it. */
 export type Services = {
+  adBanner: AdBanner;
+  appInfo: AppInfo;
   camera: Camera;
+  chartSurface: ChartSurface;
   clock: Clock;
   crypto: Crypto;
   database: Database;
   datePicker: DatePicker;
+  entitlements: Entitlements;
+  fileStorage: FileStorage;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
+  notificationScheduler: NotificationScheduler;
   productDatabase: ProductDatabase;
   secretStore: SecretStore;
+  sharing: Sharing;
+  speechRecognizer: SpeechRecognizer;
+  textRecognizer: TextRecognizer;
 };
