@@ -1,0 +1,16 @@
+export const commonStrings = {
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  delete: 'Sil',
+  edit: 'Düzenle',
+  ok: 'Tamam',
+  retry: 'Yeniden dene',
+  save: 'Kaydet',
+  openSystemSettings: 'Telefon ayarlarını aç',
+  undo: 'Geri al',
+  undone: 'Geri alındı',
+  saveFailed: 'Kaydedilemedi; verileriniz değişmedi. Telefonda boş yer olduğundan emin olup yeniden deneyin.',
+  increase: (label: string) => `${label}: artır`,
+  decrease: (label: string) => `${label}: azalt`,
+};

@@ -1,0 +1,56 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { BackHandler, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinSpokenParts } from '../../i18n/join-text';
+import { Button } from '../button';
+import { Box, Text } from '../primitives';
+import { useAnnouncement } from '../use-announcement';
+
+export type DialogFrameProps = PropsWithChildren<{
+  title: string;
+  message?: string;
+  dismissLabel: string;
+  onDismiss: () => void;
+}>;
+
+/** A panel at the bottom of its parent, over a scrim. */
+export function DialogFrame({ title, message, dismissLabel, onDismiss, children }: DialogFrameProps) {
+  const insets = useSafeAreaInsets();
+  useAnnouncement(joinSpokenParts([title, message]));
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <Box style={StyleSheet.absoluteFill} backgroundColor="scrim">
+      <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onDismiss} style={{ flex: 1 }} />
+      <Box
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        maxHeight="85%"
+        backgroundColor="background"
+        borderTopLeftRadius="sheet"
+        borderTopRightRadius="sheet"
+      >
+        <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+          <Box gap="m" padding="l" paddingTop="xl">
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {message ? <Text color="muted">{message}</Text> : null}
+            {children}
+            <Button variant="neutral" label={dismissLabel} onPress={onDismiss} />
+          </Box>
+        </ScrollView>
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,70 @@
+import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import type { Action } from '../button';
+import { Box, Text, useAppTheme } from '../primitives';
+import { Touchable } from '../touchable';
+
+function renderMessage({
+  isVisible,
+  text1,
+  props: { action },
+  hide,
+}: ToastConfigParams<{ action?: Action }>) {
+  // The library keeps a hidden toast mounted off screen, where a screen reader could still reach it.
+  if (!isVisible) return null;
+  return (
+    <Box
+      alignSelf="stretch"
+      flexDirection="row"
+      alignItems="center"
+      marginHorizontal="l"
+      paddingHorizontal="l"
+      gap="m"
+      minHeight={48}
+      borderRadius="field"
+      backgroundColor="inverseBackground"
+    >
+      <Text variant="caption" color="inverseText" flex={1} paddingVertical="m" numberOfLines={4}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          accessibilityRole="button"
+          label={action.label}
+          justifyContent="center"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="inversePrimary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Box>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { message: renderMessage };
+
+export function ToastHost() {
+  const { sizes, spacing } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  // The toast stays above two rows of controls: the tab bar and a floating button, or a screen's footer.
+  const controlRowHeight = sizes.mainButtonHeight + spacing.xl;
+  const toast = (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + 2 * controlRowHeight}
+      keyboardOffset={-controlRowHeight}
+    />
+  );
+
+  // iOS presents sheets above the root view.
+  if (Platform.OS !== 'ios') return toast;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
+}
