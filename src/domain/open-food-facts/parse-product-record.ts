@@ -1,0 +1,38 @@
+import { MAX_INGREDIENTS_LENGTH, MAX_NAME_LENGTH } from '../limits';
+import type { ProductRecord } from '../product/product-record';
+import { type NovaGroup, NUTRI_SCORE_GRADES } from '../product/scores';
+import { parseProductFields } from './product-fields';
+import { parseAllergens } from './record-allergens';
+import { findCategoryByTags } from './record-category';
+import { parseDietTags } from './record-diet-tags';
+import { parseBrand, parseName } from './record-names';
+import { parseNutrients } from './record-nutrients';
+import { parsePackageSize } from './record-package-size';
+import { cleanRecordText, truncateText } from './record-text';
+
+const NOVA_GROUPS: NovaGroup[] = [1, 2, 3, 4];
+const MAX_CATEGORY_TAG_COUNT = 100;
+
+/** Reads the `product` object of an Open Food Facts response. It accepts any JSON value and never throws. */
+export function parseProductRecord(barcode: string, product: unknown): ProductRecord {
+  const fields = parseProductFields(product);
+  const name = parseName(fields);
+  const ingredientsText =
+    cleanRecordText(fields.ingredients_text_tr) || cleanRecordText(fields.ingredients_text);
+  return {
+    barcode,
+    name,
+    brand: parseBrand(fields),
+    category: findCategoryByTags(fields.categories_tags),
+    categoryTags: fields.categories_tags
+      .filter((tag) => tag.length <= MAX_NAME_LENGTH)
+      .slice(0, MAX_CATEGORY_TAG_COUNT),
+    packageSize: parsePackageSize(fields, name),
+    nutriScore: NUTRI_SCORE_GRADES.find((grade) => grade === fields.nutriscore_grade.toUpperCase()) ?? null,
+    novaGroup: NOVA_GROUPS.find((group) => group === fields.nova_group) ?? null,
+    per100: parseNutrients(fields),
+    ...parseAllergens(fields),
+    dietTags: parseDietTags(fields),
+    ingredientsText: truncateText(ingredientsText, MAX_INGREDIENTS_LENGTH) || null,
+  };
+}
