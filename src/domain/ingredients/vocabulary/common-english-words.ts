@@ -1,0 +1,45 @@
+import type { VocabularyEntry } from './vocabulary-entry';
+
+/** Label words that are evidence of no substance. Recognising them shows that a text is legible English. */
+export const COMMON_ENGLISH_WORDS: readonly VocabularyEntry[] = [
+  {
+    role: 'plainFood',
+    en: `water, sugar, salt, oil, fat, margarine, shortening, sunflower, palm, olein, canola, rapeseed, cotton,
+      cottonseed, flax, flaxseed, linseed, safflower, shea, coconut, corn, maize, rice, millet, quinoa, buckwheat,
+      starch, cornstarch, potato, tapioca, yeast, sourdough, vinegar, sauce, syrup, glucose, fructose, dextrose,
+      sucrose, maltose, maltodextrin, dextrin, polydextrose, inulin, molasses, caramel, cocoa, cacao, chocolate, coffee,
+      tea, vanilla, vanillin, ethylvanillin, aroma, flavour, flavor, flavouring, flavoring, spice, herb, seasoning,
+      cumin, thyme, oregano, mint, peppermint, cinnamon, ginger, turmeric, clove, coriander, nutmeg, rosemary, basil,
+      fennel, anise, fenugreek, nigella, poppy, cardamom, curry, paprika, chili, chilli, hibiscus, rose, liquorice,
+      carob, locust, chicory, chestnut, soapwort, fruit, vegetable, juice, fibre, fiber, protein, culture, bacteria,
+      enzyme, protease, amylase, vitamin, mineral, caffeine, taurine, menthol, jam, jelly, marshmallow, candy, brine,
+      mushroom, seaweed, spirulina`,
+  },
+  {
+    role: 'plainFood',
+    en: `acid, citric, ascorbic, lactic, malic, acetic, phosphoric, tartaric, sorbic, folic, sodium, potassium, calcium,
+      magnesium, ammonium, iron, zinc, disodium, trisodium, monosodium, dipotassium, tricalcium, hydrogen, carbon,
+      carbonate, bicarbonate, soda, phosphate, diphosphate, polyphosphate, pyrophosphate, citrate, sorbate, benzoate,
+      propionate, ascorbate, lactate, acetate, chloride, sulphate, sulfate, iodate, nitrite, glutamate, inosinate,
+      guanylate, dioxide, oxide, hydroxide, silicon, titanium, diglyceride, monoglyceride, glycerol, glycerin,
+      glycerine, polyglycerol, polyricinoleate, ester, sorbitan, propylene, glycol, pectin, carrageenan, xanthan, guar,
+      gum, arabic, acacia, alginate, cellulose, carnauba, wax, sorbitol, maltitol, xylitol, erythritol, isomalt,
+      glycoside, tocopherol, carotene, curcumin, anthocyanin, chlorophyll, niacin, thiamin, thiamine, emulsifier,
+      stabiliser, stabilizer, preservative, antioxidant, colour, color, colouring, coloring, colorant, sweetener,
+      thickener, humectant, acidifier, acidulant`,
+  },
+  {
+    role: 'otherWord',
+    en: `acidity, regulator, agent, raising, leavening, baking, gelling, glazing, thickening, firming, anti, caking,
+      anticaking, enhancer, additive, food, natural, nature, identical, artificial, organic, pasteurised, pasteurized,
+      refined, modified, hydrogenated, hydrolysed, hydrolyzed, fermented, concentrate, concentrated, invert, inverted,
+      virgin, extra, dry, dried, dehydrated, roasted, ground, cooked, frozen, chopped, sliced, powdered, reduced,
+      skimmed, skim, enriched, iodized, carbonated, flavoured, flavored, instant, edible, drinking, spring, sea, cane,
+      fresh, raw, pure, whole, full, low, high, sweet, hot, sour, bitter, dark, white, black, red, green, yellow, brown,
+      liquid, fatty, mass, piece, chip, grain, filling, coating, coated, compound, mix, blend, root, leaf, leaves, peel,
+      pulp, plant, cow, sheep, goat, starter, mono, beta, ethyl, varying, proportion, amount, content, total, minimum,
+      origin, source, the, with, from, for, are, not, than, less, made, produced, manufactured, processed, processes,
+      packed, keep, store, cool, place, away, sunlight, best, before, after, opening, date, see, bold, advice, warning,
+      information, weight, suitable, turkey, halal, vegan, vegetarian, saturated, carbohydrate`,
+  },
+];
