@@ -3,6 +3,7 @@ import type { Token, ValueToken, ValueUnit } from './tokenize-label';
 
 /** A keyword further than this from a number in running text is an ingredient, not a row name. */
 const MAX_WORDS_BEFORE_VALUE = 3;
+const MAX_WORDS_BETWEEN_VALUES = 1;
 /** A name in several languages wraps onto further rows. */
 const MAX_ROWS_BEFORE_VALUE = 2;
 
@@ -11,8 +12,9 @@ export type Entry = { name: RowName; nameToken: Token; units: ValueUnit[]; value
 
 function isValueOfEntry(value: ValueToken, entry: Entry, wordCount: number): boolean {
   const lastValue = entry.values.at(-1);
-  if (value.centerX === null) return wordCount <= (lastValue ? 1 : MAX_WORDS_BEFORE_VALUE);
-  if (!value.isLineStart && wordCount > MAX_WORDS_BEFORE_VALUE) return false;
+  const isNear = wordCount <= (lastValue ? MAX_WORDS_BETWEEN_VALUES : MAX_WORDS_BEFORE_VALUE);
+  if (value.centerX === null) return isNear;
+  if (!value.isLineStart && !isNear) return false;
   if (lastValue && entry.name !== 'energy') return value.rowIndex === lastValue.rowIndex;
   return value.rowIndex - entry.nameToken.rowIndex <= MAX_ROWS_BEFORE_VALUE;
 }
@@ -22,6 +24,16 @@ function findCombinedName(entry: Entry, name: RowName, rowIndex: number): RowNam
   if (entry.values.length > 0 && entry.name !== 'energy') return null;
   if (rowIndex - entry.nameToken.rowIndex > 1) return null;
   return combineRowNames(entry.name, name);
+}
+
+/** Without boxes, several names can precede all their values, which then seem to belong to the last name. */
+function hasValuesOfEarlierNames(entry: Entry, previousEntry: Entry | undefined): boolean {
+  return (
+    entry.name !== 'energy' &&
+    entry.nameToken.centerX === null &&
+    entry.values.length > 1 &&
+    previousEntry?.values.length === 0
+  );
 }
 
 /** Gives each value to the name before it. */
@@ -44,5 +56,7 @@ export function listEntries(tokens: Token[]): Entry[] {
       wordCount += 1;
     }
   }
-  return entries;
+  return entries.map((entry, index) =>
+    hasValuesOfEarlierNames(entry, entries[index - 1]) ? { ...entry, values: [] } : entry,
+  );
 }

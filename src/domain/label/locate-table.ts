@@ -8,7 +8,10 @@ const MAX_TOKENS_AFTER_ANCHOR = 400;
 export function locateTable(tokens: Token[]): Token[] {
   const anchor =
     tokens.find((token) => token.kind === 'name' && token.name === 'energy') ??
-    tokens.find((token) => token.kind === 'per100Heading');
-  const anchorIndex = anchor?.index ?? 0;
-  return tokens.slice(Math.max(0, anchorIndex - MAX_TOKENS_BEFORE_ANCHOR), anchorIndex + MAX_TOKENS_AFTER_ANCHOR);
+    tokens.find((token) => token.kind === 'per100Heading' || ('unit' in token && token.unit === 'kcal'));
+  if (!anchor) return [];
+  return tokens.slice(
+    Math.max(0, anchor.index - MAX_TOKENS_BEFORE_ANCHOR),
+    anchor.index + MAX_TOKENS_AFTER_ANCHOR,
+  );
 }

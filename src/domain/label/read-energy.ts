@@ -1,60 +1,64 @@
 import type { Entry } from './list-entries';
 import { type Column, selectValue } from './select-column';
-import type { Token, ValueToken } from './tokenize-label';
+import type { ValueToken, ValueUnit } from './tokenize-label';
 
 const KJ_PER_KCAL = 4.184;
 /** Labels compute kJ and kcal with separately rounded factors. */
 const KJ_TOLERANCE_RATIO = 0.025;
-/** Above this is the reference intake of 2000 kcal in the footnote. */
+/** Excludes the reference intake of 2000 kcal in the footnote. */
 const MAX_TABLE_KCAL = 1900;
-const MAX_TOKENS_BETWEEN_UNITS = 6;
 
 export type Energy = {
   kcal: number | null;
   /** The kJ value of the same column, converted. */
   kcalFromKj: number | null;
-  /** Every energy value of the table, in all columns. */
-  tokens: ValueToken[];
+  /** The energy values of all columns. */
+  values: ValueToken[];
 };
 
 export function areEnergiesEqual(firstKcal: number, secondKcal: number): boolean {
   return Math.abs(firstKcal - secondKcal) <= 1 + KJ_TOLERANCE_RATIO * secondKcal;
 }
 
-function isEnergyPair(kj: ValueToken, kcal: ValueToken): boolean {
-  return (
-    (kj.unit ?? 'kj') === 'kj' &&
-    (kcal.unit ?? 'kcal') === 'kcal' &&
-    kj !== kcal &&
-    Math.abs(kj.index - kcal.index) <= MAX_TOKENS_BETWEEN_UNITS &&
-    areEnergiesEqual(Number(kj.digits) / KJ_PER_KCAL, Number(kcal.digits))
-  );
+function isEnergyPair(kj: ValueToken, kcal: ValueToken, energyEntry: Entry | undefined): boolean {
+  if ((kj.unit ?? 'kj') !== 'kj' || (kcal.unit ?? 'kcal') !== 'kcal') return false;
+  // Two masses can have the same ratio by chance, but no mass exceeds 100 g.
+  const canBeMass = Number(kj.digits) <= 100 && !energyEntry?.values.includes(kcal);
+  return !canBeMass && areEnergiesEqual(Number(kj.digits) / KJ_PER_KCAL, Number(kcal.digits));
 }
 
-/** A value without a unit is told by its ratio to a neighbor, as in `1761/420`, or by the row's only unit. */
-function inferUnit(value: ValueToken, values: ValueToken[], entry: Entry | undefined) {
+/** A value without a unit is identified by its ratio to a neighbor, as in `1761/420`, or by its row's only unit. */
+function inferUnit(
+  value: ValueToken,
+  neighbors: ValueToken[],
+  energyEntry: Entry | undefined,
+): ValueUnit | null {
   if (value.unit !== null) return value.unit;
-  const isInEnergyRow = entry?.values.includes(value) ?? false;
-  // Outside the energy row, two masses can have the same ratio by chance, but no mass exceeds 100 g.
-  const canBeKj = (token: ValueToken) => (isInEnergyRow && entry?.values.includes(token)) || Number(token.digits) > 100;
-  if (values.some((kj) => canBeKj(kj) && isEnergyPair(kj, value) && (isInEnergyRow || Math.abs(kj.index - value.index) === 1))) return 'kcal';
-  if (canBeKj(value) && values.some((kcal) => isEnergyPair(value, kcal))) return 'kj';
-  return isInEnergyRow && entry?.units.length === 1 ? entry.units[0] : null;
+  if (neighbors.some((kj) => isEnergyPair(kj, value, energyEntry))) return 'kcal';
+  if (neighbors.some((kcal) => isEnergyPair(value, kcal, energyEntry))) return 'kj';
+  const [rowUnit = null, ...otherUnits] = energyEntry?.values.includes(value) ? energyEntry.units : [];
+  return otherUnits.length === 0 ? rowUnit : null;
 }
 
-export function readEnergy(tokens: Token[], entries: Entry[], column: Column): Energy {
-  const entry = entries.find(({ name, values }) => name === 'energy' && values.length > 0);
-  const values = tokens.filter((token) => token.kind === 'value');
-  const listValues = (unit: 'kj' | 'kcal', maxValue: number) =>
-    values.filter((value) => Number(value.digits) <= maxValue && inferUnit(value, values, entry) === unit);
+/** `values` are all the values of the table, because the energy values can be recognized apart from their name. */
+export function readEnergy(values: ValueToken[], energyEntry: Entry | undefined, column: Column): Energy {
+  const columnCount = column.centerXs.length;
+  const units = values.map((value, index) => {
+    const neighbors = [-columnCount, -1, 1, columnCount].flatMap((offset) => values[index + offset] ?? []);
+    return inferUnit(value, neighbors, energyEntry);
+  });
+  const listValues = (unit: ValueUnit, maxValue: number) =>
+    values
+      .filter((value, index) => units[index] === unit && Number(value.digits) <= maxValue)
+      .slice(0, columnCount);
   const kcalValues = listValues('kcal', MAX_TABLE_KCAL);
   const kjValues = listValues('kj', MAX_TABLE_KCAL * KJ_PER_KCAL);
 
-  const kcal = selectValue(kcalValues.slice(0, column.centerXs.length), column);
-  const kj = selectValue(kjValues.slice(0, column.centerXs.length), column);
+  const kcal = selectValue(kcalValues, column);
+  const kj = selectValue(kjValues, column);
   return {
     kcal: kcal && Number(kcal.digits),
     kcalFromKj: kj && Number(kj.digits) / KJ_PER_KCAL,
-    tokens: [...kcalValues, ...kjValues],
+    values: [...kcalValues, ...kjValues],
   };
 }

@@ -2,7 +2,14 @@ import { isWithinEditDistance } from '../ocr/edit-distance';
 import type { NutrientName } from '../product/nutrients';
 
 /** The `other` rows are not stored. They are recognized so that their values go to no other row. */
-export type RowName = Exclude<NutrientName, 'kcal'> | 'energy' | 'sodium' | 'otherFat' | 'otherSugar' | 'other';
+export type RowName =
+  | Exclude<NutrientName, 'kcal'>
+  | 'energy'
+  | 'sodium'
+  | 'otherFat'
+  | 'otherSugar'
+  | 'otherCarbs'
+  | 'otherMilligrams';
 
 // Turkish and English, then the languages that imported packs print beside them.
 const KEYWORDS_BY_ROW_NAME: Record<RowName, string> = {
@@ -17,9 +24,9 @@ const KEYWORDS_BY_ROW_NAME: Record<RowName, string> = {
   protein: 'protein proteinler proteines eiweiss eiwitten',
   salt: 'tuz salt sel salz sal zout',
   sodium: 'sodyum sodium natrium',
-  other:
-    'poliol polioller polyols nisasta starch laktoz lactose gluten ' +
-    'kolesterol cholesterol kalsiyum calcium potasyum potassium magnezyum magnesium fosfor phosphorus ' +
+  otherCarbs: 'poliol polioller polyols nisasta starch laktoz lactose',
+  otherMilligrams:
+    'gluten kolesterol cholesterol kalsiyum calcium potasyum potassium magnezyum magnesium fosfor phosphorus ' +
     'demir iron cinko zinc vitamin kafein caffeine',
 };
 

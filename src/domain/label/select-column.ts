@@ -16,13 +16,28 @@ export type Column = {
 
 /** Returns the rows that have the most common number of values, which is the number of columns. */
 function listCompleteRows(entries: Entry[]): ValueToken[][] {
-  const rows = entries.filter(({ name, values }) => name !== 'energy' && values.length > 0).map(({ values }) => values);
+  const rows = entries
+    .filter(({ name, values }) => name !== 'energy' && values.length > 0)
+    .map(({ values }) => values);
   const groups = rows.map(({ length }) => rows.filter((row) => row.length === length));
-  return groups.sort((first, second) => second.length - first.length)[0] ?? [];
+  const [largestGroup = []] = groups.sort((first, second) => second.length - first.length);
+  return largestGroup.length >= 2 ? largestGroup : [];
 }
 
-function listColumnCenters(rows: ValueToken[][]): (number | null)[] {
-  return (rows[0] ?? [null]).map((_, index) => {
+/** Returns the offsets from `heading` of the serving headings that directly precede or follow it. */
+function listServingOffsets(tokens: Token[], heading: Token): number[] {
+  return tokens
+    .filter(({ kind }) => kind === 'servingHeading')
+    .map(({ index }) => index - heading.index)
+    .filter((offset) => Math.abs(offset) <= MAX_TOKENS_BETWEEN_HEADINGS);
+}
+
+function listColumnCenters(tokens: Token[], rows: ValueToken[][]): (number | null)[] {
+  if (!rows[0]) {
+    const heading = tokens.find(({ kind }) => kind === 'per100Heading');
+    return heading && listServingOffsets(tokens, heading).length > 0 ? [null, null] : [null];
+  }
+  return rows[0].map((_, index) => {
     const centerXs = rows.flatMap((row) => row[index]?.centerX ?? []).sort((first, second) => first - second);
     return centerXs[Math.floor(centerXs.length / 2)] ?? null;
   });
@@ -39,7 +54,8 @@ function findServingSize(tokens: Token[]): number | null {
     if (token.size) return token.size;
     for (const next of tokens.slice(index + 1, index + 1 + MAX_TOKENS_TO_SERVING_SIZE)) {
       if (next.kind === 'name') break;
-      if (next.kind === 'value' && (next.unit === 'g' || next.unit === 'ml')) return Number(next.digits) || null;
+      if (next.kind === 'value' && (next.unit === 'g' || next.unit === 'ml'))
+        return Number(next.digits) || null;
     }
   }
   return null;
@@ -58,7 +74,11 @@ function findIndexByRatio(rows: ValueToken[][], servingSize: number | null): num
   return matchingIndexes.length === 1 ? (matchingIndexes[0] ?? null) : null;
 }
 
-function findIndexByHeading(tokens: Token[], rows: ValueToken[][], centerXs: (number | null)[]): number | null {
+function findIndexByHeading(
+  tokens: Token[],
+  rows: ValueToken[][],
+  centerXs: (number | null)[],
+): number | null {
   const headings = tokens.filter((token) => token.kind === 'per100Heading');
   const firstValueIndex = rows[0]?.[0]?.index ?? 0;
   const heading = headings.findLast((token) => token.index < firstValueIndex) ?? headings[0];
@@ -68,17 +88,14 @@ function findIndexByHeading(tokens: Token[], rows: ValueToken[][], centerXs: (nu
     const headingXs = headings.filter(({ rowIndex }) => Math.abs(rowIndex - heading.rowIndex) <= 1);
     return findNearestIndex(centerXs, Math.min(...headingXs.flatMap(({ centerX }) => centerX ?? [])));
   }
-  const isServingFirst = tokens.some(
-    ({ kind, index }) =>
-      kind === 'servingHeading' && index < heading.index && index >= heading.index - MAX_TOKENS_BETWEEN_HEADINGS,
-  );
+  const isServingFirst = (listServingOffsets(tokens, heading).at(-1) ?? 0) < 0;
   return isServingFirst ? centerXs.length - 1 : 0;
 }
 
 /** Returns the column that gives values per 100 g or ml, or `null` when the table does not tell. */
 export function selectColumn(tokens: Token[], entries: Entry[]): Column | null {
   const rows = listCompleteRows(entries);
-  const centerXs = listColumnCenters(rows);
+  const centerXs = listColumnCenters(tokens, rows);
   const servingSize = findServingSize(tokens);
   const index = findIndexByRatio(rows, servingSize) ?? findIndexByHeading(tokens, rows, centerXs);
   if (index !== null) return { index, centerXs, scale: 1 };
@@ -90,8 +107,8 @@ export function selectColumn(tokens: Token[], entries: Entry[]): Column | null {
 }
 
 export function isInColumn(value: ValueToken, column: Column): boolean {
-  if (column.centerXs.length === 1) return true;
-  return value.centerX !== null && findNearestIndex(column.centerXs, value.centerX) === column.index;
+  if (column.centerXs.length === 1 || value.centerX === null) return true;
+  return findNearestIndex(column.centerXs, value.centerX) === column.index;
 }
 
 /** Returns the one of a row's `values` that stands in `column`. */
@@ -103,5 +120,12 @@ export function selectValue(values: ValueToken[], column: Column): ValueToken | 
     return isIndexReliable ? (values[column.index] ?? null) : null;
   }
   const candidates = values.filter((value) => isInColumn(value, column));
-  return candidates[findNearestIndex(candidates.map(({ centerX }) => centerX), columnX)] ?? null;
+  return (
+    candidates[
+      findNearestIndex(
+        candidates.map(({ centerX }) => centerX),
+        columnX,
+      )
+    ] ?? null
+  );
 }

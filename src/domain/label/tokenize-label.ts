@@ -27,11 +27,17 @@ export type Token = TokenContent & {
 export type ValueToken = Extract<Token, { kind: 'value' }>;
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,4})?`;
-const PERCENTAGE = new RegExp(String.raw`${NUMBER}(?: ?%(?! ?\d)|%(?= ))|% ?${NUMBER}`, 'g');
+const PERCENTAGE = new RegExp(String.raw`${NUMBER}(?: ?%(?! ?\d|[a-z])|%(?= ))|% ?${NUMBER}`, 'g');
 const HUNDRED = '[1il][0o]{2} ?';
+const GRAM = '(?:gram|gr?|9)';
+const PER_100_FORMS = [
+  `(?:per|pour|pro|por|for|[/(]) ?${HUNDRED}(?:${GRAM}|m[l1i])`,
+  `${HUNDRED}${GRAM}['’ ]{0,2}(?:icin|d[ae])`,
+  `${HUNDRED}m[l1i](?:icin)?`,
+];
 const TOKEN = new RegExp(
   [
-    String.raw`(?<per100>(?:(?:per|pour|pro|por|for|[/(]) ?${HUNDRED}(?:gram|gr?|9)|${HUNDRED}(?:m[l1i]|(?:gram|gr?|9)['’ ]{0,2}(?:icin|d[ae])))(?![a-z\d]))`,
+    String.raw`(?<per100>${PER_100_FORMS.join('|')})(?![a-z\d])`,
     String.raw`per ?(?<englishSize>${NUMBER}) ?(?:g|ml)\b|(?<turkishSize>${NUMBER}) ?(?:gr?|ml) ?icin`,
     String.raw`\( ?(?<misreadGram>[9q]) ?\)`,
     String.raw`(?<number>\d+(?:[.,]\d+)?)(?: ?(?<unit>k[a-z1]{0,3}|cal|[mμu]g|mcg|ml|gr?|9(?![.,]\d| ?g))(?![a-z\d]))?`,
@@ -57,11 +63,12 @@ function findUnit(text: string): ValueUnit | null {
   return UNIT_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
 }
 
-/** Repairs `O` read for `0` and a space after the decimal mark, and blanks the percentages in place. */
+/** Repairs `O` read for `0` and misread decimal marks, and blanks the percentages in place. */
 function cleanText(text: string): string {
   return normalizeSearchText(text)
     .replace(/\bo(?=[.,]\d| ?g\b)|(?<=\d[.,])o/g, '0')
     .replace(/(\d[.,]) (\d{1,2} ?(?:g\b|$))/g, '$1$2')
+    .replace(/(\d)[:;'·](\d{1,2} ?g\b)/g, '$1.$2')
     .replace(PERCENTAGE, (percentage) => ' '.repeat(percentage.length));
 }
 
