@@ -6,7 +6,9 @@ type DateLabel = Exclude<DateKind, 'estimated'> | 'production';
 function createLabelPattern(phrases: string[], abbreviations: string[]): RegExp {
   const dottedAbbreviations = abbreviations.map((abbreviation) => [...abbreviation].join('\\.? ?'));
   const label = `(?:${[...phrases, ...dottedAbbreviations].join('|')})(?: tarihi)?`;
-  return new RegExp(`^${label}(?![a-z])[.: -]*| \\(?${label}\\.?\\)?$`);
+  // Packs repeat the phrase as an abbreviation: `son tuketim tarihi (stt): 15.03.27`.
+  const appendedLabel = ` \\(?${label}\\.?\\)?`;
+  return new RegExp(`^${label}(?![a-z])(?:${appendedLabel})?[.: -]*|${appendedLabel}$`);
 }
 
 const LABEL_PATTERNS: [DateLabel, RegExp][] = [

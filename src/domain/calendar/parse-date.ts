@@ -28,6 +28,8 @@ const LEAP_YEAR = 2000;
 // Up to the first age it is read as passed; up to the second, the user is asked for the year.
 const MAX_PASSED_EXPIRY_AGE_DAYS = 31;
 const MAX_UNCERTAIN_EXPIRY_AGE_DAYS = 90;
+/** An older yearless purchase date is more likely a mistyped day of the coming weeks. */
+const MAX_CERTAIN_PURCHASE_AGE_DAYS = 334;
 
 /** Packs print a time and a lot number after the date: `07.2027-17:06/2300373`. */
 const TIME_SUFFIX_PATTERN = /[ -]\d\d?:\d\d(?::\d\d)?(?:[ /-][a-z\d]+)?$/;
@@ -50,7 +52,9 @@ function resolveMissingYear(
   // Counting from the first of the month also gives 29 February an age in a common year.
   const ageDays = countDaysBetween(addDays(createLocalDate(pastYear, month, 1), day - 1), today);
   const isPast = direction === 'past' || ageDays <= MAX_PASSED_EXPIRY_AGE_DAYS;
-  const isUncertain = !isPast && ageDays <= MAX_UNCERTAIN_EXPIRY_AGE_DAYS;
+  const isUncertain = isPast
+    ? ageDays > MAX_CERTAIN_PURCHASE_AGE_DAYS
+    : ageDays <= MAX_UNCERTAIN_EXPIRY_AGE_DAYS;
 
   const year = isPast ? pastYear : pastYear + 1;
   if (isUncertain || !isCalendarDate(year, month, day)) return { isValid: false, cause: 'missingYear' };
