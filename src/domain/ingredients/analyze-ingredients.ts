@@ -23,7 +23,10 @@ export type IngredientAnalysis = {
   isVerified: boolean;
 };
 
-/** Finds allergens and diet conflicts in an ingredient list. Text past `MAX_INGREDIENTS_LENGTH` is not read. */
+/**
+ * Finds allergens and diet conflicts in an ingredient list.
+ * A text that reaches `MAX_INGREDIENTS_LENGTH` counts as truncated, so it is not verified.
+ */
 export function analyzeIngredients(ingredientsText: string | null): IngredientAnalysis {
   const text = (ingredientsText ?? '').slice(0, MAX_INGREDIENTS_LENGTH);
   const terms = matchTerms(tokenizeIngredients(text));
@@ -40,7 +43,7 @@ export function analyzeIngredients(ingredientsText: string | null): IngredientAn
     findings,
     hasLactoseFreeClaim: [...negatedTerms].some((term) => term.entry.substances?.includes('lactose')),
     isVerified:
-      text === ingredientsText &&
+      text.length < MAX_INGREDIENTS_LENGTH &&
       isLegibleList(text, terms, (term) => traceTerms.has(term) || negatedTerms.has(term)),
   };
 }

@@ -1,8 +1,14 @@
-import type { Term } from './match-terms';
+import { isName, type Term } from './match-terms';
 
-type Role = Term['role'];
-
-const NAME_ROLES = new Set<Role>(['ingredient', 'plainFood', 'otherWord', 'unknownWord']);
+const SKIPPED_ROLES = new Set<Term['role']>(['form', 'filler', 'disclaimer']);
+const DISCLAIMER_ROLES = new Set<Term['role']>([
+  ...SKIPPED_ROLES,
+  'conjunction',
+  'otherWord',
+  'unknownWord',
+  'ingredientsHeading',
+]);
+const MAX_DISCLAIMER_TERM_COUNT = 20;
 
 /**
  * Returns the names that a phrase such as "içermez" negates, reading from it in the direction of `step`.
@@ -22,10 +28,10 @@ function listNegatedNames(terms: readonly Term[], markerIndex: number, step: 1 |
       if (term.role === 'comma') nameCountBeforeComma ??= names.length;
       else hasConjunction = true;
       isNameExpected = true;
-    } else if (NAME_ROLES.has(term.role) && isNameExpected) {
+    } else if (isName(term) && isNameExpected) {
       names.push(term);
       isNameExpected = false;
-    } else if (term.role !== 'form' && term.role !== 'filler') {
+    } else if (!SKIPPED_ROLES.has(term.role)) {
       break;
     }
   }
@@ -36,6 +42,26 @@ function listNegatedNames(terms: readonly Term[], markerIndex: number, step: 1 |
     : names.slice(0, nameCountBeforeComma);
 }
 
+/**
+ * Returns the pork and alcohol of a maker's disclaimer, whose wording is freer than a list: "domuzdan elde edilen
+ * hiçbir katkı maddesi yoktur", "none of our products contain alcohol, lard or additives". Any other food ends it.
+ */
+function listDisclaimedNames(terms: readonly Term[], markerIndex: number, step: 1 | -1): Term[] {
+  const names: Term[] = [];
+  const isVerbExpected = terms[markerIndex]?.role === 'disclaimer';
+  for (let distance = 1; distance <= MAX_DISCLAIMER_TERM_COUNT; distance += 1) {
+    const term = terms[markerIndex + step * distance];
+    if (!term) break;
+    const [substance] = term.entry.substances ?? [];
+    const isVerb = term.role === 'containsVerb' && isVerbExpected && names.length === 0;
+    // Reading backwards, a comma may lead into the ingredient list.
+    const isListComma = term.role === 'comma' && step === 1 && names.length > 0;
+    if (substance === 'pork' || term.text === 'alkol' || term.text === 'alcohol') names.push(term);
+    else if (!DISCLAIMER_ROLES.has(term.role) && !isVerb && !isListComma) break;
+  }
+  return names;
+}
+
 function listNegatedTerms(terms: readonly Term[], markerIndex: number): Term[] {
   switch (terms[markerIndex]?.role) {
     case 'negationBeforeWord':
@@ -43,9 +69,11 @@ function listNegatedTerms(terms: readonly Term[], markerIndex: number): Term[] {
     case 'negationAfterWord':
       return terms.slice(Math.max(0, markerIndex - 1), markerIndex);
     case 'negationBeforeList':
-      return listNegatedNames(terms, markerIndex, 1);
+      return [...listNegatedNames(terms, markerIndex, 1), ...listDisclaimedNames(terms, markerIndex, 1)];
     case 'negationAfterList':
-      return listNegatedNames(terms, markerIndex, -1);
+      return [...listNegatedNames(terms, markerIndex, -1), ...listDisclaimedNames(terms, markerIndex, -1)];
+    case 'disclaimer':
+      return listDisclaimedNames(terms, markerIndex, 1);
     default:
       return [];
   }

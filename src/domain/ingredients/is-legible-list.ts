@@ -1,10 +1,22 @@
 import { indicatesLanguage, type Term } from './match-terms';
 
 /** Any unrecognised word can be an allergen, so a text with more of them proves no absence. */
-const MIN_RECOGNIZED_WORD_RATIO = 0.8;
+const MIN_RECOGNIZED_WORD_RATIO = 0.85;
 
 /** The replacement character, a letter replaced by `?`, or UTF-8 that was decoded as Latin-1. */
 const ENCODING_DAMAGE = /\ufffd|[a-z]\?[a-z]|[ÃÄÅ][\u0080-\u00bfŸœ‡–]/;
+
+const ITEM_SEPARATORS = new Set<Term['role']>([
+  'comma',
+  'conjunction',
+  'openBracket',
+  'closeBracket',
+  'sentenceEnd',
+]);
+
+function isFood({ role }: Term): boolean {
+  return role === 'ingredient' || role === 'plainFood';
+}
 
 function isCoveredLanguage(terms: readonly Term[]): boolean {
   const words = terms.filter(indicatesLanguage);
@@ -12,14 +24,28 @@ function isCoveredLanguage(terms: readonly Term[]): boolean {
   return recognizedCount >= words.length * MIN_RECOGNIZED_WORD_RATIO;
 }
 
+/** Returns whether some item between two punctuation marks has an unknown word and no known food. */
+function hasUnknownItem(terms: readonly Term[]): boolean {
+  let hasUnknownWord = false;
+  let hasFood = false;
+  for (const term of terms) {
+    if (ITEM_SEPARATORS.has(term.role)) {
+      if (hasUnknownWord && !hasFood) return true;
+      hasUnknownWord = false;
+      hasFood = false;
+    }
+    hasUnknownWord ||= term.role === 'unknownWord' && indicatesLanguage(term);
+    hasFood ||= isFood(term);
+  }
+  return hasUnknownWord && !hasFood;
+}
+
 function namesIngredient(terms: readonly Term[], isInStatement: (term: Term) => boolean): boolean {
   let isInNutritionTable = false;
   return terms.some((term) => {
     if (term.role === 'nutritionHeading') isInNutritionTable = true;
     if (term.role === 'ingredientsHeading') isInNutritionTable = false;
-    return (
-      (term.role === 'ingredient' || term.role === 'plainFood') && !isInNutritionTable && !isInStatement(term)
-    );
+    return isFood(term) && !isInNutritionTable && !isInStatement(term);
   });
 }
 
@@ -32,5 +58,10 @@ export function isLegibleList(
   terms: readonly Term[],
   isInStatement: (term: Term) => boolean,
 ): boolean {
-  return !ENCODING_DAMAGE.test(text) && isCoveredLanguage(terms) && namesIngredient(terms, isInStatement);
+  return (
+    !ENCODING_DAMAGE.test(text) &&
+    isCoveredLanguage(terms) &&
+    !hasUnknownItem(terms) &&
+    namesIngredient(terms, isInStatement)
+  );
 }

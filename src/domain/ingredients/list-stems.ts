@@ -20,6 +20,8 @@ const MIN_STEM_LENGTH = 2;
 
 /** A final k, p or t is voiced before a vowel: fındık, fındığı. */
 const UNVOICED_CONSONANTS: Partial<Record<string, string>> = { g: 'k', b: 'p', d: 't' };
+/** Shorter stems keep their consonant: "edin" is not a form of "et". */
+const MIN_VOICED_STEM_LENGTH = 4;
 
 let turkishSuffixes: Set<string> | undefined;
 
@@ -32,7 +34,8 @@ export function listTurkishStems(word: string): string[] {
     if (!turkishSuffixes.has(word.slice(length))) continue;
     stems.push(word.slice(0, length));
     const consonant = UNVOICED_CONSONANTS[word.charAt(length - 1)];
-    if (consonant && 'iu'.includes(word.charAt(length))) stems.push(word.slice(0, length - 1) + consonant);
+    if (consonant && length >= MIN_VOICED_STEM_LENGTH && 'iu'.includes(word.charAt(length)))
+      stems.push(word.slice(0, length - 1) + consonant);
   }
   return stems;
 }

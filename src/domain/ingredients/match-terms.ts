@@ -17,6 +17,8 @@ export type Term = {
   endIndex: number;
 };
 
+const NAME_ROLES = new Set<Term['role']>(['ingredient', 'plainFood', 'otherWord', 'unknownWord']);
+
 const EMPTY_ENTRY: VocabularyEntry = {};
 const ADDITIVE_ENTRY: VocabularyEntry = { role: 'plainFood' };
 const NEGATING_SUFFIX_ENTRY: VocabularyEntry = { role: 'negationAfterWord' };
@@ -68,6 +70,15 @@ function isForeignHomograph(term: Term, termIndex: number, terms: readonly Term[
   return sameLanguageCount < neighbors.length * MIN_HOMOGRAPH_CONTEXT_RATIO;
 }
 
+export function isName(term: Term | undefined): boolean {
+  return term !== undefined && NAME_ROLES.has(term.role);
+}
+
+function hasOtherMeaning(term: Term, termIndex: number, terms: readonly Term[]): boolean {
+  if (term.entry.isStandaloneOnly) return isName(terms[termIndex - 1]) || isName(terms[termIndex + 1]);
+  return isForeignHomograph(term, termIndex, terms);
+}
+
 /** Groups `tokens` into the longest phrases of the vocabulary, from left to right. */
 export function matchTerms(tokens: readonly Token[]): Term[] {
   const terms: Term[] = [];
@@ -87,6 +98,6 @@ export function matchTerms(tokens: readonly Token[]): Term[] {
     }
   });
   return terms.map((term, termIndex) =>
-    isForeignHomograph(term, termIndex, terms) ? { ...term, role: 'otherWord', entry: EMPTY_ENTRY } : term,
+    hasOtherMeaning(term, termIndex, terms) ? createUnmatchedTerm({ ...term, kind: 'word' }) : term,
   );
 }

@@ -22,7 +22,9 @@ export type WordRole =
   | 'negationBeforeWord'
   | 'negationAfterWord'
   | 'negationBeforeList'
-  | 'negationAfterList';
+  | 'negationAfterList'
+  /** Opens a maker's statement that it uses no pork or alcohol: "hiçbir", "none of". */
+  | 'disclaimer';
 
 export type VocabularyEntry = PhraseLists & {
   /** The default is `ingredient`. */
@@ -32,6 +34,8 @@ export type VocabularyEntry = PhraseLists & {
   usualSubstances?: readonly Substance[];
   /** Substances that depend on an origin that the phrase does not state. */
   possibleSubstances?: readonly Substance[];
+  /** The phrase counts only when no other name is beside it. */
+  isStandaloneOnly?: boolean;
   /** Comma-separated strings that count inside an unknown word: "Vollmilchpulver", "yağsızsüttozu". */
   fragments?: string;
   /** Comma-separated words that count with one wrong, missing or extra letter. */

@@ -1,0 +1,19 @@
+import type { EvidenceCause } from '../ingredients/collect-product-evidence';
+import type { Substance } from '../ingredients/substance';
+
+/** From the most serious to the least. No status means that a food is safe. */
+export const DIET_STATUSES = ['conflict', 'mayContain', 'notVerified', 'noConflictListed'] as const;
+
+export type DietStatus = (typeof DIET_STATUSES)[number];
+
+export type DietReason =
+  | (EvidenceCause & { substance: Substance })
+  /** One of the product's `dietTags`. It speaks for the diet when the status is `noConflictListed`, else against it. */
+  | { kind: 'tag'; tag: string }
+  /** Both figures are per 100 of `unit`. */
+  | { kind: 'sugar'; sugarGrams: number; limitGrams: number; unit: 'g' | 'ml' }
+  /** The ingredient list was read and has no conflict. */
+  | { kind: 'notListed' }
+  | { kind: 'missingIngredients' | 'unreadableIngredients' | 'missingHalalLabel' | 'missingSugar' };
+
+export type DietResult = { status: DietStatus; reason: DietReason };

@@ -1,0 +1,56 @@
+import type { Allergen } from '../product/allergen';
+import { isFoodCategory } from '../product/category';
+import type { ProductRecord } from '../product/product-record';
+import { analyzeIngredients } from './analyze-ingredients';
+import type { Presence, Substance } from './substance';
+
+export type ProductWithIngredients = Pick<
+  ProductRecord,
+  'name' | 'category' | 'allergens' | 'traces' | 'ingredientsText'
+>;
+
+/** `words` are spelled as in the ingredient list or the name. `declared` is the product's own allergen or trace list. */
+export type EvidenceCause = { kind: 'ingredient' | 'name'; words: string } | { kind: 'declared' };
+
+export type ProductEvidence = {
+  /** From the ingredient list, then from the declarations, then from the name. */
+  findings: { substance: Substance; presence: Presence; cause: EvidenceCause }[];
+  /** `unreadable` is another language, a damaged text, or a text that is no ingredient list. */
+  ingredientsStatus: 'verified' | 'missing' | 'unreadable';
+  hasLactoseFreeClaim: boolean;
+};
+
+function listDeclaredFindings(
+  allergens: readonly Allergen[],
+  presence: Presence,
+): ProductEvidence['findings'] {
+  return allergens.map((substance) => ({ substance, presence, cause: { kind: 'declared' } }));
+}
+
+/** Gathers what a product's ingredient list, declarations and name say. No source removes another's finding. */
+export function collectProductEvidence(product: ProductWithIngredients): ProductEvidence {
+  const textAnalysis = analyzeIngredients(product.ingredientsText);
+  const nameAnalysis = analyzeIngredients(product.name);
+  // A legible list supersedes the name, which can describe an imitation or a use: "Köfte harcı".
+  const isNameEvidence = !textAnalysis.isVerified && isFoodCategory(product.category ?? 'other');
+  const listTextFindings = ({ findings }: typeof textAnalysis, kind: 'ingredient' | 'name') =>
+    findings.map(({ words, ...finding }) => ({ ...finding, cause: { kind, words } }));
+  const unverifiedStatus = product.ingredientsText?.trim() ? 'unreadable' : 'missing';
+  return {
+    findings: [
+      ...listTextFindings(textAnalysis, 'ingredient'),
+      ...listDeclaredFindings(product.allergens, 'contains'),
+      ...listDeclaredFindings(product.traces, 'mayContain'),
+      ...(isNameEvidence ? listTextFindings(nameAnalysis, 'name') : []),
+    ],
+    ingredientsStatus: textAnalysis.isVerified ? 'verified' : unverifiedStatus,
+    hasLactoseFreeClaim: textAnalysis.hasLactoseFreeClaim || nameAnalysis.hasLactoseFreeClaim,
+  };
+}
+
+/** Returns the first of `candidates` that is certain, or else the first. */
+export function findStrongest<Candidate extends { presence: Presence }>(
+  candidates: readonly Candidate[],
+): Candidate | undefined {
+  return candidates.find(({ presence }) => presence === 'contains') ?? candidates[0];
+}
