@@ -51,7 +51,7 @@ function parseYear(digits: string): number {
 /** `normalizedText` comes from `normalizeSearchText`. */
 export function parseDateFields(normalizedText: string): ParseResult<DateFields, DateFieldsCause> {
   const words = normalizedText.match(/[a-z]+/g) ?? [];
-  if (!/^[a-z\d][a-z\d ,./-]*$/.test(normalizedText) || words.some((word) => parseMonth(word) === 0)) {
+  if (!/^[a-z\d][a-z\d ',./-]*$/.test(normalizedText) || words.some((word) => parseMonth(word) === 0)) {
     return { isValid: false, cause: 'unrecognized' };
   }
 

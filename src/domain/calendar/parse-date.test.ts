@@ -17,6 +17,7 @@ describe('an expiry date', () => {
     '15.03',
     '15 Mart',
     '15 mar 27',
+    "15 Mart'27",
     '15MAR2027',
     '15\u00a0MART 2027 Pazartesi',
     '15.03.2027 18:19',

@@ -3,8 +3,8 @@ import { getUnitSize } from '../quantity/unit-words';
 const ACRONYMS = ['UHT', 'BBQ', 'XL', 'XXL'];
 const CONJUNCTIONS = ['ve', 'ile', 'and', 'with'];
 
-/** `ö` and `ü` are omitted because German names have them too. */
-const TURKISH_LETTER_PATTERN = /[çğışÇĞİŞ]/;
+/** In upper case only `İ` is evidence, because people also type `KAŞAR PEYNIR`. */
+const TURKISH_LETTER_PATTERN = /[çğışİ]/;
 /** The letters whose other case depends on the language: any `I`, and an `i` that starts a word. */
 const LANGUAGE_DEPENDENT_PATTERN = /I|(?:^|\P{L})i/u;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;

@@ -52,6 +52,7 @@ describe('name and brand', () => {
     ['UHT SÜT 1L', 'UHT Süt 1L'],
     ['incir ve fındık ezmesi', 'İncir ve Fındık Ezmesi'],
     ['ICE TEA', 'ICE TEA'],
+    ['ŞEKERLI SU', 'ŞEKERLI SU'],
     ['nutBar mini', 'nutBar mini'],
     ['Tuz &amp; Sirke  &quot;Acı&quot;', 'Tuz & Sirke "Acı"'],
     ['Gofret\n5&#39;li', "Gofret 5'li"],
@@ -65,13 +66,14 @@ describe('name and brand', () => {
   });
 
   test('the brand is the first entry of the list', () => {
-    expect(parseProduct({ brands: ' ,YAYLABAŞI, Yayla Holding' }).brand).toBe('Yaylabaşı');
+    expect(parseProduct({ brands: ' ,SERİNOLUK, Yayla Holding' }).brand).toBe('Serinoluk');
   });
 });
 
 describe('package size', () => {
   test.each([
     [{ quantity: '1lt' }, 1000, 'ml'],
+    [{ quantity: '1 adet 450 g', product_quantity: 450 }, 450, 'g'],
     [{ quantity: '1.000 g', product_quantity: 1 }, 1000, 'g'],
     [{ quantity: "10'lu L 63-72 g", product_quantity: 72 }, 10, 'pcs'],
     [{ product_quantity: '330', product_quantity_unit: 'ml' }, 330, 'ml'],
@@ -89,6 +91,8 @@ describe('package size', () => {
     { product_quantity: 0 },
     { product_quantity: 1e12 },
     { product_name: '20 g Protein Bar' },
+    { product_name: 'Altın Üçlü' },
+    { product_name: 'C Vitamini 1000 mg' },
   ])('%j has none', (product) => {
     expect(parseProduct(product).packageSize).toBeNull();
   });
@@ -140,6 +144,12 @@ test.each([
   [['en:plant-based-foods-and-beverages'], null],
 ])('the category of %j is %s', (tags, expectedCategory) => {
   expect(parseProduct({ categories_tags: tags }).category).toBe(expectedCategory);
+});
+
+test('the name decides the category of a record without a usable tag', () => {
+  expect(parseProduct({ product_name: 'Beyaz Peynir', categories_tags: ['tr:yöresel'] }).category).toBe(
+    'dairy',
+  );
 });
 
 test('diet tags keep contradictions and omit other labels', () => {

@@ -3,7 +3,7 @@ import type { ProductRecord } from '../product/product-record';
 import { type NovaGroup, NUTRI_SCORE_GRADES } from '../product/scores';
 import { parseProductFields } from './product-fields';
 import { parseAllergens } from './record-allergens';
-import { findCategoryByTags } from './record-category';
+import { parseCategory } from './record-category';
 import { parseDietTags } from './record-diet-tags';
 import { parseBrand, parseName } from './record-names';
 import { parseNutrients } from './record-nutrients';
@@ -11,7 +11,6 @@ import { parsePackageSize } from './record-package-size';
 import { cleanRecordText, truncateText } from './record-text';
 
 const NOVA_GROUPS: NovaGroup[] = [1, 2, 3, 4];
-const MAX_CATEGORY_TAG_COUNT = 100;
 
 /** Reads the `product` object of an Open Food Facts response. It accepts any JSON value and never throws. */
 export function parseProductRecord(barcode: string, product: unknown): ProductRecord {
@@ -23,10 +22,8 @@ export function parseProductRecord(barcode: string, product: unknown): ProductRe
     barcode,
     name,
     brand: parseBrand(fields),
-    category: findCategoryByTags(fields.categories_tags),
-    categoryTags: fields.categories_tags
-      .filter((tag) => tag.length <= MAX_NAME_LENGTH)
-      .slice(0, MAX_CATEGORY_TAG_COUNT),
+    category: parseCategory(fields.categories_tags, name),
+    categoryTags: fields.categories_tags.filter((tag) => tag.length <= MAX_NAME_LENGTH),
     packageSize: parsePackageSize(fields, name),
     nutriScore: NUTRI_SCORE_GRADES.find((grade) => grade === fields.nutriscore_grade.toUpperCase()) ?? null,
     novaGroup: NOVA_GROUPS.find((group) => group === fields.nova_group) ?? null,

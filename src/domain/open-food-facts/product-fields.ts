@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Far above any real list. It bounds the time spent on a corrupt record. */
+const MAX_TAG_COUNT = 500;
+
 // Every field is optional and community-edited, so a value of the wrong type is read as absent.
 
 const textSchema = z.union([z.string().trim(), z.number().transform(String)]).catch('');
@@ -14,7 +17,7 @@ const numberSchema = z.union([z.number(), numericTextSchema]).nullable().catch(n
 
 const tagsSchema = z
   .array(z.unknown())
-  .transform((tags) => tags.filter((tag) => typeof tag === 'string'))
+  .transform((tags) => tags.filter((tag) => typeof tag === 'string').slice(0, MAX_TAG_COUNT))
   .catch([]);
 
 const productFieldsSchema = z.object({

@@ -1,10 +1,53 @@
+import { analyzeIngredients } from '../ingredients/analyze-ingredients';
+import { MAX_INGREDIENTS_LENGTH } from '../limits';
 import { type Allergen, ALLERGENS } from '../product/allergen';
 import { ALLERGEN_TAGS } from './allergen-tags';
 import type { ProductFields } from './product-fields';
+import { cleanRecordText } from './record-text';
 
-/** `traces` omits what the product is known to contain. */
-export function parseAllergens(fields: ProductFields): { allergens: Allergen[]; traces: Allergen[] } {
-  const allergens = ALLERGENS.filter((allergen) => fields.allergens_tags.includes(ALLERGEN_TAGS[allergen]));
-  const traces = ALLERGENS.filter((allergen) => fields.traces_tags.includes(ALLERGEN_TAGS[allergen]));
-  return { allergens, traces: traces.filter((allergen) => !allergens.includes(allergen)) };
+type AllergenLists = { allergens: Allergen[]; traces: Allergen[] };
+
+/** A term that one chunk cuts in two is whole in the next. */
+const CHUNK_OVERLAP_LENGTH = 200;
+
+/** Faulty imports repeat the prefix and join several tags: `en:en-milk-en-nuts`. */
+const LANGUAGE_PREFIX_PATTERN = /(?<=^|[\s:-])(?:[a-z]{2}:|en-)/gi;
+
+/** `analyzeIngredients` stops at the length limit, and trace statements come last, so long text is read in chunks. */
+function analyzeText(text: string): AllergenLists[] {
+  const analyses: AllergenLists[] = [analyzeIngredients(text.slice(0, MAX_INGREDIENTS_LENGTH))];
+  let endIndex = MAX_INGREDIENTS_LENGTH;
+  while (endIndex < text.length) {
+    const startIndex = endIndex - CHUNK_OVERLAP_LENGTH;
+    endIndex = startIndex + MAX_INGREDIENTS_LENGTH;
+    analyses.push(analyzeIngredients(text.slice(startIndex, endIndex)));
+  }
+  return analyses;
+}
+
+/** The service's taxonomy has no Turkish, so a tag that is not canonical (`tr:Süt`) is read as ingredient text. */
+function analyzeTag(tag: string): AllergenLists[] {
+  const allergen = ALLERGENS.find((candidate) => ALLERGEN_TAGS[candidate] === tag);
+  if (allergen) return [{ allergens: [allergen], traces: [] }];
+  return analyzeText(tag.replace(LANGUAGE_PREFIX_PATTERN, ', ').replaceAll('-', ' '));
+}
+
+function convertToTraces({ allergens, traces }: AllergenLists): AllergenLists {
+  return { allergens: [], traces: [...allergens, ...traces] };
+}
+
+/** Combines the tags and the ingredient text in both languages. `traces` omits whatever is in `allergens`. */
+export function parseAllergens(fields: ProductFields): AllergenLists {
+  const ingredientTexts = new Set([fields.ingredients_text_tr, fields.ingredients_text].filter(Boolean));
+  const analyses = [
+    ...fields.allergens_tags.flatMap(analyzeTag),
+    ...fields.traces_tags.flatMap(analyzeTag).map(convertToTraces),
+    ...[...ingredientTexts].map(cleanRecordText).flatMap(analyzeText),
+  ];
+  const contained = new Set(analyses.flatMap(({ allergens }) => allergens));
+  const possible = new Set(analyses.flatMap(({ traces }) => traces));
+  return {
+    allergens: ALLERGENS.filter((allergen) => contained.has(allergen)),
+    traces: ALLERGENS.filter((allergen) => possible.has(allergen) && !contained.has(allergen)),
+  };
 }

@@ -1,3 +1,4 @@
+import { classifyProductName } from '../catalogue/classify-product-name';
 import type { Category } from '../product/category';
 
 /**
@@ -17,7 +18,10 @@ const CATEGORY_RULES: [Category, tags: string[]][] = [
   ['breakfast', ['breakfasts', 'breakfast-cereals', 'sweet-spreads', 'jams', 'honeys', 'molasses']],
   ['breakfast', ['olives', 'tahini', 'halva', 'nut-butters', 'peanut-butters']],
   ['bakery', ['breads', 'flatbreads', 'viennoiseries', 'pie-dough', 'baklava']],
-  ['staples', ['canned-foods', 'pickles', 'soups', 'broths', 'sauces', 'condiments', 'spices']],
+  [
+    'staples',
+    ['canned-foods', 'pickles', 'soups', 'broths', 'tomato-pastes', 'sauces', 'condiments', 'spices'],
+  ],
   ['meat', ['meats-and-their-products', 'meats', 'prepared-meats', 'poultries', 'seafood', 'fishes']],
   ['staples', ['vegetable-oils', 'olive-oils', 'flours', 'pastas', 'noodles', 'rices', 'groats']],
   ['snacks', ['sweet-snacks', 'salty-snacks', 'confectioneries', 'chocolates', 'cakes']],
@@ -29,7 +33,13 @@ const CATEGORY_RULES: [Category, tags: string[]][] = [
   ['produce', ['fresh-fruits', 'fresh-vegetables', 'fruits', 'vegetables', 'potatoes', 'mushrooms']],
 ];
 
-export function findCategoryByTags(categoryTags: string[]): Category | null {
+function findCategoryByTags(categoryTags: string[]): Category | null {
   const recordTags = new Set(categoryTags);
   return CATEGORY_RULES.find(([, tags]) => tags.some((tag) => recordTags.has(`en:${tag}`)))?.[0] ?? null;
+}
+
+/** Most Turkish records have no usable tag, so the name decides for them. */
+export function parseCategory(categoryTags: string[], name: string | null): Category | null {
+  const category = findCategoryByTags(categoryTags) ?? classifyProductName(name ?? '');
+  return category === 'other' ? null : category;
 }

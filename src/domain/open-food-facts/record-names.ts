@@ -5,7 +5,7 @@ import { cleanRecordText, truncateText } from './record-text';
 
 function formatFirstName(candidates: string[]): string | null {
   const name = candidates.map(cleanRecordText).find(Boolean);
-  return name ? truncateText(normalizeNameCase(name.replaceAll('\n', ' ')), MAX_NAME_LENGTH) : null;
+  return name ? normalizeNameCase(truncateText(name.replaceAll('\n', ' '), MAX_NAME_LENGTH)) : null;
 }
 
 /** `product_name` is in the product's main language, whatever language was requested. */

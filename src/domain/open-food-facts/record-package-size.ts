@@ -11,7 +11,7 @@ const SIZE_WORD_COUNTS = [4, 3, 2, 1];
 function parseLeadingPieceCount(quantityText: string): Quantity | null {
   const words = quantityText.split(' ', 2);
   const size = parseQuantity(words.join(' ')) ?? parseQuantity(words[0] ?? '');
-  return size?.unit === 'pcs' ? size : null;
+  return size?.unit === 'pcs' && size.amountMilli > MILLI_PER_UNIT ? size : null;
 }
 
 /** `product_quantity` is the total in grams or millilitres, and its unit field is often absent. */
@@ -26,10 +26,13 @@ function parseNumericSize(fields: ProductFields): Quantity | null {
 
 /** Only the end of `name` is read, because an amount elsewhere can be a claim: `20 g Protein Bar`. */
 function parseTrailingSize(name: string): Quantity | null {
+  // Milligrams are the dose of a supplement.
+  if (/mg$/i.test(name)) return null;
+
   const words = name.split(' ');
   const sizes = SIZE_WORD_COUNTS.map((wordCount) => words.slice(-wordCount).join(' '))
-    // The 2 of `Devam Sütü 2 400 g` is not a thousands group.
-    .filter((sizeText) => !/^\d+ \d/.test(sizeText))
+    // A number word belongs to the name (`Altın Üçlü`), and so does the 2 of `Devam Sütü 2 400 g`.
+    .filter((sizeText) => /^\d/.test(sizeText) && !/^\d+ \d/.test(sizeText))
     .map(parseQuantity);
   return sizes.find(Boolean) ?? null;
 }

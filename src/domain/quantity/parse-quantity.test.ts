@@ -53,6 +53,10 @@ test.each([
   });
 });
 
+test.each(['yarım', '1/2', 'bir buçuk'])('does not read the fraction "%s" as grams', (text) => {
+  expect(parseQuantityInput(text, 'g')).toEqual({ isValid: false, cause: 'missingUnit' });
+});
+
 test('a written unit wins over the default unit', () => {
   expect(parseQuantityInput('2 adet', 'g')).toEqual({
     isValid: true,

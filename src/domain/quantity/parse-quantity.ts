@@ -21,6 +21,7 @@ const ESTIMATED_SIGN_PATTERN = /(?: ?℮| e)$/;
 const PACK_SUFFIX_PATTERN = / ?'? ?l[iu](?: (?:paket|koli|kutu))?$/;
 /** `5 litrelik`, `1 kg'lik`. */
 const SIZE_SUFFIX_PATTERN = /'?l[iu]k$/;
+const FRACTION_PATTERN = /yarim|ceyrek|bucuk|\//;
 const MULTIPLICATION_PATTERN = / ?[x×*] ?/;
 
 function isNumberText(text: string): boolean {
@@ -40,7 +41,9 @@ function parseAmount(numberText: string, { amountMilli, unit }: Quantity): Quant
 /** Reads one number with its unit: `1,5 l`, `yarim kilo`, `15'li`. */
 function parseTerm(text: string, defaultUnit: Unit | null): QuantityResult {
   if (isNumberText(text)) {
-    if (defaultUnit === null) return { isValid: false, cause: 'missingUnit' };
+    // `yarim` alone means half a pack or half a kilo, never half a gram.
+    const needsUnit = defaultUnit !== 'pcs' && FRACTION_PATTERN.test(text);
+    if (defaultUnit === null || needsUnit) return { isValid: false, cause: 'missingUnit' };
     return parseAmount(text, { amountMilli: MILLI_PER_UNIT, unit: defaultUnit });
   }
 
@@ -57,7 +60,7 @@ function parseCompoundAmount(text: string): Quantity | null {
   const [, majorText = '', minorText = ''] = /^(\d+ ?[a-z]+) (\d+ ?[a-z]+)$/.exec(text) ?? [];
   const major = parseTerm(majorText, null);
   const minor = parseTerm(minorText, null);
-  if (!major.isValid || !minor.isValid) return null;
+  if (!major.isValid || !minor.isValid || major.value.unit === 'pcs') return null;
 
   const { amountMilli, unit } = major.value;
   const kiloMilli = 1000 * MILLI_PER_UNIT;
