@@ -3,27 +3,9 @@ import type { GenericFood } from './generic-food';
 import { analyzeName, isNumber, type NameAnalysis, type TermMatch } from './lexicon/analyze-name';
 import { findHeadMatch } from './lexicon/find-head-match';
 import { findTerm, isNoun } from './lexicon/lexicon';
-import { isDistinguishingWord, isVariantWord } from './lexicon/modifier-words';
+import { isDerivedProductHead, isDistinguishingWord, isVariantWord } from './lexicon/modifier-words';
 import { splitWords } from './lexicon/split-words';
 import { hasAdjectiveSuffix } from './lexicon/suffixes';
-
-/** With one of these heads the first noun decides the food: `havuç suyu` is not water. */
-const DERIVED_PRODUCT_HEADS = new Set([
-  ...[
-    'suyu',
-    'sutu',
-    'unu',
-    'eti',
-    'sekeri',
-    'tuzu',
-    'kremasi',
-    'cekirdegi',
-    'yumurtasi',
-    'koftesi',
-    'cigeri',
-  ],
-  ...['kahvesi', 'cayi', 'mamasi', 'salcasi', 'kalemi', 'pedi', 'sungeri', 'eldiveni', 'paspasi', 'kesesi'],
-]);
 
 /** `taze makarna` does not keep like the dry food of the same name. */
 const FRESHNESS_WORDS = ['taze', 'gunluk'];
@@ -34,16 +16,20 @@ function findHeadNoun({ words, matches }: NameAnalysis): TermMatch | null {
   const nouns = matches.filter(({ term }) => isNoun(term));
   const head = findHeadMatch({ words, matches: nouns.filter(({ term }) => term.category === category) });
   // `çilek muz` names the flavours of a product whose own noun is missing.
-  return category === 'produce' && nouns.some(({ term }) => term.food !== head?.term.food) ? null : head;
+  return category === 'produce' && nouns.some(({ term }) => term.food && term.food !== head?.term.food)
+    ? null
+    : head;
 }
 
 /** Prefers the food that the head names together with another word: `Lahana Kırmızı`, `Piliç Izgara Pirzola`. */
 function findMostSpecificFood(head: TermMatch, headPhrase: string, otherWords: string[]): GenericFood | null {
-  for (const word of otherWords) {
-    const food = findTerm(`${word} ${headPhrase}`)?.food;
+  for (const [index, word] of otherWords.entries()) {
+    const term =
+      findTerm(`${word} ${otherWords[index + 1]} ${headPhrase}`) ?? findTerm(`${word} ${headPhrase}`);
+    const food = term?.food;
     if (food?.category === head.term.category) return food;
   }
-  return DERIVED_PRODUCT_HEADS.has(headPhrase) ? null : head.term.food;
+  return isDerivedProductHead(headPhrase) ? null : head.term.food;
 }
 
 function contradictsFood(word: string, food: GenericFood): boolean {
@@ -56,7 +42,7 @@ function contradictsFood(word: string, food: GenericFood): boolean {
 
 /** Whether `word` can follow the head noun without being the head of a product that the lexicon lacks. */
 function isTrailingNoise(word: string): boolean {
-  if (word.length === 1 || isNumber(word) || getUnitSize(word) !== null) return true;
+  if (word.length <= 2 || getUnitSize(word) !== null) return true;
   return isVariantWord(word) || hasAdjectiveSuffix(word) || findTerm(word)?.form === 'base';
 }
 
@@ -77,6 +63,10 @@ export function matchGenericFood(productName: string): GenericFood | null {
 
   const foodWords = new Set(splitWords([food.name, ...food.synonyms].join(' ')));
   const isContradicted = otherWords.some((word) => !foodWords.has(word) && contradictsFood(word, food));
-  const hasUnknownHead = trailingWords.some((word) => !foodWords.has(word) && !isTrailingNoise(word));
+  // After the size a receipt prints the brand, so only the words before it can be the head.
+  const sizeIndex = trailingWords.findIndex(isNumber);
+  const hasUnknownHead = trailingWords
+    .slice(0, sizeIndex === -1 ? undefined : sizeIndex)
+    .some((word) => !foodWords.has(word) && !isTrailingNoise(word));
   return isContradicted || hasUnknownHead ? null : food;
 }

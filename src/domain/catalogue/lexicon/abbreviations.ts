@@ -1,4 +1,10 @@
+import { createLazyGetter } from '../create-lazy-getter';
+import { listGenericFoods } from '../generic-foods';
 import { findTerm } from './lexicon';
+import { isVariantWord } from './modifier-words';
+import { splitWords } from './split-words';
+
+const MIN_TRUNCATED_LENGTH = 5;
 
 /** Receipt abbreviations with a single reading, folded. */
 const ABBREVIATIONS = new Map(
@@ -6,9 +12,7 @@ const ABBREVIATIONS = new Map(
     ayc: 'aycicek',
     aycic: 'aycicek',
     bisk: 'biskuvi',
-    bis: 'biskuvi',
-    biskuv: 'biskuvi',
-    bul: 'bulasik',
+
     bulas: 'bulasik',
     byz: 'beyaz',
     camas: 'camasir',
@@ -30,12 +34,14 @@ const ABBREVIATIONS = new Map(
     mey: 'meyve',
     pey: 'peynir',
     peyn: 'peynir',
+    pir: 'pirinc',
     port: 'portakal',
     samp: 'sampuan',
     suz: 'suzme',
     tem: 'temizleyici',
     tuv: 'tuvalet',
     yog: 'yogurt',
+    yogu: 'yogurt',
     ygl: 'yagli',
     yumus: 'yumusatici',
     zey: 'zeytin',
@@ -65,8 +71,27 @@ function expandInitial(words: string[], index: number): string | undefined {
   return readings?.length === 1 ? readings[0] : undefined;
 }
 
-/** `b peyn` becomes `beyaz peynir`. */
-export function expandAbbreviations(words: string[]): string[] {
-  const expandedWords = words.map((word) => ABBREVIATIONS.get(word) ?? word);
+const getCatalogueWords = createLazyGetter(() =>
+  [...new Set(listGenericFoods().flatMap((food) => splitWords(food.name)))].sort(),
+);
+
+/** Returns the catalogue word that starts with `word`, when all others that do are its inflections. */
+function completeTruncatedWord(word: string): string {
+  if (word.length < MIN_TRUNCATED_LENGTH || findTerm(word) || isVariantWord(word)) return word;
+  const [shortestWord = word, ...otherWords] = getCatalogueWords().filter((candidate) =>
+    candidate.startsWith(word),
+  );
+  return otherWords.every((candidate) => candidate.startsWith(shortestWord)) ? shortestWord : word;
+}
+
+/** `b peyn` becomes `beyaz peynir`. `canBeTruncated` is for a receipt line, which is cut at a fixed width. */
+export function expandAbbreviations(
+  words: string[],
+  { canBeTruncated }: { canBeTruncated: boolean },
+): string[] {
+  const expandedWords = words.map((word, index) => {
+    const isTruncated = canBeTruncated && index === words.length - 1;
+    return ABBREVIATIONS.get(word) ?? (isTruncated ? completeTruncatedWord(word) : word);
+  });
   return expandedWords.map((word, index) => expandInitial(expandedWords, index) ?? word);
 }

@@ -1,33 +1,13 @@
 import { getUnitSize } from '../../quantity/unit-words';
 import { expandAbbreviations } from './abbreviations';
 import { findTerm, MAX_TERM_WORD_COUNT, type Term } from './lexicon';
+import { isDescribingWord } from './modifier-words';
 import { splitWords } from './split-words';
 
 /** `term` spans the words from `startIndex` up to, but not including, `endIndex`. */
 export type TermMatch = { term: Term; startIndex: number; endIndex: number };
 
 export type NameAnalysis = { words: string[]; matches: TermMatch[] };
-
-/** A noun before one of these only describes the product: `limon aromalı`, `çikolata kaplı`. */
-const DESCRIBING_WORDS = new Set([
-  ...[
-    'aromali',
-    'kokulu',
-    'ozlu',
-    'tadinda',
-    'cesnili',
-    'lezzetli',
-    'katkili',
-    'icerikli',
-    'ilaveli',
-    'ilavesiz',
-  ],
-  ...['kapli', 'kaplamali', 'dolgulu', 'parcali', 'parcacikli', 'taneli', 'hediyeli', 'icin', 'icermez'],
-]);
-
-export function isDescribingWord(word: string): boolean {
-  return DESCRIBING_WORDS.has(word);
-}
 
 export function isNumber(word: string): boolean {
   return /^\d/.test(word);
@@ -48,7 +28,9 @@ function findLongestMatch(words: string[], endIndex: number): TermMatch | null {
 
 /** Finds the known terms of a product name, from right to left, because a Turkish compound ends with its head. */
 export function analyzeName(name: string): NameAnalysis {
-  const words = expandAbbreviations(removeSizeUnits(splitWords(name)));
+  const words = expandAbbreviations(removeSizeUnits(splitWords(name)), {
+    canBeTruncated: name === name.toUpperCase(),
+  });
   const matches: TermMatch[] = [];
   let endIndex = words.length;
   while (endIndex > 0) {

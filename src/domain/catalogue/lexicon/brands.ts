@@ -23,7 +23,7 @@ export const BRANDS: Vocabulary = {
   baby: `sleepy, hero, wee`,
   cleaning: `ariel, omo, persil, alo, bingo, rinso, tursil, perwoll, yumoş, vernel, fairy, pril, finish, calgon, ace,
     vanish, kosla, porçöz, asperox, cillit bang, mr muscle, marc, bref, pronto, dixi, ernet, frosch, mintax, vileda, parex,
-    scotch brite, koroplast, glade, air wick, airwick, febreze, raid, solo, papia, familia, sofia, maylo`,
+    scotch brite, koroplast, glade, air wick, airwick, febreze, raid, selpak, solo, papia, familia, sofia, maylo`,
   personalCare: `nivea, dove, rexona, axe, old spice, elidor, pantene, head shoulders, clear, elseve, gliss, blendax, bioxcin,
     syoss, palette, koleston, garnier, l'oreal, maybelline, flormar, golden rose, pastel, neutrogena, bepanthol, arko,
     gillette, derby, permatik, veet, sesu, colgate, signal, sensodyne, ipana, parodontax, oral b, listerine, palmolive,

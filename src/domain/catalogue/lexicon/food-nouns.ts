@@ -23,7 +23,7 @@ export const FOOD_NOUNS: Vocabulary = {
     tavuk suyu, kemik suyu, salata sosu, pizza sosu, koruk ekşisi, riviera, susam yağı, fettuccine, fettucine,
     tagliatelle, fusilli, farfalle, linguine, rigatoni, tortellini, ravioli, gnocchi, spaghetti, ramen, risotto, firik,
     ruşeym, buğday kepeği, soya fasulyesi, meksika fasulyesi, bombay fasulye, kuru domates, doğranmış domates,
-    dolmalık kuru biber, kuru patlıcan, ton balık, sriracha, sauce, ketchup, mayonnaise, mustard, vinegar, flour, soup,
+    dolmalık kuru biber, kuru patlıcan, ton balık, sriracha, wasabi, sauce, ketchup, mayonnaise, mustard, vinegar, flour, soup,
     tuna, olive oil, noodles, lentils, beans`,
   snacks: `bar, draje, krokan, tart, brownie, pralin, trüf, madlen, napoliten, nuga, marshmallow, jelly, toffee, pastil,
     pamuk şeker, sert şeker, meyveli şeker, naneli şeker, aromalı şeker, dolgulu şeker, badem şekeri, cezerye, mısır çerezi,

@@ -13,7 +13,7 @@ export const NON_FOOD_NOUNS: Vocabulary = {
     güve kovucu, sinek kovucu, sinek kovar, haşere ilacı, çubuklu koku, kokulandırıcı, dezenfektan, detergent, cleaner,
     bleach, softener`,
   personalCare: `losyon, serum, peeling, balsam, balm, deo, edt, edp, antiperspirant, vücut spreyi, vücut yağı, vücut sütü,
-    bakım yağı, bakım kremi, saç yağı, saç köpüğü, saç maskesi, saç fırçası, saç toniği, set boya, krem boya, wax,
+    bakım yağı, bakım kremi, saç yağı, saç köpüğü, saç maskesi, saç fırçası, saç toniği, yüz toniği, set boya, krem boya, wax,
     briyantin, tarak, toka, yüz maskesi, kağıt maske, yüz temizleyici, makyaj temizleyici, cilt temizleyici,
     makyaj temizleme mendili, makyaj süngeri, temizleme jeli, temizleme köpüğü, temizleme sütü, temizleme suyu, gül suyu,
     micellar, güneş sütü, güneş yağı, güneş spreyi, güneş koruyucu, güneş sonrası, bronzlaştırıcı, fondöten, kapatıcı, allık,

@@ -18,19 +18,19 @@ export const INGREDIENT_NOUNS: Vocabulary = {
     yer fıstığı, kaju, hurma, karamel, çekirdek, chocolate, almond, hazelnut, peanut, nuts`,
   beverages: `su, kahve, ıhlamur, kuşburnu, papatya, water`,
   frozen: `buz`,
-  cleaning: `sünger, bez, mendil, eldiven`,
+  cleaning: `sünger, bez, mendil, havlu, eldiven`,
   personalCare: `pamuk, krem, jel, jöle, kese, maske, köpük, fırça, boya`,
   other: `kalem`,
 };
 
 /** Words that suggest a category when the name has nothing better. */
 export const HINTS: Vocabulary = {
-  dairy: `yağlı, laktozsuz, probiyotik, kaymaklı, olgunlaştırılmış, inek, keçi, koyun, manda, tulum`,
+  dairy: `yağlı, tam yağ, yarım yağ, laktozsuz, probiyotik, kaymaklı, olgunlaştırılmış, inek, keçi, koyun, manda, tulum`,
   meat: `dana, kuzu, sığır, füme, fileto, but, göğüs, kemikli, kemiksiz, ızgara, şiş, kebap, burger, sote, kasap,
     marine, derisiz, yürek, beyin, kelle`,
   bakery: `mayalı, fırın, kepekli, sandviç, tuzlu, roll`,
   breakfast: `kahvaltılık, kahvaltı, sele, çizik, kalamata, kalibre`,
-  staples: `toz, pilavlık, karışımı, patlayan`,
+  staples: `toz, pilavlık, karışımı`,
   snacks: `fındıklı, fıstıklı, kremalı, karamelli, yulaflı, bitter, çıtır, atıştırmalık, snack, choco`,
   beverages: `gazlı, sıkma, aromalı, zero, shot, pet`,
   cleaning: `çamaşır, bulaşık, temizlik, yüzey, hijyen, yıkama, wc, klozet, tuvalet, kireç, leke, matik, mikrofiber,

@@ -1,0 +1,53 @@
+import { MILLI_PER_UNIT, type Quantity } from '../quantity/quantity';
+import type { GenericFood } from './generic-food';
+
+/** Dilim, su bardağı, çay bardağı, yemek kaşığı, tatlı kaşığı, çay kaşığı and kase. */
+export const KITCHEN_MEASURES = [
+  'slice',
+  'waterGlass',
+  'teaGlass',
+  'tablespoon',
+  'dessertSpoon',
+  'teaspoon',
+  'bowl',
+] as const;
+
+export type KitchenMeasure = (typeof KITCHEN_MEASURES)[number];
+
+/** A generic food or a dish. */
+type MeasurableFood = Pick<GenericFood, 'unit' | 'gramsPerSlice' | 'gramsPerMl'>;
+
+const VOLUMES_ML: Record<Exclude<KitchenMeasure, 'slice'>, number> = {
+  waterGlass: 200,
+  teaGlass: 100,
+  tablespoon: 15,
+  dessertSpoon: 10,
+  teaspoon: 5,
+  bowl: 250,
+};
+
+function createQuantity(amount: number, unit: 'g' | 'ml'): Quantity {
+  return { amountMilli: Math.round(amount * MILLI_PER_UNIT), unit };
+}
+
+/**
+ * Converts `count` level measures to millilitres for a food in `ml`, otherwise to grams.
+ * Returns `null` when the slice weight or the density that it needs is unknown.
+ */
+export function convertKitchenMeasure(
+  measure: KitchenMeasure,
+  count: number,
+  food: MeasurableFood,
+): Quantity | null {
+  if (measure === 'slice')
+    return food.gramsPerSlice === null ? null : createQuantity(count * food.gramsPerSlice, 'g');
+
+  const volumeMl = count * VOLUMES_ML[measure];
+  if (food.unit === 'ml') return createQuantity(volumeMl, 'ml');
+  return food.gramsPerMl === null ? null : createQuantity(volumeMl * food.gramsPerMl, 'g');
+}
+
+/** Returns the measures that can be converted for `food`. */
+export function listKitchenMeasures(food: MeasurableFood): KitchenMeasure[] {
+  return KITCHEN_MEASURES.filter((measure) => convertKitchenMeasure(measure, 1, food) !== null);
+}
