@@ -12,7 +12,7 @@ import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
 import type { NotificationScheduler } from './notification-scheduler';
-import type { ProductDatabase } from './product-database';
+import type { WritableProductDatabase } from './product-database';
 import type { SecretStore } from './secret-store';
 import type { Sharing } from './sharing';
 import type { SpeechRecognizer } from './speech-recognizer';
@@ -34,7 +34,7 @@ export type Services = {
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   notificationScheduler: NotificationScheduler;
-  productDatabase: ProductDatabase;
+  productDatabase: WritableProductDatabase;
   secretStore: SecretStore;
   sharing: Sharing;
   speechRecognizer: SpeechRecognizer;
