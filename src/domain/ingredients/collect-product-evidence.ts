@@ -2,6 +2,7 @@ import type { Allergen } from '../product/allergen';
 import { isFoodCategory } from '../product/category';
 import type { ProductRecord } from '../product/product-record';
 import { analyzeIngredients } from './analyze-ingredients';
+import type { IngredientFinding } from './list-findings';
 import type { Presence, Substance } from './substance';
 
 export type ProductWithIngredients = Pick<
@@ -27,21 +28,28 @@ function listDeclaredFindings(
   return allergens.map((substance) => ({ substance, presence, cause: { kind: 'declared' } }));
 }
 
+function listTextFindings(
+  findings: readonly IngredientFinding[],
+  kind: 'ingredient' | 'name',
+): ProductEvidence['findings'] {
+  return findings.map(({ words, ...finding }) => ({ ...finding, cause: { kind, words } }));
+}
+
 /** Gathers what a product's ingredient list, declarations and name say. No source removes another's finding. */
 export function collectProductEvidence(product: ProductWithIngredients): ProductEvidence {
   const textAnalysis = analyzeIngredients(product.ingredientsText);
   const nameAnalysis = analyzeIngredients(product.name);
-  // A legible list supersedes the name, which can describe an imitation or a use: "Köfte harcı".
-  const isNameEvidence = !textAnalysis.isVerified && isFoodCategory(product.category ?? 'other');
-  const listTextFindings = ({ findings }: typeof textAnalysis, kind: 'ingredient' | 'name') =>
-    findings.map(({ words, ...finding }) => ({ ...finding, cause: { kind, words } }));
+  // Beside a legible list, a name is only a possibility: it can describe an imitation, or the list can be incomplete.
+  const nameFindings = nameAnalysis.findings.map((finding): IngredientFinding =>
+    textAnalysis.isVerified ? { ...finding, presence: 'mayContain' } : finding,
+  );
   const unverifiedStatus = product.ingredientsText?.trim() ? 'unreadable' : 'missing';
   return {
     findings: [
-      ...listTextFindings(textAnalysis, 'ingredient'),
+      ...listTextFindings(textAnalysis.findings, 'ingredient'),
       ...listDeclaredFindings(product.allergens, 'contains'),
       ...listDeclaredFindings(product.traces, 'mayContain'),
-      ...(isNameEvidence ? listTextFindings(nameAnalysis, 'name') : []),
+      ...(isFoodCategory(product.category ?? 'other') ? listTextFindings(nameFindings, 'name') : []),
     ],
     ingredientsStatus: textAnalysis.isVerified ? 'verified' : unverifiedStatus,
     hasLactoseFreeClaim: textAnalysis.hasLactoseFreeClaim || nameAnalysis.hasLactoseFreeClaim,

@@ -8,7 +8,8 @@ export type Language = (typeof LANGUAGES)[number];
 
 /**
  * Comma-separated phrases by language. `|` separates the alternatives for one word.
- * Every word also matches its inflections: `süt` matches "sütlü", but `sütü` does not match "süt".
+ * A word also matches its inflections: `süt` matches "sütlü", but `sütü` does not match "süt".
+ * The first word of a Turkish compound does not inflect: `badem sütü` does not match "bademli sütü".
  */
 export type PhraseLists = Partial<Record<Language, string>>;
 
@@ -64,9 +65,11 @@ export function createPhraseMatcher<Entry extends PhraseLists>(entries: readonly
   return (tokens: readonly Token[], firstIndex: number): PhraseMatch<Entry> | null => {
     index ??= buildIndex(entries);
     let bestPhrase: Phrase<Entry> | null = null;
+    const word = tokens[firstIndex]?.text ?? '';
     for (const language of LANGUAGES) {
-      for (const stem of STEMMERS[language](tokens[firstIndex]?.text ?? '')) {
+      for (const stem of STEMMERS[language](word)) {
         for (const phrase of index[language].get(stem) ?? []) {
+          if (language === 'tr' && phrase.tokenCount > 1 && stem !== word) continue;
           const isBetter: boolean = bestPhrase === null || phrase.rank > bestPhrase.rank;
           if (isBetter && matchesFollowingWords(phrase, tokens, firstIndex)) bestPhrase = phrase;
         }

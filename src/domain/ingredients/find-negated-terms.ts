@@ -17,7 +17,12 @@ const MAX_DISCLAIMER_TERM_COUNT = 20;
  * "inek sütü laktoz içermez" keeps its milk. A comma joins them only when the list is a sentence of its own
  * that cannot be the ingredient list: "yer fıstığı, şeker ve katkı içermez" keeps its peanuts.
  */
-function listNegatedNames(terms: readonly Term[], markerIndex: number, step: 1 | -1): Term[] {
+function listNegatedNames(
+  terms: readonly Term[],
+  markerIndex: number,
+  step: 1 | -1,
+  firstCommaIndex: number,
+): Term[] {
   const names: Term[] = [];
   let nameCountBeforeComma: number | undefined;
   let hasConjunction = false;
@@ -36,7 +41,7 @@ function listNegatedNames(terms: readonly Term[], markerIndex: number, step: 1 |
     }
   }
   const isWholeSentence = (terms[index]?.role ?? 'sentenceEnd') === 'sentenceEnd';
-  const canBeIngredientList = index < 0 && names.some((name) => !name.entry.substances);
+  const canBeIngredientList = index < firstCommaIndex && names.some((name) => !name.entry.substances);
   return isWholeSentence && hasConjunction && !canBeIngredientList
     ? names
     : names.slice(0, nameCountBeforeComma);
@@ -62,16 +67,22 @@ function listDisclaimedNames(terms: readonly Term[], markerIndex: number, step: 
   return names;
 }
 
-function listNegatedTerms(terms: readonly Term[], markerIndex: number): Term[] {
+function listNegatedTerms(terms: readonly Term[], markerIndex: number, firstCommaIndex: number): Term[] {
   switch (terms[markerIndex]?.role) {
     case 'negationBeforeWord':
       return terms.slice(markerIndex + 1, markerIndex + 2);
     case 'negationAfterWord':
       return terms.slice(Math.max(0, markerIndex - 1), markerIndex);
     case 'negationBeforeList':
-      return [...listNegatedNames(terms, markerIndex, 1), ...listDisclaimedNames(terms, markerIndex, 1)];
+      return [
+        ...listNegatedNames(terms, markerIndex, 1, firstCommaIndex),
+        ...listDisclaimedNames(terms, markerIndex, 1),
+      ];
     case 'negationAfterList':
-      return [...listNegatedNames(terms, markerIndex, -1), ...listDisclaimedNames(terms, markerIndex, -1)];
+      return [
+        ...listNegatedNames(terms, markerIndex, -1, firstCommaIndex),
+        ...listDisclaimedNames(terms, markerIndex, -1),
+      ];
     case 'disclaimer':
       return listDisclaimedNames(terms, markerIndex, 1);
     default:
@@ -81,5 +92,6 @@ function listNegatedTerms(terms: readonly Term[], markerIndex: number): Term[] {
 
 /** Returns the terms that the text declares absent. Other mentions of the same substance are unaffected. */
 export function findNegatedTerms(terms: readonly Term[]): Set<Term> {
-  return new Set(terms.flatMap((_term, index) => listNegatedTerms(terms, index)));
+  const firstCommaIndex = terms.findIndex(({ role }) => role === 'comma');
+  return new Set(terms.flatMap((_term, index) => listNegatedTerms(terms, index, firstCommaIndex)));
 }

@@ -61,8 +61,12 @@ export function findTraceTerms(terms: readonly Term[]): Set<Term> {
     if (role === 'traceBeforeList' || role === 'traceBesideList') {
       for (const term of listFollowingTerms(terms, index)) traceTerms.add(term);
     }
-    if (role === 'traceAfterList' || role === 'traceBesideList') {
-      const isHeading = terms[index + 1]?.role === 'colon';
+    // "Fındık eser miktarda içerebilir" has its list before both phrases.
+    const nextRole = terms[index + 1]?.role;
+    const isBeforeVerb =
+      role === 'traceBeforeList' && (nextRole === 'traceAfterList' || nextRole === 'containsVerb');
+    if (role === 'traceAfterList' || role === 'traceBesideList' || isBeforeVerb) {
+      const isHeading = terms[index + (isBeforeVerb ? 2 : 1)]?.role === 'colon';
       const listTerms = isHeading ? listFollowingTerms : listPrecedingTerms;
       for (const term of listTerms(terms, index)) traceTerms.add(term);
     }

@@ -18,6 +18,11 @@ function isFood({ role }: Term): boolean {
   return role === 'ingredient' || role === 'plainFood';
 }
 
+function isTruncated(text: string, terms: readonly Term[]): boolean {
+  const lastBracket = terms.filter(({ role }) => role === 'openBracket' || role === 'closeBracket').at(-1);
+  return lastBracket?.role === 'openBracket' || text.includes('...') || text.includes('…');
+}
+
 function isCoveredLanguage(terms: readonly Term[]): boolean {
   const words = terms.filter(indicatesLanguage);
   const recognizedCount = words.filter(({ language }) => language === 'tr' || language === 'en').length;
@@ -28,13 +33,14 @@ function isCoveredLanguage(terms: readonly Term[]): boolean {
 function hasUnknownItem(terms: readonly Term[]): boolean {
   let hasUnknownWord = false;
   let hasFood = false;
-  for (const term of terms) {
+  for (const [index, term] of terms.entries()) {
     if (ITEM_SEPARATORS.has(term.role)) {
       if (hasUnknownWord && !hasFood) return true;
       hasUnknownWord = false;
       hasFood = false;
     }
-    hasUnknownWord ||= term.role === 'unknownWord' && indicatesLanguage(term);
+    hasUnknownWord ||=
+      term.role === 'unknownWord' && (indicatesLanguage(term) || terms[index + 1]?.role === 'form');
     hasFood ||= isFood(term);
   }
   return hasUnknownWord && !hasFood;
@@ -60,6 +66,7 @@ export function isLegibleList(
 ): boolean {
   return (
     !ENCODING_DAMAGE.test(text) &&
+    !isTruncated(text, terms) &&
     isCoveredLanguage(terms) &&
     !hasUnknownItem(terms) &&
     namesIngredient(terms, isInStatement)

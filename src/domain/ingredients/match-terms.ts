@@ -46,20 +46,22 @@ function readUnlistedWord(token: Token): Term[] {
   if (stemMatch) {
     return [createTerm(token, stemMatch.entry, 'tr'), createTerm(token, NEGATING_SUFFIX_ENTRY, 'tr')];
   }
-  const entries = matchUnknownWord(token.text);
+  const entries = [...new Set(matchUnknownWord(token.text))];
   return entries.length > 0
     ? entries.map((entry) => createTerm(token, entry, null))
     : [createUnmatchedTerm(token)];
 }
 
-/** Shorter words and E numbers are the same in many languages. */
-export function indicatesLanguage(term: Term): boolean {
-  return (term.text.length > 2 || term.text === 'su') && !/\d/.test(term.text);
+/** Latin words of one or two letters and E numbers are the same in many languages. */
+export function indicatesLanguage({ role, text }: Term): boolean {
+  return text.length > 2 ? !/\d/.test(text) : role === 'unknownWord' && /[^a-z]/.test(text);
 }
 
 function isForeignHomograph(term: Term, termIndex: number, terms: readonly Term[]): boolean {
   const language = HOMOGRAPH_LANGUAGES.get(term.text);
-  if (!language) return false;
+  // The foreign meanings are articles, conjunctions and adjectives, which do not end an item.
+  const endsItem = (terms[termIndex + 1]?.role ?? 'comma') === 'comma';
+  if (!language || endsItem) return false;
   const neighbors = terms
     .slice(
       Math.max(0, termIndex - HOMOGRAPH_CONTEXT_TERM_COUNT),

@@ -11,7 +11,7 @@ export type Token = {
 };
 
 // Whatever this pattern omits, such as `_`, `*` and `-`, separates tokens as a space does.
-const TOKEN_PATTERN = /&[a-z]{2,4};|\p{L}[\p{L}\p{M}\p{Cf}]*|\d+(?:[.,]\d{1,2}(?!\d))?|[,;/•:()[\]{}.!\n&]/gu;
+const TOKEN_PATTERN = /\p{L}[\p{L}\p{M}\p{Cf}]*|\d+(?:[.,]\d{1,2}(?!\d))?|[,;/•:()[\]{}.!\n&₂]/gu;
 
 const PUNCTUATION_KINDS = new Map<string, Punctuation>([
   ...[',', ';', '/', '•'].map((mark) => [mark, 'comma'] as const),
@@ -46,8 +46,6 @@ export function tokenizeIngredients(text: string): Token[] {
   let previousWord = '';
 
   matches.forEach(({ 0: part, index: startIndex }, matchIndex) => {
-    const isHtmlEntity = part.length > 1 && part.startsWith('&');
-    if (isHtmlEntity) return;
     const endIndex = startIndex + part.length;
     const kind = PUNCTUATION_KINDS.get(part) ?? (/^\d/.test(part) ? 'number' : 'word');
     const token: Token = { kind, text: foldedParts[matchIndex] ?? '', startIndex, endIndex };

@@ -6,8 +6,8 @@ export const DIET_INGREDIENTS: readonly VocabularyEntry[] = [
     tr: `et, dana, sığır, kuzu, tavuk, piliç, hindi, ördek, bıldırcın, kanatlı, büyükbaş, küçükbaş,
       koyun|keçi|manda|inek|kaz|tavşan|geyik|deve|oğlak|hayvan|av|göğüs|but eti|etleri,
       koyun|kaz|kuyruk|iç|don yağı, içyağı, hayvansal yağ, kıyma, sucuk, salam, sosis, pastırma, jambon,
-      kavurma, köfte, döner, ciğer, karaciğer, işkembe, sakatat, bağırsak, kokoreç, paça, bonfile, antrikot,
-      biftek, pirzola, kuşbaşı, kemik suyu|iliği, şirden, hayvansal maya|rennet,
+      kavurma, köfte, döner, ciğer, karaciğer, işkembe, taşlık, sakatat, bağırsak, kokoreç, paça, bonfile,
+      antrikot, biftek, pirzola, kuşbaşı, kemik suyu|iliği, şirden, hayvansal maya|rennet,
       hayvansal|buzağı peynir mayası, e542, sığır|dana|helal|tavuk jelatin|kolajen,
       jelatin|kolajen ( sığır|dana|helal ), jelatin|kolajen ( sığır|dana|helal kaynaklı|jelatini|sığır )`,
     en: `meat, beef, bovine, veal, lamb, mutton, chicken, poultry, duck, goose, venison,
@@ -25,6 +25,7 @@ export const DIET_INGREDIENTS: readonly VocabularyEntry[] = [
     en: `meat|chicken|beef|bacon flavour|flavor|flavouring|flavoring|flavoured|flavored|seasoning, bouillon,
       broth`,
   },
+  { substances: ['meat'], usualSubstances: ['gluten'], tr: 'şinitzel, şnitzel, içli köfte', en: 'schnitzel' },
   { substances: ['milk'], possibleSubstances: ['meat'], tr: 'peynir mayası' },
   {
     substances: ['pork'],

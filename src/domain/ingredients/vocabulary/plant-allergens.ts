@@ -5,7 +5,7 @@ export const SUBSTITUTES_TR = 'sütü|kreması|yoğurdu|peyniri|irmiği|kepeği|
 export const SUBSTITUTES_EN = 'milk|butter|cream|yogurt|yoghurt|flour|semolina|bran|pasta|noodle|malt';
 
 const NUTS_TR = 'fındık|badem|ceviz|kaju|pekan|pikan|makadamya|makademya|makadamia|antepfıstık|şamfıstık';
-const NUTS_EN = 'nut|hazelnut|almond|walnut|cashew|pecan|pistachio|macadamia|filbert|cobnut|treenut';
+export const NUTS_EN = 'nut|hazelnut|almond|walnut|cashew|pecan|pistachio|macadamia|filbert|cobnut|treenut';
 
 export const PLANT_ALLERGENS: readonly VocabularyEntry[] = [
   {
@@ -27,8 +27,8 @@ export const PLANT_ALLERGENS: readonly VocabularyEntry[] = [
     tr: `un, irmik, kepek, ruşeym, galeta, ekmek, makarna, erişte, şehriye, spagetti, yufka, kadayıf,
       bisküvi, gofret, kraker, kek, kurabiye, mantı, börek, poğaça, pide, lavaş, bazlama, milföy, baklava,
       grissini, kruton, pane harcı, panelenmiş, lazanya, kruvasan, pişmaniye, pizza, çörek, lahmacun,
-      gözleme, penne, muffin, profiterol, pandispanya, revani, güllaç, katmer, kete, peksimet, tost, granola,
-      müsli, kornet, külah, keşkek`,
+      gözleme, penne, muffin, profiterol, pandispanya, revani, tulumba, şekerpare, güllaç, katmer, kete,
+      peksimet, tost, granola, müsli, kornet, külah, keşkek`,
     en: `flour, semolina, bran, bread, breadcrumb, breaded, rusk, crouton, pasta, macaroni, spaghetti,
       noodle, vermicelli, biscuit, wafer, cracker, cookie, cake, pastry, pretzel, croissant, brownie, kadaif,
       kataifi, kadayif, panko, crumb, dough, sourdough, phyllo, filo, shortbread, waffle, pancake, bagel,
@@ -36,7 +36,7 @@ export const PLANT_ALLERGENS: readonly VocabularyEntry[] = [
   },
   {
     substances: ['peanuts'],
-    tr: `yer fıstık, yerfıstık, yer fıstık ${SUBSTITUTES_TR}, yerfıstık ${SUBSTITUTES_TR}, araşit`,
+    tr: `yer fıstık, yerfıstık, yer fıstık ${SUBSTITUTES_TR}, yerfıstığı ${SUBSTITUTES_TR}, araşit`,
     en: `peanut, groundnut, ground|monkey nut, arachis, peanut|groundnut ${SUBSTITUTES_EN}`,
     other: 'arachide, arachidi, cacahuète, cacahuate, amendoim, arahide, سوداني, السوداني',
     fragments: 'yerfıstı, peanut, erdnuss, erdnuß, pinda, jordnöt, jordnød, kikirik, арахис',
