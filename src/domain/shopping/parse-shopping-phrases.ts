@@ -26,37 +26,10 @@ const MAX_AMOUNT_TOKEN_COUNT = 6;
 /** Enough for the longest term or amount, and for a term that starts at its last token. */
 const LOOKAHEAD_TOKEN_COUNT = MAX_AMOUNT_TOKEN_COUNT + MAX_TERM_WORD_COUNT;
 
-/** Conjunctions, and the words of a spoken request that name nothing. */
-const SEPARATORS = new Set([
-  ...[
-    ',',
-    ';',
-    '+',
-    've',
-    'ile',
-    'de',
-    'da',
-    'bir de',
-    'birde',
-    'ayrica',
-    'sonra',
-    'biraz',
-    'birkac',
-    'bir kac',
-  ],
-  ...[
-    'al',
-    'alalim',
-    'alinacak',
-    'alir misin',
-    'almayi unutma',
-    'lazim',
-    'bitti',
-    'ekle',
-    'listeye',
-    'lutfen',
-  ],
-]);
+const CONJUNCTIONS = [',', ';', '+', 've', 'ile', 'de', 'da', 'bir de', 'birde', 'ayrica', 'sonra'];
+const REQUEST_VERBS = ['al', 'alalim', 'alinacak', 'alir misin', 'almayi unutma', 'lazim', 'bitti', 'ekle'];
+const FILLER_WORDS = ['listeye', 'lutfen', 'biraz', 'birkac', 'bir kac'];
+const SEPARATORS = new Set([...CONJUNCTIONS, ...REQUEST_VERBS, ...FILLER_WORDS]);
 
 /** A number before one of these is part of the name: `4 numara bebek bezi`, `yarım yağlı peynir`. */
 const NUMBER_QUALIFIERS = new Set([
@@ -75,7 +48,7 @@ const NUMBER_QUALIFIERS = new Set([
 /** These keep `süt veya ayran` and `süt ya da ayran` one item. */
 const ALTERNATIVE_WORDS = ['veya', 'ya'];
 
-function readConjunction(tokens: Token[]): Reading | null {
+function readSeparator(tokens: Token[]): Reading | null {
   for (const candidate of [tokens.slice(0, 2), tokens.slice(0, 1)]) {
     const key = joinKeys(candidate);
     if (key === 'ya da') return { content: { kind: 'word', key, term: null }, tokenCount: candidate.length };
@@ -145,7 +118,7 @@ function readPhrase(tokens: Token[], index: number, knownNames: KnownNameIndex):
   const knownTokenCount = countKnownNameTokens(tokens, index, knownNames);
   let longest: Reading = { content: { kind: 'noun', key: '', term: null }, tokenCount: knownTokenCount };
   if (isDescribingWord(tokens[index + knownTokenCount]?.key ?? '')) longest.tokenCount = 0;
-  for (const reading of [readConjunction(plainTokens), readAmount(plainTokens), readName(plainTokens)]) {
+  for (const reading of [readSeparator(plainTokens), readAmount(plainTokens), readName(plainTokens)]) {
     if (reading && reading.tokenCount > longest.tokenCount) longest = reading;
   }
   return longest;

@@ -15,7 +15,7 @@ import { HINTS, INGREDIENT_NOUNS, PROCESSING_HINTS } from './weak-words';
  * An `ingredient` is a noun that also names the flavour or scent of other products: `limon`, `çikolata`.
  * A `packagedHint` is a hint that also rules out fresh produce.
  */
-export type TermRole = 'override' | 'product' | 'ingredient' | 'brand' | 'packagedHint' | 'hint';
+type TermRole = 'override' | 'product' | 'ingredient' | 'brand' | 'packagedHint' | 'hint';
 
 export type Term = {
   category: Category;
