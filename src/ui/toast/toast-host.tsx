@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -53,15 +54,13 @@ const TOAST_CONFIG: ToastConfig = { message: renderMessage };
 export function ToastHost() {
   const { sizes, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
-  // The toast stays above two rows of controls: the tab bar and a floating button, or a screen's footer.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  // The toast covers no control: one row of them sits on the keyboard, and two at the bottom of the screen.
   const controlRowHeight = sizes.mainButtonHeight + spacing.xl;
+  const bottomOffset = Math.max(keyboardHeight, insets.bottom + controlRowHeight) + controlRowHeight;
+  // The library's own keyboard handling works only on iOS.
   const toast = (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + 2 * controlRowHeight}
-      keyboardOffset={-controlRowHeight}
-    />
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
   );
 
   // iOS presents sheets above the root view.

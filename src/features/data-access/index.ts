@@ -1,0 +1,11 @@
+export { ConnectionContext, useConnection } from './connection-context';
+export { queryKeys } from './query-keys';
+export { QueryProvider } from './query-provider';
+export { useActiveHome } from './use-active-home';
+export { useExecuteCommand } from './use-execute-command';
+export { useIsOnline } from './use-is-online';
+export { usePermission } from './use-permission';
+export { definePreference, readPreference, usePreference, writePreference } from './use-preference';
+export { invalidateStorageQueries, useStorageQuery } from './use-storage-query';
+export { useToday } from './use-today';
+export { useProductStock } from './use-product-stock';

@@ -1,0 +1,9 @@
+export const queryKeys = {
+  database: ['database'],
+  allStorageQueries: ['storage'],
+  storageQuery: (name: string, parameters: unknown) => ['storage', name, parameters],
+  preference: (key: string) => ['preference', key],
+  productLookup: (barcode: string) => ['productLookup', barcode],
+  /** State that a service reports, such as a permission. */
+  serviceState: (name: string) => ['serviceState', name],
+};

@@ -1,0 +1,35 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { ChoiceChips } from '../../ui/choice-chips';
+import { Box, Text } from '../../ui/primitives';
+import type { FieldBinding } from './form-text-field';
+
+type ChoiceFieldProps<Option> = {
+  label: string;
+  hint?: string;
+  options: readonly Option[];
+  getOptionLabel: (option: Option) => string;
+};
+
+export function ChoiceField<Input extends FieldValues, Output, Option extends string | number>({
+  control,
+  name,
+  hint,
+  ...props
+}: FieldBinding<Input, Output, NoInfer<Option> | null> & ChoiceFieldProps<Option>) {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Box>
+      <Text variant="label">{props.label}</Text>
+      <ChoiceChips<Option> {...props} value={value} onChange={onChange} />
+      {error && (
+        <Text variant="caption" color="danger" role="alert">
+          {error.message}
+        </Text>
+      )}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </Box>
+  );
+}

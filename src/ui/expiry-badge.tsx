@@ -1,0 +1,16 @@
+import type { LocalDate } from '../domain/calendar/local-date';
+import { type Expiry, isExpiringWithin } from '../domain/stock/expiry';
+import { formatExpiry } from '../i18n/format-expiry';
+import { Badge } from './badge';
+import type { Tone } from './theme/tones';
+
+type ExpiryBadgeProps = { expiry: Expiry; today: LocalDate; reminderDays: number };
+
+function getTone({ expiry, today, reminderDays }: ExpiryBadgeProps): Tone {
+  if (expiry.kind === 'useBy' && isExpiringWithin(expiry, 1, today)) return 'danger';
+  return isExpiringWithin(expiry, reminderDays, today) ? 'warning' : 'neutral';
+}
+
+export function ExpiryBadge(props: ExpiryBadgeProps) {
+  return <Badge label={formatExpiry(props.expiry, props.today)} tone={getTone(props)} />;
+}
