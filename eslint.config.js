@@ -9,7 +9,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 
 /** For each directory of src/, the other directories that it may import. */
 const LAYER_DEPENDENCIES = {
-  app: ['features'],
+  app: ['features', 'ui'],
   features: ['commands', 'storage', 'domain', 'services', 'ui', 'i18n'],
   commands: ['storage', 'domain'],
   storage: ['domain'],

@@ -2,6 +2,7 @@ import type { Allergen } from '../domain/product/allergen';
 import type { Category } from '../domain/product/category';
 import type { NutrientName } from '../domain/product/nutrients';
 import type { NutriScoreGrade } from '../domain/product/scores';
+import { formatNumber } from './format-number';
 
 export const categoryNames: Record<Category, string> = {
   produce: 'Meyve ve sebze',
@@ -50,4 +51,9 @@ export const nutrientNames: Record<NutrientName, string> = {
 
 export function formatNutriScore(grade: NutriScoreGrade | null): string {
   return `Nutri-Score ${grade ?? 'bilinmiyor'}`;
+}
+
+/** `61 kcal`, `3,1 g`, `0,12 g` */
+export function formatNutrient(name: NutrientName, value: number): string {
+  return name === 'kcal' ? `${formatNumber(value)} kcal` : `${formatNumber(value, value < 1 ? 2 : 1)} g`;
 }

@@ -1,5 +1,26 @@
-import { Stack } from 'expo-router';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ToastHost } from '../../ui/toast/toast-host';
+import { AppThemeProvider } from '../appearance';
+import { QueryProvider } from '../data-access';
+import { DatabaseGate, ResourceGate } from '../startup';
+import { RootNavigator } from './root-navigator';
+import { ScreenErrorBoundary } from './screen-error-boundary';
 
 export function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <QueryProvider>
+      <KeyboardProvider>
+        <ResourceGate>
+          <AppThemeProvider>
+            <ScreenErrorBoundary>
+              <DatabaseGate>
+                <RootNavigator />
+              </DatabaseGate>
+            </ScreenErrorBoundary>
+            <ToastHost />
+          </AppThemeProvider>
+        </ResourceGate>
+      </KeyboardProvider>
+    </QueryProvider>
+  );
 }

@@ -1,0 +1,1 @@
+export { AddByNameScreen as default } from '../../../features/packages/add-by-name-screen';

@@ -1,0 +1,1 @@
+export { AddPackageScreen as default } from '../../../features/packages/add-package-screen';

@@ -1,0 +1,1 @@
+export { ConsumeScreen as default } from '../../../features/consume/consume-screen';

@@ -1,0 +1,1 @@
+export { EditPackageScreen as default } from '../../../features/packages/edit-package-screen';

@@ -1,0 +1,52 @@
+import { isFoodCategory } from '../product/category';
+import type { Product } from '../product/product';
+import { convertQuantity, MILLI_PER_UNIT } from '../quantity/quantity';
+import type { ConsumptionRequest } from './consumption';
+import { type PackageStock, sumRemainingMilli } from './package-order';
+
+const GLASS_MILLI = 200 * MILLI_PER_UNIT;
+
+type PortionKind = 'usual' | 'piece' | 'glass' | 'half' | 'halfPackage';
+
+export type PresetKind = PortionKind | 'package' | 'all';
+
+export type ConsumptionPreset = { kind: PresetKind; amountMilli: number; request: ConsumptionRequest };
+
+type PresetProduct = Pick<Product, 'unit' | 'gramsPerPiece' | 'category'>;
+
+/** Returns the one-tap amounts, most likely first. `packages` are the active ones, in consumption order. */
+export function listConsumptionPresets(
+  product: PresetProduct,
+  packages: PackageStock[],
+  usualAmountMilli: number | null,
+): ConsumptionPreset[] {
+  const [firstPackage, secondPackage] = packages;
+  if (!firstPackage) return [];
+  const totalMilli = sumRemainingMilli(packages);
+
+  const portions: [PortionKind, number | null][] = [
+    ['usual', usualAmountMilli],
+    [
+      'piece',
+      convertQuantity({ amountMilli: MILLI_PER_UNIT, unit: 'pcs' }, product.unit, product.gramsPerPiece),
+    ],
+    ['glass', product.unit === 'ml' && isFoodCategory(product.category) ? GLASS_MILLI : null],
+    secondPackage
+      ? ['halfPackage', Math.ceil(firstPackage.initialMilli / 2)]
+      : ['half', Math.ceil(totalMilli / 2)],
+  ];
+  const presets: ConsumptionPreset[] = [];
+  for (const [kind, amountMilli] of portions) {
+    if (amountMilli && amountMilli < totalMilli)
+      presets.push({ kind, amountMilli, request: { amountMilli } });
+  }
+
+  if (secondPackage) {
+    presets.push({
+      kind: 'package',
+      amountMilli: firstPackage.remainingMilli,
+      request: { amountMilli: 'all', packageId: firstPackage.id },
+    });
+  }
+  return [...presets, { kind: 'all', amountMilli: totalMilli, request: { amountMilli: 'all' } }];
+}

@@ -1,0 +1,2 @@
+export { CameraScreen } from './camera-screen';
+export { Viewfinder } from './viewfinder';

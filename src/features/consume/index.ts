@@ -1,0 +1,2 @@
+export { ConsumeBar } from './consume-bar';
+export { useQuickConsume } from './use-quick-consume';

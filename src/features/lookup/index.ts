@@ -1,0 +1,2 @@
+export { useBarcodeLookup } from './use-barcode-lookup';
+export { useLookupQueue } from './use-lookup-queue';

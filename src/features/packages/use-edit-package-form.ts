@@ -1,0 +1,63 @@
+import { editPackage } from '../../commands/edit-package';
+import type { LocalDate } from '../../domain/calendar/local-date';
+import type { Product } from '../../domain/product/product';
+import { formatDateInput } from '../../i18n/format-date';
+import { formatMoneyInput } from '../../i18n/format-number';
+import { packageStrings } from '../../i18n/packages';
+import type { Package } from '../../storage/queries/packages';
+import { useExecuteCommand, useToday } from '../data-access';
+import { createQuantityInput, createQuantitySchema, useSheetForm } from '../forms';
+import { createExpiryInput } from './expiry-schema';
+import { createPackageSchema } from './package-schema';
+import { usePastExpiryCheck } from './use-past-expiry-check';
+
+/** Outputs the input of `editPackage`. A remaining amount that was left as it is follows the size. */
+function createEditSchema(stock: Package, product: Product, today: LocalDate) {
+  return createPackageSchema(product, today)
+    .extend({ remaining: createQuantitySchema(product) })
+    .transform(({ size, remaining, ...values }, context) => {
+      const isRemainingEdited = remaining.amountMilli !== stock.remainingMilli;
+      if (isRemainingEdited && remaining.amountMilli > size.amountMilli) {
+        context.addIssue({
+          code: 'custom',
+          path: ['remaining', 'text'],
+          message: packageStrings.remainingAboveSize,
+        });
+      }
+      if (!isRemainingEdited && size.amountMilli <= stock.initialMilli - stock.remainingMilli) {
+        context.addIssue({
+          code: 'custom',
+          path: ['size', 'text'],
+          message: packageStrings.sizeBelowConsumed,
+        });
+      }
+      return {
+        ...values,
+        packageId: stock.id,
+        initialMilli: size.amountMilli,
+        remainingMilli: isRemainingEdited ? remaining.amountMilli : undefined,
+      };
+    });
+}
+
+export function useEditPackageForm(stock: Package, product: Product) {
+  const today = useToday();
+  const executeCommand = useExecuteCommand();
+  const checkExpiry = usePastExpiryCheck();
+
+  return useSheetForm({
+    schema: createEditSchema(stock, product, today),
+    defaultValues: {
+      size: createQuantityInput({ amountMilli: stock.initialMilli, unit: product.unit }),
+      remaining: createQuantityInput({ amountMilli: stock.remainingMilli, unit: product.unit }),
+      expiry: createExpiryInput(stock.expiry),
+      priceKurus: stock.priceKurus === null ? '' : formatMoneyInput(stock.priceKurus),
+      purchasedOn: formatDateInput(stock.purchasedOn),
+    },
+    async saveValues(values) {
+      const isExpiryEdited = values.expiry?.date !== stock.expiry?.date;
+      if (isExpiryEdited && !(await checkExpiry(values.expiry))) return false;
+      return executeCommand(editPackage, values, () => packageStrings.edited).isSaved;
+    },
+  });
+}

@@ -1,0 +1,2 @@
+export { DatabaseGate } from './database-gate';
+export { ResourceGate } from './resource-gate';

@@ -1,0 +1,48 @@
+import type { DateKind } from '../domain/calendar/date-kind';
+
+const RUN_OUT_LABEL = 'Tahmini bitiş';
+const EXPIRY_LABELS: Record<DateKind, string> = {
+  useBy: 'Son kullanma',
+  bestBefore: 'TETT',
+  estimated: 'Tahmini son gün',
+};
+
+export const forecastStrings = {
+  learning: { label: RUN_OUT_LABEL, value: 'Öğreniyor', caption: 'En az 2 kullanım gerekir' },
+  noUsableStock: { label: EXPIRY_LABELS.useBy, value: 'Geçti', caption: 'Tüketmeyin' },
+  runsOut: (date: string, dailyAmount: string) => ({
+    label: RUN_OUT_LABEL,
+    value: date,
+    caption: `Günde ${dailyAmount}`,
+  }),
+  expiresFirst: (kind: DateKind, date: string) => ({
+    label: EXPIRY_LABELS[kind],
+    value: date,
+    caption: 'Bu hızla bir kısmı artar',
+  }),
+};
+
+export const productStrings = {
+  remaining: 'Kalan',
+  outOfStock: 'Bu üründen kilerde yok',
+  packages: 'Paketler',
+  addPackage: 'Paket ekle',
+  packageLabel: (size: string, remaining: string) => `${size} paket, kalan ${remaining}`,
+  purchasedOn: (date: string) => `Alış: ${date}`,
+  consumePackage: 'Bu paketten tüket',
+  deletePackage: { label: 'Paketi sil', description: 'Yanlış eklendiyse; tüketim ya da israf sayılmaz.' },
+  packageDeleted: 'Paket silindi',
+  novaGroups: {
+    1: 'NOVA 1 · az işlenmiş',
+    2: 'NOVA 2 · mutfak malzemesi',
+    3: 'NOVA 3 · işlenmiş',
+    4: 'NOVA 4 · aşırı işlenmiş',
+  },
+  contains: (allergen: string) => `${allergen} içerir`,
+  mayContain: (allergen: string) => `${allergen} içerebilir`,
+  per100: (unit: string) => `100 ${unit} için`,
+  unknown: 'bilinmiyor',
+  nutrientsUnknown: 'Besin değerleri bilinmiyor.',
+  ingredients: 'İçindekiler',
+  attribution: 'Ürün verileri: Open Food Facts (ODbL)',
+};

@@ -1,0 +1,19 @@
+export const startupStrings = {
+  opening: 'Kileriniz açılıyor',
+  recoveryTitle: 'Verileriniz açılamadı',
+  failures: {
+    keyUnavailable:
+      'Şifreleme anahtarı şu an okunamıyor. Hiçbir şey silinmedi. Telefonun kilidini açıp yeniden deneyin.',
+    keyMissing:
+      'Veri dosyası duruyor ama anahtarı bu telefonda yok. Bu, başka bir telefondan aktarımdan sonra olabilir. Hiçbir şey silinmedi.',
+    unreadable: 'Veri dosyası okunamıyor; bozulmuş olabilir. Dosyaya dokunulmadı.',
+    failed: 'Hiçbir şey silinmedi. Telefonda boş yer olduğundan emin olup yeniden deneyin.',
+  },
+  startEmpty: 'Boş bir kilerle başla',
+  startEmptyConfirmation: {
+    title: 'Boş bir kilerle başlansın mı?',
+    message: 'Açılamayan dosya silinmez, telefonunuzda saklanır; ancak içindekileri uygulamada göremezsiniz.',
+    confirmLabel: 'Boş başla',
+    isDestructive: true,
+  },
+};
