@@ -65,6 +65,10 @@ describe('allergens', () => {
     expect(analyzeIngredients('Şeker, fıstık').allergens).toEqual(['peanuts', 'nuts']);
   });
 
+  test('an unnamed cereal may contain gluten', () => {
+    expect(analyzeIngredients('Tam tahıl unu, su').traces).toEqual(['gluten']);
+  });
+
   test('quotes the causing words as they are spelled, without markup', () => {
     expect(analyzeIngredients('İÇME SUYU, _BUĞDAY_ UNU').findings).toEqual([
       { substance: 'gluten', presence: 'contains', words: 'BUĞDAY UNU' },
@@ -119,6 +123,7 @@ describe('look-alikes', () => {
     ['bademli sütün', ['milk', 'nuts']],
     ['hazelnut milk chocolate', ['milk', 'nuts']],
     ['cocoa milk powder', ['milk']],
+    ['süt mısır nişastası şeker', ['milk']],
   ])('%j contains %j', (text, allergens) => {
     expect(analyzeIngredients(text).allergens).toEqual(allergens);
   });

@@ -6,6 +6,7 @@ const DISCLAIMER_ROLES = new Set<Term['role']>([
   'conjunction',
   'otherWord',
   'unknownWord',
+  // "Pork-based ingredients", "domuz kaynaklı bileşenler".
   'ingredientsHeading',
 ]);
 const MAX_DISCLAIMER_TERM_COUNT = 20;
@@ -24,14 +25,15 @@ function listNegatedNames(
   firstCommaIndex: number,
 ): Term[] {
   const names: Term[] = [];
-  let nameCountBeforeComma: number | undefined;
-  let hasConjunction = false;
+  let certainNameCount: number | undefined;
+  const separators: Term['role'][] = [];
   let isNameExpected = true;
   let index = markerIndex + step;
   for (let term = terms[index]; term; term = terms[(index += step)]) {
     if (term.role === 'conjunction' || term.role === 'comma') {
-      if (term.role === 'comma') nameCountBeforeComma ??= names.length;
-      else hasConjunction = true;
+      // Reading backwards, the name after a comma can be the last ingredient: "tuz, süt ve koruyucu içermez".
+      if (term.role === 'comma') certainNameCount ??= step === 1 ? names.length : Math.min(names.length, 1);
+      separators.push(term.role);
       isNameExpected = true;
     } else if (isName(term) && isNameExpected) {
       names.push(term);
@@ -41,10 +43,11 @@ function listNegatedNames(
     }
   }
   const isWholeSentence = (terms[index]?.role ?? 'sentenceEnd') === 'sentenceEnd';
+  const hasFinalConjunction = separators.at(step === 1 ? -1 : 0) === 'conjunction';
   const canBeIngredientList = index < firstCommaIndex && names.some((name) => !name.entry.substances);
-  return isWholeSentence && hasConjunction && !canBeIngredientList
+  return isWholeSentence && hasFinalConjunction && !canBeIngredientList
     ? names
-    : names.slice(0, nameCountBeforeComma);
+    : names.slice(0, certainNameCount);
 }
 
 /**
@@ -72,6 +75,7 @@ function listNegatedTerms(terms: readonly Term[], markerIndex: number, firstComm
     case 'negationBeforeWord':
       return terms.slice(markerIndex + 1, markerIndex + 2);
     case 'negationAfterWord':
+      if (terms[markerIndex - 2]?.role === 'denial' || terms[markerIndex + 1]?.role === 'denial') return [];
       return terms.slice(Math.max(0, markerIndex - 1), markerIndex);
     case 'negationBeforeList':
       return [

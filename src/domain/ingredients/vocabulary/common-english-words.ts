@@ -50,7 +50,7 @@ export const COMMON_ENGLISH_WORDS: readonly VocabularyEntry[] = [
       high, sweet, hot, sour, bitter, dark, white, black, red, green, yellow, brown, liquid, fatty, mass,
       piece, chip, grain, filling, coating, coated, compound, mix, blend, root, leaf, leaves, peel, pulp,
       plant, cow, sheep, goat, starter, mono, beta, ethyl, varying, proportion, amount, content, total,
-      minimum, origin, source, the, with, from, for, are, not, than, less, made, produced, manufactured,
+      minimum, origin, source, the, with, from, for, are, than, less, made, produced, manufactured,
       processed, processes, packed, keep, store, cool, place, away, sunlight, best, before, after, opening,
       date, see, bold, advice, warning, information, weight, suitable, turkey, halal, vegan, vegetarian,
       saturated, carbohydrate, anhydrous, microorganism, cfu, gas, irradiated, blanched, candied, toasted,

@@ -25,14 +25,14 @@ export const LOOK_ALIKES: readonly VocabularyEntry[] = [
   {
     role: 'plainFood',
     tr: `süt asidi|mısır|dikeni, bal kabak,
-      bitkisel|vegan süt|krema|peynir|yoğurt|mayonez|köfte|sucuk|jelatin|kıyma, kakaolu|aromalı krema,
-      kakao|çikolata kreması, şeker alkol, setil|setearil|benzil|stearil|polivinil alkol,
-      şarap|alkol sirkesi, bira|ekmek mayası, un işlem|işleme, un ( ${PLANTS_TR}, çörek ot,
-      makarna|pizza sosu, kuzu kulağı|göbeği, istiridye mantarı, meyve et,
-      mikrobiyal|mikrobiyel|bitkisel rennet, mikrobiyal|mikrobiyel|bitkisel peynir mayası,
-      peynir mayası ( mikrobiyal|mikrobiyel ), amonyum|amonyak|kostik sülfit karamel, sülfit amonyak karamel`,
-    en: `milk thistle|acid, cream of tartar, butter bean, bean curd, cocoa|cacao|chocolate liquor, egg plant,
-      vegan|vegetable milk|cream|cheese|butter|mayonnaise,
+      bitkisel|vegan süt|krema|peynir|yoğurt|mayonez|köfte|sucuk|jelatin|kıyma, beyaz çikolata aroma,
+      şeker alkolü|alkolleri, setil|setearil|benzil|stearil|polivinil alkol, şarap|alkol sirkesi,
+      bira|ekmek mayası, un işlem|işleme, un ( ${PLANTS_TR}, çörek ot, makarna|pizza sosu,
+      kuzu kulağı|göbeği, istiridye mantarı, meyve et, mikrobiyal|mikrobiyel|bitkisel rennet,
+      mikrobiyal|mikrobiyel|bitkisel peynir mayası, peynir mayası ( mikrobiyal|mikrobiyel ),
+      amonyum|amonyak|kostik sülfit karamel, sülfit amonyak karamel`,
+    en: `milk thistle, pasta|pizza sauce, cream of tartar, butter bean, bean curd,
+      cocoa|cacao|chocolate liquor, egg plant, vegan|vegetable milk|cream|cheese|butter|mayonnaise,
       sugar|cetyl|cetearyl|benzyl|stearyl|polyvinyl alcohol, wine|alcohol|sherry vinegar, ginger|root beer,
       beer|bread yeast, flour treatment|improver, flour ( ${PLANTS_EN}, oyster mushroom, crab|custard apple,
       coconut|fruit meat, microbial|vegetable|vegetarian rennet, sulphite|sulfite ammonia caramel,
@@ -40,12 +40,13 @@ export const LOOK_ALIKES: readonly VocabularyEntry[] = [
   },
   // The warning on energy drinks.
   { role: 'otherWord', tr: 'alkol ile karıştırılarak|birlikte|beraber', en: 'together|mixed with alcohol' },
-  // These begin like a plant milk without being one.
+  // These begin like a look-alike without being one.
   { substances: ['nuts', 'milk'], usualSubstances: ['lactose'], en: `${NUTS_EN} milk chocolate` },
   { substances: ['peanuts', 'milk'], usualSubstances: ['lactose'], en: 'peanut milk chocolate' },
   {
     substances: ['milk'],
     usualSubstances: ['lactose'],
+    tr: 'süt mısır nişastası|şurubu|unu|yağı',
     en: `${PLANTS_EN}|${SEEDS_EN} milk chocolate`,
   },
   { substances: ['nuts'], tr: 'cevizli sucuk' },

@@ -31,7 +31,7 @@ export const STATEMENT_WORDS: readonly VocabularyEntry[] = [
     tr: `içermez, içermemektedir, yoktur, yok, bulunmaz, bulunmamaktadır, kullanılmamıştır, kullanılmaz,
       kullanılmamaktadır, ihtiva etmez, eklenmemiştir, katılmamıştır, ilave edilmemiştir`,
   },
-  { role: 'negationAfterWord', tr: 'içermeyen, ilavesiz, katkısız', en: 'free', other: 'frei, vrij' },
+  { role: 'negationAfterWord', tr: 'içermeyen, ilavesiz', en: 'free', other: 'frei, vrij' },
   {
     role: 'negationBeforeList',
     en: 'free from|of, does|do not contain|include, doesn|don t contain, not contain, contain no',
@@ -42,6 +42,7 @@ export const STATEMENT_WORDS: readonly VocabularyEntry[] = [
     en: 'no, non, without',
     other: 'sans, ohne, kein, keine, geen, zonder, sin, senza, sem, bez, без',
   },
+  { role: 'denial', tr: 'değil, garanti', en: 'not, cannot, guarantee, guaranteed' },
   { role: 'disclaimer', tr: 'hiçbir, hiç bir', en: 'none of, neither' },
   {
     role: 'containsVerb',
@@ -74,8 +75,8 @@ export const STATEMENT_WORDS: readonly VocabularyEntry[] = [
     role: 'filler',
     tr: `bu, ürün, ürünümüz, ürünlerimiz, mamullerimiz, mamulümüz, diğer, çeşitli, her türlü, muhteviyatı,
       bir, kesinlikle, ayrıca, ile, de, da, gibi, vb, vs, dahil, içeren, kaynaklı, kökenli, alerjen,
-      allerjen, alerji, uyarı, bilgi, tahıl`,
-    en: 'this, our, it, other, any, also, added, etc, including, containing, allergen, allergy, cereal',
+      allerjen, alerji, uyarı, bilgi`,
+    en: 'this, our, it, other, any, also, added, etc, including, containing, allergen, allergy',
   },
   // These contain a statement word without being a statement.
   {

@@ -23,6 +23,8 @@ export type WordRole =
   | 'negationAfterWord'
   | 'negationBeforeList'
   | 'negationAfterList'
+  /** Cancels the negation beside it: glutensiz "değildir", "not" nut free. */
+  | 'denial'
   /** Opens a maker's statement that it uses no pork or alcohol: "hiçbir", "none of". */
   | 'disclaimer';
 
