@@ -1,4 +1,4 @@
-import type { ExportedFile, FileStorage } from '../../src/services/file-storage';
+import type { ExportedFile, FileStorage, PickedFile } from '../../src/services/file-storage';
 import { concatenateBytes } from './concatenate-bytes';
 
 type MemoryFile = { name: string; bytes: Uint8Array };
@@ -8,6 +8,21 @@ export type FakeFileStorage = FileStorage & {
   setPickedFile(file: MemoryFile | null): void;
   readExport(file: ExportedFile): Uint8Array<ArrayBuffer>;
 };
+
+function openMemoryFile({ name, bytes }: MemoryFile): PickedFile {
+  let isClosed = false;
+  return {
+    name,
+    sizeBytes: bytes.length,
+    async readBytes(offset, byteCount) {
+      if (isClosed) throw new Error(`The picked file "${name}" is closed`);
+      return bytes.slice(offset, offset + byteCount);
+    },
+    close() {
+      isClosed = true;
+    },
+  };
+}
 
 export function createFakeFileStorage(): FakeFileStorage {
   const exportsByUri = new Map<string, Uint8Array<ArrayBuffer>>();
@@ -29,22 +44,7 @@ export function createFakeFileStorage(): FakeFileStorage {
       exportsByUri.set(uri, concatenateBytes(chunks));
       return { ...metadata, uri };
     },
-    async pickFile() {
-      if (!pickedFile) return null;
-      const { name, bytes } = pickedFile;
-      let isClosed = false;
-      return {
-        name,
-        sizeBytes: bytes.length,
-        async readBytes(offset, byteCount) {
-          if (isClosed) throw new Error(`The picked file "${name}" is closed`);
-          return bytes.slice(offset, offset + byteCount);
-        },
-        close() {
-          isClosed = true;
-        },
-      };
-    },
+    pickFile: async () => pickedFile && openMemoryFile(pickedFile),
     deleteTemporaryFiles: () => exportsByUri.clear(),
   };
 }

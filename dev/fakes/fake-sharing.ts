@@ -2,7 +2,7 @@ import type { Sharing } from '../../src/services/sharing';
 import type { FakeFileStorage } from './fake-file-storage';
 import { createObservable, type Observable } from './observable';
 
-export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
+type SharedFile = { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
 
 export type FakeSharing = Sharing & {
   lastSharedText: Observable<string | null>;

@@ -1,4 +1,4 @@
-export type CipherParameters = {
+type CipherParameters = {
   /** 32 bytes. */
   key: Uint8Array;
   /** Authenticated, and not part of the sealed bytes. */

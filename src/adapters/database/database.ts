@@ -8,7 +8,7 @@ import { createConnection } from './create-connection';
 
 // Each database has a random id, which names its file and its key. So no file and no key is ever overwritten.
 //   database/<id>.db           the current database, with its write-ahead log
-//   database-archives/<id>/    a former `database` directory
+//   database-archives/<id>/    holds a former `database` directory
 
 const FILE_EXTENSION = '.db';
 const ID_BYTE_COUNT = 8;
@@ -81,12 +81,14 @@ export function createDatabase(secretStore: SecretStore, crypto: Crypto): Databa
       openPromise = undefined;
       const databaseId = findDatabaseId();
       if (!databaseId) return;
-      getArchiveDirectory().create({ idempotent: true });
-      getCurrentDirectory().moveSync(new Directory(getArchiveDirectory(), databaseId));
+      const archive = new Directory(getArchiveDirectory(), databaseId);
+      archive.create({ intermediates: true, idempotent: true });
+      getCurrentDirectory().moveSync(archive);
     },
     async deleteArchives() {
       for (const archive of listEntries(getArchiveDirectory())) {
-        await secretStore.deleteSecret(getSecretName(archive.name));
+        // An interrupted `archive` leaves a directory with the current database's id.
+        if (archive.name !== findDatabaseId()) await secretStore.deleteSecret(getSecretName(archive.name));
         archive.delete();
       }
     },
