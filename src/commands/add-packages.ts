@@ -41,6 +41,7 @@ export function addPackages(
 ): { productId: string; packageIds: string[] } {
   const { homeId, size, packageCount, expiry, priceKurus, purchasedOn, correction = {} } = input;
   assertIntegerInRange('packageCount', packageCount, 1, MAX_PACKAGE_COUNT);
+  assertIntegerInRange('priceKurus', priceKurus ?? 0, 0);
 
   // Undo keeps the product, its name and its unit, because later packages may depend on them.
   const productContext = excludeFromUndo(context);

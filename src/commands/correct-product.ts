@@ -1,5 +1,5 @@
 import { productCorrections } from '../storage/schema/products';
-import { type RowValues, upsertRow } from '../storage/write-rows';
+import { type RowValues, upsertFields } from '../storage/write-rows';
 import type { CommandContext } from './command';
 
 /** An `undefined` field is left as it is. `null` removes the correction, so that the fetched value applies. */
@@ -11,5 +11,9 @@ export function correctProduct(
   { productId, correction }: { productId: string; correction: ProductCorrection },
 ): void {
   if (Object.values(correction).every((value) => value === undefined)) return;
-  upsertRow(context, productCorrections, productId, correction);
+  const { gramsPerPiece = null } = correction;
+  if (gramsPerPiece !== null && !(Number.isFinite(gramsPerPiece) && gramsPerPiece > 0)) {
+    throw new RangeError(`gramsPerPiece must be a positive number, received ${gramsPerPiece}`);
+  }
+  upsertFields(context, productCorrections, productId, correction);
 }

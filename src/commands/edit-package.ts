@@ -1,3 +1,5 @@
+import { replayStockEvents } from '../domain/stock/replay-stock-events';
+import { listStockEventsSince } from '../storage/queries/stock-events';
 import { packages, stockEvents } from '../storage/schema/stock';
 import type { StockKey } from '../storage/stock-key';
 import { getRow, insertRow, type RowValues, updateRow } from '../storage/write-rows';
@@ -9,13 +11,31 @@ type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey>
   remainingMilli?: number;
 };
 
+/** Reduces the subtractions that no longer fit in the package, which would overflow into other packages. */
+function clampSubtractions(context: CommandContext, packageRow: typeof packages.$inferSelect): void {
+  const events = listStockEventsSince(context.transaction, packageRow, packageRow.createdTimestamp).filter(
+    (event) => event.packageId === packageRow.id,
+  );
+  const movements = replayStockEvents([{ ...packageRow, remainingMilli: packageRow.initialMilli }], events);
+  for (const event of events.filter(({ operation }) => operation === 'subtract')) {
+    const amountMilli = movements.find((movement) => movement.event === event)?.amountMilli ?? 0;
+    updateRow(context, stockEvents, event.id, { amountMilli });
+  }
+}
+
+/** A new size keeps what was consumed, so the remaining amount moves with it, down to 0. */
 export function editPackage(
   context: CommandContext,
   { packageId, remainingMilli, ...values }: EditPackageInput,
 ): void {
-  updateRow(context, packages, packageId, values);
-  const { homeId, productId, initialMilli } = getRow(context.transaction, packages, packageId);
+  const previousRow = getRow(context.transaction, packages, packageId);
+  const { homeId, productId } = previousRow;
+  const initialMilli = values.initialMilli ?? previousRow.initialMilli;
   assertIntegerInRange('initialMilli', initialMilli, 1);
+  assertIntegerInRange('priceKurus', values.priceKurus ?? 0, 0);
+
+  updateRow(context, packages, packageId, values);
+  if (initialMilli < previousRow.initialMilli) clampSubtractions(context, { ...previousRow, initialMilli });
   if (remainingMilli === undefined) return;
 
   assertIntegerInRange('remainingMilli', remainingMilli, 0, initialMilli);

@@ -2,7 +2,7 @@ import { getBarcodeProductId } from '../domain/product/product';
 import type { ProductRecord } from '../domain/product/product-record';
 import { normalizeSearchText } from '../domain/text/normalize-search-text';
 import { products } from '../storage/schema/products';
-import { findRow, insertRow, upsertRow } from '../storage/write-rows';
+import { findRow, upsertRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
 import { saveProductRecord } from './save-product-record';
 
@@ -14,9 +14,11 @@ export type ProductReference =
   | { kind: 'name'; name: string };
 
 function ensureNamedProduct(context: CommandContext, name: string): string {
-  const productId = `name:${normalizeSearchText(name)}`;
-  if (!findRow(context.transaction, products, productId))
-    insertRow(context, products, { id: productId, name });
+  const normalizedName = normalizeSearchText(name);
+  if (normalizedName === '') throw new RangeError('name must not be blank');
+  const productId = `name:${normalizedName}`;
+  const storedRow = findRow(context.transaction, products, productId);
+  upsertRow(context, products, productId, { name: storedRow?.name ?? name });
   return productId;
 }
 

@@ -25,5 +25,5 @@ export function completeLookup(
   { barcode, record }: { barcode: string; record: ProductRecord | null },
 ): void {
   if (record) saveProductRecord(context, record);
-  deleteRow(context, pendingLookups, barcode);
+  if (findRow(context.transaction, pendingLookups, barcode)) deleteRow(context, pendingLookups, barcode);
 }

@@ -1,5 +1,5 @@
-import { findLatestPackage, listActivePackages } from '../storage/queries/packages';
 import { getProduct } from '../storage/queries/products';
+import { findStockStatus } from '../storage/queries/recent-stock';
 import { listAutomaticItems } from '../storage/queries/shopping-items';
 import { shoppingItems } from '../storage/schema/shopping-items';
 import type { StockKey } from '../storage/stock-key';
@@ -10,10 +10,8 @@ import type { CommandContext } from './command';
 export function reconcileAutomaticItem(context: CommandContext, key: StockKey): void {
   const { transaction } = context;
   const automaticItems = listAutomaticItems(transaction, key);
-  const isUsedUp =
-    listActivePackages(transaction, key).length === 0 && findLatestPackage(transaction, key) !== null;
 
-  if (!isUsedUp) {
+  if (findStockStatus(transaction, key) !== 'usedUp') {
     for (const item of automaticItems) deleteRow(context, shoppingItems, item.id);
   } else if (automaticItems.length === 0) {
     const { homeId, productId } = key;

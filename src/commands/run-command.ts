@@ -3,6 +3,7 @@ import type { Connection } from '../storage/connection';
 import { loadDeviceClock } from '../storage/device-clock';
 import { listStockChanges } from '../storage/projection/list-stock-changes';
 import { updateStockProjection } from '../storage/projection/update-stock-projection';
+import { findStockStatus } from '../storage/queries/recent-stock';
 import type { RowChange } from '../storage/write-rows';
 import type { Command, CommandContext } from './command';
 import { reconcileAutomaticItem } from './reconcile-automatic-item';
@@ -30,8 +31,11 @@ export function runCommand<Input, Result>(
 
     const result = command(context, input);
     for (const stockChange of listStockChanges(changes)) {
+      const previousStatus = findStockStatus(transaction, stockChange);
       updateStockProjection(transaction, stockChange);
-      reconcileAutomaticItem(context, stockChange);
+      // While the status stays the same, an automatic item that the user deleted must not return.
+      if (findStockStatus(transaction, stockChange) !== previousStatus)
+        reconcileAutomaticItem(context, stockChange);
     }
     saveClock();
     return { result, changes };

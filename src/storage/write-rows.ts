@@ -118,6 +118,20 @@ export function upsertRow<Table extends MergeableTable>(
   else insertRow(context, table, { ...values, id });
 }
 
+/**
+ * Like `upsertRow`, for a row of independent, optional fields, such as the settings.
+ * Undo restores the fields and keeps the row, to which later commands may have written.
+ */
+export function upsertFields<Table extends MergeableTable>(
+  context: WriteContext,
+  table: Table,
+  id: string,
+  values: RowValues<Table>,
+): void {
+  upsertRow<MergeableTable>(excludeFromUndo(context), table, id, {});
+  updateRow(context, table, id, values);
+}
+
 /** Leaves a tombstone, so that a merge cannot bring the row back. */
 export function deleteRow(context: WriteContext, table: MergeableTable, id: string): void {
   updateRow(context, table, id, { isDeleted: true });

@@ -11,9 +11,13 @@ export type ConsumptionRequest = {
   packageId?: string;
 };
 
-/** Returns the packages that `request` draws from, with the amount taken from each. */
+/**
+ * Returns the packages that `request` draws from, with the amount taken from each.
+ * The result is empty when the chosen package is not in `packages`.
+ */
 export function planConsumption<Stock extends PackageStock>(packages: Stock[], request: ConsumptionRequest) {
   const { amountMilli, packageId } = request;
+  if (packageId !== undefined && !packages.some((stock) => stock.id === packageId)) return [];
   if (amountMilli !== 'all') return allocateAmount(packages, amountMilli, packageId);
 
   const emptiedPackages = packages.filter((stock) => packageId === undefined || stock.id === packageId);

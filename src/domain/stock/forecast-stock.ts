@@ -31,7 +31,7 @@ function countOutOfStockDays({ packages, events }: RecentStock, today: LocalDate
   let lastStockedDate = events.reduce((earliest, { date }) => (date < earliest ? date : earliest), today);
   let dayCount = 0;
   for (const { purchasedOn, endedOn } of packagesByPurchase) {
-    dayCount += Math.max(countDaysBetween(lastStockedDate, purchasedOn) - 1, 0);
+    if (purchasedOn > lastStockedDate) dayCount += countDaysBetween(lastStockedDate, purchasedOn) - 1;
     if (endedOn === null) return dayCount;
     if (endedOn > lastStockedDate) lastStockedDate = endedOn;
   }

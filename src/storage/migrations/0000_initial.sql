@@ -114,7 +114,6 @@ CREATE TABLE `package_balances` (
 );
 --> statement-breakpoint
 CREATE INDEX `package_balances_by_product` ON `package_balances` (`home_id`,`product_id`,`ended_on`);--> statement-breakpoint
-CREATE INDEX `package_balances_by_end` ON `package_balances` (`home_id`,`ended_on`);--> statement-breakpoint
 CREATE TABLE `stock_movements` (
 	`package_id` text NOT NULL,
 	`event_timestamp` text NOT NULL,
@@ -131,7 +130,17 @@ CREATE TABLE `stock_movements` (
 );
 --> statement-breakpoint
 CREATE INDEX `stock_movements_by_product` ON `stock_movements` (`home_id`,`product_id`,`event_timestamp`);--> statement-breakpoint
-CREATE INDEX `stock_movements_by_date` ON `stock_movements` (`home_id`,`kind`,`date`,`product_id`,`action_id`,`amount_milli`);--> statement-breakpoint
+CREATE INDEX `stock_movements_by_date` ON `stock_movements` (`home_id`,`product_id`,`date`);--> statement-breakpoint
+CREATE TABLE `stock_summaries` (
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`status` text NOT NULL,
+	`recent_stock` text NOT NULL,
+	PRIMARY KEY(`home_id`, `product_id`),
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `packages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,

@@ -1,45 +1,13 @@
 import { and, eq, gte, isNull } from 'drizzle-orm';
-import { replayStockEvents } from '../../domain/stock/replay-stock-events';
-import { insertInBatches, matchAnyValue } from '../bulk-statements';
+import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
-import { packages, stockEvents } from '../schema/stock';
+import { listStockEventsSince } from '../queries/stock-events';
+import { packages } from '../schema/stock';
 import { packageBalances, stockMovements } from '../schema/stock-projection';
 import { matchStockKey } from '../stock-key';
 import type { StockChange } from './list-stock-changes';
-
-type Movement = typeof stockMovements.$inferSelect;
-
-function getBalance(
-  { id, homeId, productId, initialMilli }: typeof packages.$inferSelect,
-  lastMovement: Movement | undefined,
-): typeof packageBalances.$inferSelect {
-  const balance = {
-    packageId: id,
-    homeId,
-    productId,
-    remainingMilli: lastMovement?.remainingMilli ?? initialMilli,
-  };
-  if (lastMovement?.remainingMilli !== 0) return { ...balance, status: 'active', endedOn: null };
-  return {
-    ...balance,
-    status: lastMovement.kind === 'discarded' ? 'discarded' : 'finished',
-    endedOn: lastMovement.date,
-  };
-}
-
-function listEventsSince(transaction: Connection, change: StockChange) {
-  return transaction
-    .select()
-    .from(stockEvents)
-    .where(
-      and(
-        matchStockKey(stockEvents, change),
-        gte(stockEvents.createdTimestamp, change.sinceTimestamp),
-        eq(stockEvents.isDeleted, false),
-      ),
-    )
-    .all();
-}
+import { projectStockEvents } from './project-stock-events';
+import { updateStockSummary } from './update-stock-summary';
 
 function deleteMovementsSince(transaction: Connection, change: StockChange) {
   return transaction
@@ -64,14 +32,13 @@ function listActiveOrNewPackages(transaction: Connection, change: StockChange) {
     .all();
 }
 
-function getLastMovements(transaction: Connection, packageIds: string[]): Map<string, Movement> {
-  const movements = transaction
+function listMovements(transaction: Connection, packageIds: string[]) {
+  return transaction
     .select()
     .from(stockMovements)
     .where(matchAnyValue(stockMovements.packageId, packageIds))
     .orderBy(stockMovements.eventTimestamp)
     .all();
-  return new Map(movements.map((movement) => [movement.packageId, movement]));
 }
 
 /**
@@ -80,30 +47,17 @@ function getLastMovements(transaction: Connection, packageIds: string[]): Map<st
  * `MIN_TIMESTAMP` rebuilds the whole stock.
  */
 export function updateStockProjection(transaction: Connection, change: StockChange): void {
-  const events = listEventsSince(transaction, change);
+  const events = listStockEventsSince(transaction, change, change.sinceTimestamp);
   const deletedMovements = deleteMovementsSince(transaction, change);
-  const packageIds = [...events, ...deletedMovements, ...listActiveOrNewPackages(transaction, change)].map(
-    (row) => row.packageId,
-  );
+  const packageReferences = [...events, ...deletedMovements, ...listActiveOrNewPackages(transaction, change)];
+  const packageIds = [...new Set(packageReferences.map((row) => row.packageId))];
   const affectedPackages = transaction
     .select()
     .from(packages)
     .where(and(matchAnyValue(packages.id, packageIds), eq(packages.isDeleted, false)))
     .all();
 
-  const lastMovements = getLastMovements(transaction, packageIds);
-  const packagesBeforeEvents = affectedPackages.map((row) => ({
-    ...row,
-    ...getBalance(row, lastMovements.get(row.id)),
-  }));
-  const movements = replayStockEvents(packagesBeforeEvents, events).map(({ event, ...movement }) => {
-    const { homeId, productId, actionId, kind, date, createdTimestamp } = event;
-    return { ...movement, homeId, productId, actionId, kind, date, eventTimestamp: createdTimestamp };
-  });
-  insertInBatches(transaction, stockMovements, movements);
-
-  for (const movement of movements) lastMovements.set(movement.packageId, movement);
-  const balances = affectedPackages.map((row) => getBalance(row, lastMovements.get(row.id)));
   transaction.delete(packageBalances).where(matchAnyValue(packageBalances.packageId, packageIds)).run();
-  insertInBatches(transaction, packageBalances, balances);
+  projectStockEvents(transaction, affectedPackages, events, listMovements(transaction, packageIds));
+  updateStockSummary(transaction, change);
 }

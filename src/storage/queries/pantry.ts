@@ -1,13 +1,12 @@
-import { and, eq, exists, isNull, notExists, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import { compareExpiries, type Expiry, getMostUrgentExpiry } from '../../domain/stock/expiry';
 import { forecastStock, type StockForecast } from '../../domain/stock/forecast-stock';
 import { sumRemainingMilli } from '../../domain/stock/package-order';
 import { compareTurkishText } from '../../domain/text/compare-text';
-import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { products } from '../schema/products';
-import { packageBalances } from '../schema/stock-projection';
+import { stockSummaries } from '../schema/stock-projection';
 import { STOCK_TABLES } from './packages';
 import { PRODUCT_TABLES, type ProductSummary, selectProductSummaries } from './products';
 import { getRecentStocks } from './recent-stock';
@@ -21,21 +20,28 @@ export type PantryItem = {
   forecast: StockForecast;
 };
 
+function listProductsByStatus(
+  connection: Connection,
+  homeId: string,
+  status: typeof stockSummaries.$inferSelect.status,
+) {
+  return selectProductSummaries(connection)
+    .innerJoin(stockSummaries, eq(stockSummaries.productId, products.id))
+    .where(and(eq(stockSummaries.homeId, homeId), eq(stockSummaries.status, status)))
+    .all();
+}
+
 /** Returns the products in stock, nearest expiry first. */
 export function listPantry(
   connection: Connection,
   { homeId, today }: { homeId: string; today: LocalDate },
 ): PantryItem[] {
   const stocks = getRecentStocks(connection, { homeId, today });
-  const summaries = selectProductSummaries(connection)
-    .where(matchAnyValue(products.id, [...stocks.keys()]))
-    .all();
-
   const items: PantryItem[] = [];
-  for (const product of summaries) {
+  for (const product of listProductsByStatus(connection, homeId, 'inStock')) {
     const stock = stocks.get(product.id);
-    const activePackages = stock?.packages.filter(({ endedOn }) => endedOn === null);
-    if (!stock || !activePackages?.length) continue;
+    if (!stock) continue;
+    const activePackages = stock.packages.filter(({ endedOn }) => endedOn === null);
     items.push({
       product,
       remainingMilli: sumRemainingMilli(activePackages),
@@ -55,16 +61,9 @@ export function listPantry(
 
 /** Returns the products that the home has stocked and no longer has, by name. */
 export function listFinishedProducts(connection: Connection, homeId: string): ProductSummary[] {
-  const selectBalances = (condition?: SQL) =>
-    connection
-      .select({ packageId: packageBalances.packageId })
-      .from(packageBalances)
-      .where(and(eq(packageBalances.homeId, homeId), eq(packageBalances.productId, products.id), condition));
-
-  return selectProductSummaries(connection)
-    .where(and(notExists(selectBalances(isNull(packageBalances.endedOn))), exists(selectBalances())))
-    .all()
-    .sort((left, right) => compareTurkishText(left.name, right.name));
+  return listProductsByStatus(connection, homeId, 'usedUp').sort((left, right) =>
+    compareTurkishText(left.name, right.name),
+  );
 }
 
 export const pantryQuery = defineQuery('pantry', [...PRODUCT_TABLES, ...STOCK_TABLES], listPantry);

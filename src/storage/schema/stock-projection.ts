@@ -1,8 +1,9 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { RecentStock } from '../../domain/stock/forecast-stock';
 import { STOCK_EVENT_KINDS } from '../../domain/stock/replay-stock-events';
 import { createStockKeyColumns } from './stock';
 
-// Both tables are derived from `packages` and `stock_events`. They are never shared or backed up.
+// These tables are derived from `packages` and `stock_events`. They are never shared or backed up.
 
 /** One row for each package that is not deleted. */
 export const packageBalances = sqliteTable(
@@ -15,10 +16,7 @@ export const packageBalances = sqliteTable(
     /** The day on which the package became empty; `null` exactly while it is active. */
     endedOn: text('ended_on'),
   },
-  (table) => [
-    index('package_balances_by_product').on(table.homeId, table.productId, table.endedOn),
-    index('package_balances_by_end').on(table.homeId, table.endedOn),
-  ],
+  (table) => [index('package_balances_by_product').on(table.homeId, table.productId, table.endedOn)],
 );
 
 /** The amount that each event took from each package. */
@@ -37,13 +35,18 @@ export const stockMovements = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.packageId, table.eventTimestamp] }),
     index('stock_movements_by_product').on(table.homeId, table.productId, table.eventTimestamp),
-    index('stock_movements_by_date').on(
-      table.homeId,
-      table.kind,
-      table.date,
-      table.productId,
-      table.actionId,
-      table.amountMilli,
-    ),
+    index('stock_movements_by_date').on(table.homeId, table.productId, table.date),
   ],
+);
+
+/** One row for each product of which a home has a package, so that the pantry reads no row per package or event. */
+export const stockSummaries = sqliteTable(
+  'stock_summaries',
+  {
+    ...createStockKeyColumns(),
+    status: text('status', { enum: ['inStock', 'usedUp'] }).notNull(),
+    /** As of the latest movement. On a later day, some events have left the rate window. */
+    recentStock: text('recent_stock', { mode: 'json' }).$type<RecentStock>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.homeId, table.productId] })],
 );

@@ -1,0 +1,32 @@
+import { buildProductRecord, listRows } from '../../tests/support/stock-builders';
+import { createTestHome } from '../../tests/support/test-database';
+import { products } from '../storage/schema/products';
+import { ensureProduct } from './ensure-product';
+
+let home;
+beforeEach(async () => {
+  home = await createTestHome();
+});
+
+test('names that differ in case and diacritics are one product with the first spelling', () => {
+  home.run(ensureProduct, { kind: 'name', name: 'İncir' });
+  home.run(ensureProduct, { kind: 'name', name: ' INCIR' });
+  expect(listRows(home, products)).toMatchObject([{ name: 'İncir' }]);
+});
+
+test('a barcode refers to the stored record and keeps its values', () => {
+  const record = buildProductRecord();
+  home.run(ensureProduct, { kind: 'record', record });
+  home.run(ensureProduct, { kind: 'barcode', barcode: record.barcode });
+  expect(listRows(home, products)).toMatchObject([record]);
+});
+
+test('restores a named product that was undone', () => {
+  home.undo(home.run(ensureProduct, { kind: 'name', name: 'Ekmek' }));
+  home.run(ensureProduct, { kind: 'name', name: 'Ekmek' });
+  expect(listRows(home, products)).toMatchObject([{ name: 'Ekmek' }]);
+});
+
+test('refuses a blank name', () => {
+  expect(() => home.run(ensureProduct, { kind: 'name', name: ' ' })).toThrow('name must not be blank');
+});
