@@ -8,7 +8,12 @@ const MAX_WORDS_BETWEEN_VALUES = 1;
 const MAX_ROWS_BEFORE_VALUE = 2;
 
 /** A row name with the values that follow it, one for each column. */
-export type Entry = { name: RowName; nameToken: Token; units: ValueUnit[]; values: ValueToken[] };
+export type Entry = {
+  name: RowName;
+  nameToken: Extract<Token, { kind: 'name' }>;
+  units: ValueUnit[];
+  values: ValueToken[];
+};
 
 function isValueOfEntry(value: ValueToken, entry: Entry, wordCount: number): boolean {
   const lastValue = entry.values.at(-1);

@@ -1,3 +1,4 @@
+import { NUTRIENT_NAMES } from '../product/nutrients';
 import type { Entry } from './list-entries';
 import type { Cell } from './read-masses';
 import type { RowName } from './row-names';
@@ -31,15 +32,6 @@ function listTableEntries(entries: Entry[]): Entry[] {
   return tableEntries;
 }
 
-/** Several names without a value, or an energy value beside another name, show that the rows are shifted. */
-export function areRowsMisaligned(entries: Entry[], energyValues: ValueToken[]): boolean {
-  const tableEntries = listTableEntries(entries);
-  return (
-    tableEntries.filter(({ values }) => values.length === 0).length >= 2 ||
-    tableEntries.some(({ values }) => values.some((value) => energyValues.includes(value)))
-  );
-}
-
 /** Returns the rows that are printed in grams. A sub-row implies its parent, whose name may be unreadable. */
 function listGramRows(tableEntries: Entry[]): Cell['entry'][] {
   return tableEntries
@@ -52,13 +44,30 @@ function listGramRows(tableEntries: Entry[]): Cell['entry'][] {
 }
 
 /** Returns the masses in `column`, up to the first word after the values of the last name. */
-function listGramValues(tokens: Token[], lastNameIndex: number, column: Column): ValueToken[] {
+function listGramValues(tokens: Token[], tableEntries: Entry[], column: Column): ValueToken[] {
+  const lastNameIndex = tableEntries.at(-1)?.nameToken.index ?? 0;
   const values: ValueToken[] = [];
   for (const token of tokens) {
     if (token.kind === 'word' && (values.at(-1)?.index ?? 0) > lastNameIndex) break;
     if (token.kind === 'value') values.push(token);
   }
   return values.filter((value) => (value.unit ?? 'g') === 'g' && isInColumn(value, column));
+}
+
+/**
+ * Tells whether names stand beside their neighbors' values. The signs are a unit that does not suit its row,
+ * several names without a value, and a name without a value in a table that has a value for every name.
+ */
+export function areRowsMisaligned(entries: Entry[], tokensAfterEnergy: Token[], column: Column): boolean {
+  const tableEntries = listTableEntries(entries);
+  const hasForeignUnit = tableEntries.some(({ name, values }) => {
+    const unit = selectValue(values, column)?.unit ?? 'g';
+    return unit !== 'g' && name !== 'salt' && NUTRIENT_NAMES.some((nutrientName) => nutrientName === name);
+  });
+  const emptyRowCount = tableEntries.filter(({ values }) => values.length === 0).length;
+  const hasAllValues =
+    listGramValues(tokensAfterEnergy, tableEntries, column).length >= listGramRows(tableEntries).length;
+  return hasForeignUnit || emptyRowCount >= (hasAllValues ? 1 : 2);
 }
 
 function listOmissions<Item>(items: Item[]): Item[][] {
@@ -72,7 +81,7 @@ function listOmissions<Item>(items: Item[]): Item[][] {
 export function pairCellsByOrder(entries: Entry[], tokensAfterEnergy: Token[], column: Column): Cell[][] {
   const tableEntries = listTableEntries(entries);
   const rows = listGramRows(tableEntries);
-  const values = listGramValues(tokensAfterEnergy, tableEntries.at(-1)?.nameToken.index ?? 0, column);
+  const values = listGramValues(tokensAfterEnergy, tableEntries, column);
   const zipCells = (pairedRows: Cell['entry'][], pairedValues: ValueToken[]) =>
     pairedRows.map((entry, index) => ({ entry, value: pairedValues[index] ?? null }));
 

@@ -103,9 +103,17 @@ Tuz             7,1 g
 });
 
 describe('servings', () => {
-  test('converts a table per serving when the weight of the serving is read', () => {
-    expect(parseTable(SERVING_TABLE)).toMatchObject({ kcal: 400, fat: 16, carbs: 56, protein: 8 });
-  });
+  test.each(['1 porsiyon (25 g)', '1 adet (25 g)', "25 g'da", 'Serving size 25g'])(
+    'converts a table headed %j',
+    (heading) => {
+      expect(parseTable(SERVING_TABLE.replace('1 porsiyon (25 g)', heading))).toMatchObject({
+        kcal: 400,
+        fat: 16,
+        carbs: 56,
+        protein: 8,
+      });
+    },
+  );
 
   test('reads nothing from a table per serving without the weight', () => {
     expect(parseTable(SERVING_TABLE.replace(' (25 g)', ''))).toEqual(UNKNOWN_NUTRIENTS);
@@ -130,6 +138,8 @@ describe('notation', () => {
     ['lost diacritics', 'Doymuş yağ', 'Doymus yag'],
     ['a misread letter', 'Karbonhidrat', 'Karbonhldrat'],
     ['a unit read as 9', 'Protein (g)', 'Protein (9)'],
+    ['a parenthesis read as l', 'Tuz (g)', 'Tuzlg) '],
+    ['a thousands separator in kJ', '1934/461 ', '1.934/461'],
     ['a zero read as O', '0,8', 'O,8'],
     ['a space after the decimal comma', '18,4 ', '18, 4'],
   ])('reads %s', (_, printedText, recognizedText) => {
@@ -177,6 +187,11 @@ describe('doubtful values', () => {
 
   test('leaves the masses empty when they contradict the energy', () => {
     expect(parseTable(ENGLISH_TABLE.replace('65.3g', '25.3g'))).toEqual({ ...UNKNOWN_NUTRIENTS, kcal: 461 });
+  });
+
+  test('leaves the masses empty when the rows are shifted and no energy confirms another pairing', () => {
+    const text = '100 g için      18,4 g\nYağ             65,3 g\nKarbonhidrat    7,1 g\nProtein';
+    expect(parseTable(text)).toEqual(UNKNOWN_NUTRIENTS);
   });
 
   test('reads nothing from a recipe', () => {

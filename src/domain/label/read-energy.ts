@@ -20,11 +20,16 @@ export function areEnergiesEqual(firstKcal: number, secondKcal: number): boolean
   return Math.abs(firstKcal - secondKcal) <= 1 + KJ_TOLERANCE_RATIO * secondKcal;
 }
 
+/** No energy is printed with three decimals, so the mark in `1.934` separates thousands. */
+function readNumber({ digits }: ValueToken): number {
+  return Number(digits.replace(/\.(?=\d{3}$)/, ''));
+}
+
 function isEnergyPair(kj: ValueToken, kcal: ValueToken, energyEntry: Entry | undefined): boolean {
   if ((kj.unit ?? 'kj') !== 'kj' || (kcal.unit ?? 'kcal') !== 'kcal') return false;
   // Two masses can have the same ratio by chance, but no mass exceeds 100 g.
-  const canBeMass = Number(kj.digits) <= 100 && !energyEntry?.values.includes(kcal);
-  return !canBeMass && areEnergiesEqual(Number(kj.digits) / KJ_PER_KCAL, Number(kcal.digits));
+  const canBeMass = readNumber(kj) <= 100 && !energyEntry?.values.includes(kcal);
+  return !canBeMass && areEnergiesEqual(readNumber(kj) / KJ_PER_KCAL, readNumber(kcal));
 }
 
 /** A value without a unit is identified by its ratio to a neighbor, as in `1761/420`, or by its row's only unit. */
@@ -36,8 +41,8 @@ function inferUnit(
   if (value.unit !== null) return value.unit;
   if (neighbors.some((kj) => isEnergyPair(kj, value, energyEntry))) return 'kcal';
   if (neighbors.some((kcal) => isEnergyPair(value, kcal, energyEntry))) return 'kj';
-  const [rowUnit = null, ...otherUnits] = energyEntry?.values.includes(value) ? energyEntry.units : [];
-  return otherUnits.length === 0 ? rowUnit : null;
+  if (!energyEntry?.values.includes(value) || energyEntry.units.length > 1) return null;
+  return energyEntry.units[0] ?? energyEntry.nameToken.impliedUnit;
 }
 
 /** `values` are all the values of the table, because the energy values can be recognized apart from their name. */
@@ -49,7 +54,7 @@ export function readEnergy(values: ValueToken[], energyEntry: Entry | undefined,
   });
   const listValues = (unit: ValueUnit, maxValue: number) =>
     values
-      .filter((value, index) => units[index] === unit && Number(value.digits) <= maxValue)
+      .filter((value, index) => units[index] === unit && readNumber(value) <= maxValue)
       .slice(0, columnCount);
   const kcalValues = listValues('kcal', MAX_TABLE_KCAL);
   const kjValues = listValues('kj', MAX_TABLE_KCAL * KJ_PER_KCAL);
@@ -57,8 +62,8 @@ export function readEnergy(values: ValueToken[], energyEntry: Entry | undefined,
   const kcal = selectValue(kcalValues, column);
   const kj = selectValue(kjValues, column);
   return {
-    kcal: kcal && Number(kcal.digits),
-    kcalFromKj: kj && Number(kj.digits) / KJ_PER_KCAL,
+    kcal: kcal && readNumber(kcal),
+    kcalFromKj: kj && readNumber(kj) / KJ_PER_KCAL,
     values: [...kcalValues, ...kjValues],
   };
 }

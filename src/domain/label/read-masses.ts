@@ -14,7 +14,7 @@ function readGrams({ entry, value }: Cell, hasUnitsOnValues: boolean): number | 
   // Where the other values end in `g`, a final 9 on a value without one is that `g`.
   const digits = unit === null && hasUnitsOnValues ? value.digits.replace(/(\d)9$/, '$1') : value.digits;
   // A leading zero shows where a decimal mark was lost: `05` is 0.5.
-  const amount = Number(digits.replace(/^0(\d+)$/, '0.$1'));
+  const amount = Number(digits.replace(/^0(\d\d?)$/, '0.$1'));
   if (unit === 'mg') return amount / 1000;
   // Sodium is printed in g or in mg.
   return unit === 'g' || (unit === null && entry.name !== 'sodium') ? amount : null;

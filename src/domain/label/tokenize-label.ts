@@ -1,4 +1,6 @@
 import type { TextRow } from '../ocr/build-rows';
+import { listMatches } from '../ocr/list-matches';
+import { repairCharacters } from '../ocr/repair-text';
 import type { TextLine } from '../ocr/text-line';
 import { normalizeSearchText } from '../text/normalize-search-text';
 import { findRowName, type RowName } from './row-names';
@@ -6,7 +8,7 @@ import { findRowName, type RowName } from './row-names';
 export type ValueUnit = 'g' | 'mg' | 'µg' | 'ml' | 'kj' | 'kcal';
 
 type TokenContent =
-  | { kind: 'name'; name: RowName }
+  | { kind: 'name'; name: RowName; impliedUnit: ValueUnit | null }
   /** `digits` has a point as its decimal mark. */
   | { kind: 'value'; digits: string; unit: ValueUnit | null }
   /** A unit in a row's name, as in `Yağ (g)`. */
@@ -38,7 +40,7 @@ const PER_100_FORMS = [
 const TOKEN = new RegExp(
   [
     String.raw`(?<per100>${PER_100_FORMS.join('|')})(?![a-z\d])`,
-    String.raw`per ?(?<englishSize>${NUMBER}) ?(?:g|ml)\b|(?<turkishSize>${NUMBER}) ?(?:gr?|ml) ?icin`,
+    String.raw`per ?(?<englishSize>${NUMBER}) ?(?:g|ml)\b|(?<turkishSize>${NUMBER}) ?(?:gr?|ml)['’ ]{0,2}(?:icin|d[ae]\b)`,
     String.raw`\( ?(?<misreadGram>[9q]) ?\)`,
     String.raw`(?<number>\d+(?:[.,]\d+)?)(?: ?(?<unit>k[a-z1]{0,3}|cal|[mμu]g|mcg|ml|gr?|9(?![.,]\d| ?g))(?![a-z\d]))?`,
     String.raw`(?<word>[a-z][a-z\d]*)`,
@@ -54,7 +56,7 @@ const UNIT_PATTERNS: [RegExp, ValueUnit][] = [
   [/^k[jil1]$/, 'kj'],
   [/^(?:k[ceo]a[li1]?|cal)$/, 'kcal'],
 ];
-const SERVING_WORD = /^(?:porsiyon|portion|serving|serve$|servis)/;
+const SERVING_WORD = /^(?:porsiyon|portion|serving|servis|adet|dilim|barda[kg]|(?:serve|per|each)$)/;
 const ZERO_WORD = /^(?:nil|trace)$/;
 /** Oil and sugar can have `100 g` as a value. */
 const PURE_NUTRIENTS: RowName[] = ['fat', 'carbs', 'sugar'];
@@ -63,12 +65,13 @@ function findUnit(text: string): ValueUnit | null {
   return UNIT_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
 }
 
-/** Repairs `O` read for `0` and misread decimal marks, and blanks the percentages in place. */
+/** Repairs misread zeros, decimal marks and `(g)`, and replaces each percentage with as many spaces. */
 function cleanText(text: string): string {
-  return normalizeSearchText(text)
+  return normalizeSearchText(repairCharacters(text))
     .replace(/\bo(?=[.,]\d| ?g\b)|(?<=\d[.,])o/g, '0')
     .replace(/(\d[.,]) (\d{1,2} ?(?:g\b|$))/g, '$1$2')
     .replace(/(\d)[:;'·](\d{1,2} ?g\b)/g, '$1.$2')
+    .replace(/(?<=[a-z])[li1][g9]\)/g, '(g)')
     .replace(PERCENTAGE, (percentage) => ' '.repeat(percentage.length));
 }
 
@@ -78,7 +81,8 @@ function classifyWord(word: string): TokenContent {
   const unit = findUnit(word);
   if (unit) return { kind: 'unit', unit };
   const name = findRowName(word);
-  return name ? { kind: 'name', name } : { kind: 'word' };
+  if (!name) return { kind: 'word' };
+  return { kind: 'name', name, impliedUnit: /^[ck]alori/.test(word) ? 'kcal' : null };
 }
 
 function classifyMatch(groups: Record<string, string | undefined>, previousToken?: Token): TokenContent {
@@ -106,7 +110,7 @@ export function tokenizeLabel(rows: TextRow[]): Token[] {
     for (const line of row) {
       const text = cleanText(line.text);
       const lineStartIndex = tokens.length;
-      for (const match of text.matchAll(TOKEN)) {
+      for (const match of listMatches(text, TOKEN)) {
         tokens.push({
           ...classifyMatch(match.groups ?? {}, tokens.at(-1)),
           index: tokens.length,

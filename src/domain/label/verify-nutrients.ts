@@ -22,22 +22,28 @@ function clearNutrients(nutrients: Nutrients, names: readonly NutrientName[]): N
   return createNutrients((name) => (names.includes(name) ? null : nutrients[name]));
 }
 
-/** Returns the fewest whole numbers that make the energy agree when each is divided by 10. */
+/**
+ * Returns the fewest whole numbers that make the energy agree when each is divided by 10, and the sub-rows that
+ * then exceed their row. Returns `null` when no such division makes the energy agree.
+ */
 function findLostDecimalMarks(masses: Nutrients, kcal: number | null): NutrientName[] | null {
   let subsets: NutrientName[][] = [[]];
   for (const name of ENERGY_NUTRIENTS) {
     const grams = masses[name] ?? 0;
-    if (Number.isInteger(grams) && grams > 10)
+    if (Number.isInteger(grams) && grams >= 10)
       subsets = subsets.flatMap((subset) => [subset, [...subset, name]]);
   }
   const divideByTen = (names: NutrientName[]) =>
     createNutrients((name) => (names.includes(name) ? (masses[name] ?? 0) / 10 : masses[name]));
   subsets.sort((first, second) => first.length - second.length);
-  return subsets.find((names) => isConfirmedByEnergy(divideByTen(names), kcal)) ?? null;
+  const names = subsets.find((subset) => isConfirmedByEnergy(divideByTen(subset), kcal));
+  if (!names) return null;
+  return [...names, ...findImpossibleNutrients(divideByTen(names)).map(({ nutrient }) => nutrient)];
 }
 
 /** An unread macronutrient can explain too little energy, but not too much. */
-function contradictsEnergy(masses: Nutrients, kcal: number): boolean {
+function contradictsEnergy(masses: Nutrients, kcal: number | null): boolean {
+  if (kcal === null) return false;
   const { fat, carbs, protein } = masses;
   const mismatch = findEnergyMismatch({
     ...masses,
@@ -56,10 +62,11 @@ export function crossCheckNutrients(masses: Nutrients, { kcal, kcalFromKj }: Ene
     (hasBothUnits && areEnergiesEqual(kcalFromKj, kcal)) || isConfirmedByEnergy(masses, kcal);
   const trustedKcal = hasBothUnits && !isKcalConfirmed ? null : kcal;
   const referenceKcal = trustedKcal ?? kcalFromKj;
-  if (referenceKcal === null) return masses;
 
   const misreadNames = findLostDecimalMarks(masses, referenceKcal);
-  if (misreadNames === null && contradictsEnergy(masses, referenceKcal)) {
+  const isContradicted =
+    contradictsEnergy(masses, referenceKcal) || findImpossibleNutrients(masses).length > 0;
+  if (misreadNames === null && isContradicted) {
     // The rows may be paired with their neighbors' values, so no mass is kept.
     return { ...UNKNOWN_NUTRIENTS, kcal: isKcalConfirmed ? kcal : null };
   }

@@ -1,20 +1,24 @@
+import { listMatches } from '../ocr/list-matches';
 import { DIGIT_OR_LOOK_ALIKE, repairDigits } from '../ocr/repair-text';
 
-/** Cash registers print a star before each amount, and these are read for it. */
-const STAR = '[*#¥+•米★]';
+/** The star that cash registers print before each amount, its misreadings, and the lira sign. */
+const STAR = '[*#¥+•米★₺]';
 const MISREAD_AMOUNT = new RegExp(
   String.raw`(?<=${STAR}|^| )(?=\S{0,4}\d)${DIGIT_OR_LOOK_ALIKE}{1,4}[.,]${DIGIT_OR_LOOK_ALIKE}{2}(?= ?TL|  |$)`,
   'gi',
 );
 
 const LIRA = String.raw`\d{1,3}(?:[.,] ?\d{3}){1,2}|\d{1,7}`;
+const STAR_AND_SIGN = `(?<prefix>(?:(?:- ?)?(?:${STAR}|×|(?<![a-z])x) ?)?-?)`;
+/** Not a VAT rate, and not the end of a date or of a longer number. */
+const NUMBER = String.raw`(?<![\d%]|\d[.,/:])(?<lira>${LIRA}) {0,2}[.,] ?(?<kurus>\d\d)`;
+/** After a star, or as the whole last line of a row, a number can only be a price. */
+const PRICE_POSITION = String.raw`(?<=(?:[*¥米]|  x)-?|  (?=\d+[.,]\d$))`;
+/** A space can replace a separator (`1 800 00`), and a final 0 can be missing (`24,5`). */
+const LOOSE_NUMBER = String.raw`(?<looseLira>\d{1,3} \d{3}|${LIRA})(?: {0,2}[.,:;] ?| {1,2}(?=\d\d))(?<looseKurus>\d\d?)`;
+const TRAILING_SIGN = String.raw`(?!\d|[.,/:]\d)(?<suffix>-(?![a-z\d]))?`;
 const AMOUNT = new RegExp(
-  String.raw`(?<prefix>(?:- ?)?(?:${STAR}|×|(?<![a-z])x)? ?-?)` +
-    '(?:' +
-    // Where a number can only be a price, a space can replace a separator and a final 0 can be missing: `*1 800 00`.
-    String.raw`(?<=(?:[*¥米]|  x)-?|  (?=\d+[.,]\d$))(?<looseLira>\d{1,3} \d{3}|${LIRA})(?: {0,2}[.,:;] ?| {1,2}(?=\d\d))(?<looseKurus>\d\d?)|` +
-    String.raw`(?<![\d%]|\d[.,/:])(?<lira>${LIRA}) {0,2}[.,] ?(?<kurus>\d\d)` +
-    String.raw`)(?!\d|[.,/:]\d)(?<suffix>-(?![a-z\d]))?`,
+  `${STAR_AND_SIGN}(?:${PRICE_POSITION}${LOOSE_NUMBER}|${NUMBER})${TRAILING_SIGN}`,
   'gi',
 );
 /** Two spaces separate the recognized lines of a row. The lira sign is read as any one character. */
@@ -31,7 +35,7 @@ export type Amount = {
 
 export function findAmounts(rowText: string): Amount[] {
   const text = rowText.replace(MISREAD_AMOUNT, repairDigits);
-  return [...text.matchAll(AMOUNT)].map((match) => {
+  return listMatches(text, AMOUNT).map((match) => {
     const {
       prefix = '',
       suffix,

@@ -18,6 +18,8 @@ const MISREAD_VAT_RATE = new RegExp(
   'i',
 );
 const VAT_RATE_ROW = new RegExp(`^[%xz] ?${VAT_DIGITS}$`, 'i');
+/** A thousands separator that was read as a space. In other rows, the first number can be a VAT rate. */
+const SPACE_IN_TOTAL = /(?<=(?:toplam|tutar)[: ]{1,3}\d{1,3}) (?=\d{3}[.,])/i;
 /** A barcode or stock code, with the row number that an invoice prints before it. */
 const LEADING_CODE = /^(?:\S{1,3} )?\S{0,4}\d{6,}#?/;
 
@@ -62,12 +64,13 @@ function readRow(text: string): ReceiptRow {
   const label = remainingText.slice(0, price?.startIndex).trimEnd();
   const { nameText, vatPercent } = splitVatRate(label);
   const labelKind = findLabelKind(nameText);
+  const hasPrintedVatRate = vatPercent !== null && label.includes('%');
   return {
     text,
     foldedText: normalizeSearchText(text),
     name: cleanName(nameText),
     // A VAT rate marks an item, even one named `TOP` or `OYUN KARTI`.
-    labelKind: vatPercent === null || labelKind === 'vatTotal' ? labelKind : null,
+    labelKind: hasPrintedVatRate && labelKind !== 'vatTotal' ? null : labelKind,
     priceKurus: price?.kurus ?? null,
     hasStar: price?.hasStar ?? false,
     amountsKurus: amounts.map(({ kurus }) => kurus),
@@ -93,5 +96,5 @@ export function readRows(lines: readonly TextLine[]): ReceiptRow[] {
       .replace(/\s{2,}|\t/g, LINE_SEPARATOR)
       .slice(0, MAX_ROW_LENGTH);
   });
-  return joinVatRateRows(texts).map(readRow);
+  return joinVatRateRows(texts).map((text) => readRow(text.replace(SPACE_IN_TOTAL, '')));
 }
