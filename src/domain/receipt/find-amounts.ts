@@ -24,7 +24,7 @@ const AMOUNT = new RegExp(
 /** Two spaces separate the recognized lines of a row. The lira sign is read as any one character. */
 const END_OF_LINE = /^(?: ?(?:T[LI1]\.?|TRY|\D))?(?: {2}|$)/i;
 
-export type Amount = {
+type Amount = {
   /** Negative when a minus sign is printed before or after the number. */
   kurus: number;
   startIndex: number;
