@@ -28,6 +28,7 @@ export const consumeStrings = {
   presets,
   amount: 'Miktar',
   remaining: (amount: string) => `Kalan: ${amount}`,
+  presetAmounts: 'Hazır miktarlar',
   otherAmount: 'Diğer',
   outcome: 'Ne oldu?',
   changeOutcome: (outcome: ConsumptionOutcome) => `${outcomes[outcome].label}: değiştir`,

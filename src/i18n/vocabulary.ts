@@ -1,25 +1,9 @@
 import type { Allergen } from '../domain/product/allergen';
-import type { Category } from '../domain/product/category';
 import type { NutrientName } from '../domain/product/nutrients';
 import type { NutriScoreGrade } from '../domain/product/scores';
 import { formatNumber } from './format-number';
 
-export const categoryNames: Record<Category, string> = {
-  produce: 'Meyve ve sebze',
-  dairy: 'Süt ürünleri ve yumurta',
-  meat: 'Et, balık ve şarküteri',
-  bakery: 'Ekmek ve unlu mamuller',
-  breakfast: 'Kahvaltılık',
-  staples: 'Temel gıda',
-  snacks: 'Atıştırmalık',
-  beverages: 'İçecek',
-  frozen: 'Dondurulmuş gıda',
-  baby: 'Bebek',
-  cleaning: 'Temizlik',
-  personalCare: 'Kişisel bakım',
-  pet: 'Evcil hayvan',
-  other: 'Diğer',
-};
+export { CATEGORY_NAMES as categoryNames } from '../domain/shopping/shopping-list-labels';
 
 export const allergenNames: Record<Allergen, string> = {
   gluten: 'Gluten',

@@ -6,11 +6,23 @@ import { Icon } from './icon';
 import { Box, Text, useAppTheme } from './primitives';
 import { Touchable } from './touchable';
 
+const STATE_COLORS = {
+  unselected: { color: 'text', backgroundColor: 'card', borderColor: 'divider' },
+  selected: { color: 'primary', backgroundColor: 'softPrimary', borderColor: 'primary' },
+  selectedFilter: {
+    color: 'inverseText',
+    backgroundColor: 'inverseBackground',
+    borderColor: 'inverseBackground',
+  },
+} as const;
+
 type ChipProps = Action & {
   screenReaderLabel?: string;
   /** A `radio` or `checkbox` chip reports `isSelected` as its checked state. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** A chip that filters a list is darker when selected than one that holds a value. */
+  isFilter?: boolean;
   icon?: LucideIcon;
 };
 
@@ -20,9 +32,11 @@ export function Chip({
   onPress,
   role = 'button',
   isSelected = false,
+  isFilter,
   icon,
 }: ChipProps) {
-  const color = isSelected ? 'inverseText' : 'text';
+  const selectedState = isFilter ? 'selectedFilter' : 'selected';
+  const { color, ...boxColors } = STATE_COLORS[isSelected ? selectedState : 'unselected'];
   return (
     <Touchable
       label={screenReaderLabel}
@@ -38,11 +52,10 @@ export function Chip({
         alignItems="center"
         justifyContent="center"
         gap="xs"
-        paddingHorizontal="l"
+        paddingHorizontal="m"
         borderRadius="full"
-        borderWidth={1}
-        borderColor={isSelected ? 'inverseBackground' : 'divider'}
-        backgroundColor={isSelected ? 'inverseBackground' : 'card'}
+        borderWidth={1.5}
+        {...boxColors}
       >
         {icon && <Icon icon={icon} color={color} size={16} />}
         <Text variant="label" color={color} flexShrink={1}>

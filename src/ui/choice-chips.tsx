@@ -8,7 +8,8 @@ type ChoiceChipsProps<Option> = {
   getOptionLabel: (option: Option) => string;
   value: Option | null;
   onChange: (option: Option) => void;
-  isScrollable?: boolean;
+  /** The chips filter a list: they stay on one scrolling line. */
+  isFilter?: boolean;
 };
 
 /** A radio group. */
@@ -18,15 +19,16 @@ export function ChoiceChips<Option extends string | number>({
   getOptionLabel,
   value,
   onChange,
-  isScrollable,
+  isFilter,
 }: ChoiceChipsProps<Option>) {
   return (
     <Box role="radiogroup" aria-label={label}>
-      <ChipRow isScrollable={isScrollable}>
+      <ChipRow isScrollable={isFilter}>
         {options.map((option) => (
           <Chip
             key={option}
             role="radio"
+            isFilter={isFilter}
             label={getOptionLabel(option)}
             isSelected={option === value}
             onPress={() => onChange(option)}

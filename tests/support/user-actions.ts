@@ -34,8 +34,15 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
   await advanceTime();
 }
 
+/** Shows `barcode` to the open camera for `frameCount` frames. */
+export function showBarcode(services: FakeServices, barcode: string, frameCount = 3): Promise<void> {
+  return emitDeviceEvent(() => {
+    for (let frame = 0; frame < frameCount; frame += 1) services.camera.scanBarcode(barcode);
+  });
+}
+
 /** Opens the camera from the pantry and shows it `barcode`. */
 export async function scanBarcode(services: FakeServices, barcode: string): Promise<void> {
   await pressButton('Tara');
-  await emitDeviceEvent(() => services.camera.scanBarcode(barcode));
+  await showBarcode(services, barcode);
 }

@@ -25,7 +25,6 @@ export function listConsumptionPresets(
   const totalMilli = sumRemainingMilli(packages);
 
   const portions: [PortionKind, number | null][] = [
-    ['usual', usualAmountMilli],
     [
       'piece',
       convertQuantity({ amountMilli: MILLI_PER_UNIT, unit: 'pcs' }, product.unit, product.gramsPerPiece),
@@ -35,8 +34,13 @@ export function listConsumptionPresets(
       ? ['halfPackage', Math.ceil(firstPackage.initialMilli / 2)]
       : ['half', Math.ceil(totalMilli / 2)],
   ];
+  // The usual amount comes first, under the name of the portion that equals it when there is one.
+  const usualPortion = portions.find(([, amountMilli]) => amountMilli === usualAmountMilli) ?? [
+    'usual',
+    usualAmountMilli,
+  ];
   const presets: ConsumptionPreset[] = [];
-  for (const [kind, amountMilli] of portions) {
+  for (const [kind, amountMilli] of new Set([usualPortion, ...portions])) {
     if (amountMilli && amountMilli < totalMilli)
       presets.push({ kind, amountMilli, request: { amountMilli } });
   }

@@ -47,23 +47,27 @@ export function ConsumeBar({ stock }: { stock: ProductStock }) {
 
   return (
     <>
-      <ChipRow isScrollable>
-        {presets.map(({ kind }) => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={consumeStrings.presets[kind]}
-            isSelected={kind === preset.kind}
-            onPress={() => setChosenKind(kind)}
-          />
-        ))}
+      <Box flexDirection="row" gap="s">
+        <Box role="radiogroup" aria-label={consumeStrings.presetAmounts} flexShrink={1} overflow="hidden">
+          <ChipRow isScrollable>
+            {presets.map(({ kind }) => (
+              <Chip
+                key={kind}
+                role="radio"
+                label={consumeStrings.presets[kind]}
+                isSelected={kind === preset.kind}
+                onPress={() => setChosenKind(kind)}
+              />
+            ))}
+          </ChipRow>
+        </Box>
         <Chip
           label={consumeStrings.otherAmount}
           onPress={() =>
             router.navigate({ pathname: '/consume', params: { productId: product.id, outcome } })
           }
         />
-      </ChipRow>
+      </Box>
       <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
         <Chip
           icon={ChevronsUpDown}

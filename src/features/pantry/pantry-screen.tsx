@@ -43,7 +43,7 @@ export function PantryScreen() {
           }
           value={filter}
           onChange={setFilter}
-          isScrollable
+          isFilter
         />
       </Box>
       {filter === 'finished' ? (

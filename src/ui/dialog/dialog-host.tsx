@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { commonStrings } from '../../i18n/common';
 import { Button } from '../button';
 import { RowCard } from '../card';
@@ -15,7 +16,9 @@ function createDialogs(setDialog: (dialog: DialogFrameProps | null) => void): Di
     dismissLabel: string,
     renderContent?: (closeDialog: (answer: Answer) => void) => ReactNode,
   ): Promise<Answer | null> {
+    // Both would cover the dialog's buttons.
     Keyboard.dismiss();
+    Toast.hide();
     return new Promise((resolve) => {
       function closeDialog(answer: Answer | null) {
         setDialog(null);

@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+import { queueLookup } from '../../src/commands/lookup-queue';
+import { listPendingLookups } from '../../src/storage/queries/pending-lookups';
+import { buildProductRecord, stockProduct } from '../support/stock-builders';
+import { createTestApp, launchApp } from '../support/test-app';
+import { advanceTime, pressButton, scanBarcode, typeText } from '../support/user-actions';
+
+const MILK = buildProductRecord();
+
+test('an unknown barcode is saved with a name alone', async () => {
+  const { services } = await createTestApp();
+  await launchApp(services);
+
+  await scanBarcode(services, MILK.barcode);
+  await typeText('Ürün adı', 'Tarhana');
+  await pressButton('Kilere ekle');
+
+  expect(screen.getByRole('button', { name: /^Tarhana, 1 adet/ })).toBeVisible();
+});
+
+test('a record without a name or size is saved with a name alone and keeps its grade', async () => {
+  const { services } = await createTestApp();
+  services.productDatabase.addRecord({ ...MILK, name: null, packageSize: null });
+  await launchApp(services);
+
+  await scanBarcode(services, MILK.barcode);
+  await typeText('Ürün adı', 'Kefir');
+  await pressButton('Kilere ekle');
+
+  expect(screen.getByRole('button', { name: /^Kefir, 1 adet.*Nutri-Score B/ })).toBeVisible();
+});
+
+test('a stored product opens without a request', async () => {
+  const { services, home } = await createTestApp();
+  stockProduct(home, { product: { kind: 'record', record: MILK } });
+  await launchApp(services);
+
+  await scanBarcode(services, MILK.barcode);
+
+  expect(screen.getByLabelText('Paket miktarı')).toHaveDisplayValue('1 L');
+  expect(services.productDatabase.requestedBarcodes).toEqual([]);
+});
+
+test('a product fetched over 30 days ago is refreshed when it is scanned', async () => {
+  const { services, home } = await createTestApp();
+  stockProduct(home.afterDays(-31), { product: { kind: 'record', record: MILK } });
+  services.productDatabase.addRecord({ ...MILK, nutriScore: 'C' });
+  await launchApp(services);
+
+  await scanBarcode(services, MILK.barcode);
+
+  expect(screen.getByRole('img', { name: 'Nutri-Score C' })).toBeVisible();
+});
+
+test('a lookup that times out after 8 seconds leads to manual entry and is queued', async () => {
+  const { services, home } = await createTestApp();
+  services.productDatabase.forceResult('hang');
+  await launchApp(services);
+
+  await scanBarcode(services, MILK.barcode);
+  await advanceTime(8500);
+
+  expect(screen.getByLabelText('Ürün adı')).toBeVisible();
+  expect(listPendingLookups(home.connection)).toMatchObject([{ barcode: MILK.barcode }]);
+});
+
+test('the user can skip a slow lookup, and its end does not clear the form', async () => {
+  const { services } = await createTestApp();
+  services.productDatabase.forceResult('hang');
+  await launchApp(services);
+  await scanBarcode(services, MILK.barcode);
+
+  await pressButton('Beklemeden elle gir');
+  await typeText('Ürün adı', 'Kefir');
+  await advanceTime(9000);
+
+  expect(screen.getByLabelText('Ürün adı')).toHaveDisplayValue('Kefir');
+});
+
+test('the queue makes at most 15 requests in a minute and then finishes', async () => {
+  const { services, home } = await createTestApp();
+  for (let index = 10; index < 30; index += 1)
+    home.run(queueLookup, { barcode: `86900000000${index}`, hasFailed: false });
+  await launchApp(services);
+
+  await advanceTime(60_000);
+  const firstMinuteCount = services.productDatabase.requestedBarcodes.length;
+  await advanceTime(90_000);
+
+  expect(firstMinuteCount).toBeLessThanOrEqual(15);
+  expect(services.productDatabase.requestedBarcodes).toHaveLength(20);
+});
+
+test('the queue waits 15, 30 and then 60 seconds after failures', async () => {
+  const { services, home } = await createTestApp();
+  services.productDatabase.forceResult({ status: 'unavailable', reason: 'rateLimited' });
+  home.run(queueLookup, { barcode: MILK.barcode, hasFailed: false });
+  await launchApp(services);
+
+  await advanceTime(100_000);
+
+  expect(services.productDatabase.requestedBarcodes).toHaveLength(3);
+});
+
+test('the queue makes no request while offline', async () => {
+  const { services, home } = await createTestApp();
+  services.networkMonitor.setOnline(false);
+  home.run(queueLookup, { barcode: MILK.barcode, hasFailed: false });
+  await launchApp(services);
+
+  await advanceTime(30_000);
+
+  expect(services.productDatabase.requestedBarcodes).toEqual([]);
+});
