@@ -28,10 +28,12 @@ export type AddPackagesInput = {
 /** The first package sets the product's unit. */
 function initializeUnit(context: CommandContext, productId: string, size: Quantity): void {
   if (hasPackages(context.transaction, productId)) return;
-  const { packageSize } = getProduct(context.transaction, productId);
+  const { barcode, packageSize } = getProduct(context.transaction, productId);
+  // Only a barcode fixes what one package holds. Three tomatoes do not weigh the usual kilo.
+  const printedSize = barcode === null ? null : packageSize;
   updateRow(context, products, productId, {
     unit: size.unit,
-    gramsPerPiece: deriveGramsPerPiece(packageSize, size) ?? undefined,
+    gramsPerPiece: deriveGramsPerPiece(printedSize, size) ?? undefined,
   });
 }
 

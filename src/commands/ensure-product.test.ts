@@ -1,4 +1,4 @@
-import { buildProductRecord, listRows } from '../../tests/support/stock-builders';
+import { buildProductRecord, listRows, stockProduct } from '../../tests/support/stock-builders';
 import { createTestHome } from '../../tests/support/test-database';
 import { products } from '../storage/schema/products';
 import { ensureProduct } from './ensure-product';
@@ -8,10 +8,10 @@ beforeEach(async () => {
   home = await createTestHome();
 });
 
-test('names that differ in case and diacritics are one product with the first spelling', () => {
-  home.run(ensureProduct, { kind: 'name', name: 'İncir' });
-  home.run(ensureProduct, { kind: 'name', name: ' INCIR' });
-  expect(listRows(home, products)).toMatchObject([{ name: 'İncir' }]);
+test('names that differ in case and diacritics are one product with the stocked spelling', () => {
+  stockProduct(home, { name: 'İncir uyutması' });
+  home.run(ensureProduct, { kind: 'name', name: ' INCIR UYUTMASI' });
+  expect(listRows(home, products)).toMatchObject([{ name: 'İncir uyutması' }]);
 });
 
 test('a barcode refers to the stored record and keeps its values', () => {

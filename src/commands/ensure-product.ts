@@ -1,8 +1,10 @@
+import { describeNamedProduct } from '../domain/product/named-product';
 import { getBarcodeProductId } from '../domain/product/product';
 import type { ProductRecord } from '../domain/product/product-record';
 import { normalizeSearchText } from '../domain/text/normalize-search-text';
+import { hasPackages } from '../storage/queries/products';
 import { products } from '../storage/schema/products';
-import { findRow, upsertRow } from '../storage/write-rows';
+import { upsertRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
 import { saveProductRecord } from './save-product-record';
 
@@ -14,12 +16,10 @@ export type ProductReference =
   | { kind: 'name'; name: string };
 
 function ensureNamedProduct(context: CommandContext, name: string): string {
-  const normalizedName = normalizeSearchText(name);
-  if (normalizedName === '') throw new RangeError('name must not be blank');
-  const productId = `name:${normalizedName}`;
-  const storedRow = findRow(context.transaction, products, productId);
-  upsertRow(context, products, productId, { name: storedRow?.name ?? name });
-  return productId;
+  if (normalizeSearchText(name) === '') throw new RangeError('name must not be blank');
+  const { id, ...values } = describeNamedProduct(name);
+  if (!hasPackages(context.transaction, id)) upsertRow(context, products, id, values);
+  return id;
 }
 
 /** Returns the id of the referenced product, and stores the product when it is new. */

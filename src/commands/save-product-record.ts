@@ -1,3 +1,4 @@
+import { matchGenericFood } from '../domain/catalogue/match-generic-food';
 import { deriveGramsPerPiece, getBarcodeProductId } from '../domain/product/product';
 import type { ProductRecord } from '../domain/product/product-record';
 import { products } from '../storage/schema/products';
@@ -11,6 +12,7 @@ export function saveProductRecord(context: CommandContext, record: ProductRecord
   upsertRow(context, products, productId, {
     ...record,
     name: record.name ?? storedRow?.name,
+    genericFoodId: storedRow?.genericFoodId ?? matchGenericFood(record.name ?? '')?.id,
     category: record.category ?? storedRow?.category,
     gramsPerPiece:
       storedRow?.gramsPerPiece ?? deriveGramsPerPiece(record.packageSize, storedRow?.lastPackageSize ?? null),
