@@ -115,7 +115,7 @@ describe('outcomes', () => {
   ])('two eggs with the piece weight %p log %p kcal', (gramsPerPiece, kcal) => {
     const correction = { per100: { ...UNKNOWN_NUTRIENTS, kcal: 143 } };
     const { productId } = stockProduct(home, {
-      name: 'Yumurta',
+      name: 'Çiftlik markalı yumurta',
       size: { amountMilli: 2000, unit: 'pcs' },
       correction,
     });

@@ -1,0 +1,1 @@
+export { useContributionQueue } from './use-contribution-queue';
