@@ -2,6 +2,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '../../ui/toast/toast-host';
 import { AppThemeProvider } from '../appearance';
 import { QueryProvider } from '../data-access';
+import { PremiumProvider } from '../premium';
 import { DatabaseGate, ResourceGate } from '../startup';
 import { RootNavigator } from './root-navigator';
 import { ScreenErrorBoundary } from './screen-error-boundary';
@@ -11,14 +12,16 @@ export function RootLayout() {
     <QueryProvider>
       <KeyboardProvider>
         <ResourceGate>
-          <AppThemeProvider>
-            <ScreenErrorBoundary>
-              <DatabaseGate>
-                <RootNavigator />
-              </DatabaseGate>
-            </ScreenErrorBoundary>
-            <ToastHost />
-          </AppThemeProvider>
+          <PremiumProvider>
+            <AppThemeProvider>
+              <ScreenErrorBoundary>
+                <DatabaseGate>
+                  <RootNavigator />
+                </DatabaseGate>
+              </ScreenErrorBoundary>
+              <ToastHost />
+            </AppThemeProvider>
+          </PremiumProvider>
         </ResourceGate>
       </KeyboardProvider>
     </QueryProvider>

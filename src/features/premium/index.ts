@@ -1,0 +1,4 @@
+export { openPaywall } from './open-paywall';
+export { useIsConfirmedFreeUser, useIsPremium } from './premium-context';
+export { PremiumGuard } from './premium-guard';
+export { PremiumProvider } from './premium-provider';
