@@ -1,0 +1,1 @@
+export { TextCaptureScreen as default } from '../../features/text-capture/text-capture-screen';

@@ -1,0 +1,1 @@
+export { openTextCapture } from './capture-request';
