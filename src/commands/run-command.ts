@@ -3,14 +3,13 @@ import type { Connection } from '../storage/connection';
 import { loadDeviceClock } from '../storage/device-clock';
 import { listStockChanges } from '../storage/projection/list-stock-changes';
 import { updateStockProjection } from '../storage/projection/update-stock-projection';
-import { findStockStatus } from '../storage/queries/recent-stock';
 import type { RowChange } from '../storage/write-rows';
 import type { Command, CommandContext } from './command';
-import { reconcileAutomaticItem } from './reconcile-automatic-item';
+import { updateShoppingLists } from './update-shopping-lists';
 
 /**
- * Runs `command` in one transaction, together with what follows from its stock changes: the balances and
- * the automatic list items. Pass the returned `changes` to the command `undoChanges` to undo it.
+ * Runs `command` in one transaction, together with what follows from its changes: the balances and
+ * the shopping lists. Pass the returned `changes` to the command `undoChanges` to undo it.
  */
 export function runCommand<Input, Result>(
   connection: Connection,
@@ -30,13 +29,8 @@ export function runCommand<Input, Result>(
     };
 
     const result = command(context, input);
-    for (const stockChange of listStockChanges(changes)) {
-      const previousStatus = findStockStatus(transaction, stockChange);
-      updateStockProjection(transaction, stockChange);
-      // While the status stays the same, an automatic item that the user deleted must not return.
-      if (findStockStatus(transaction, stockChange) !== previousStatus)
-        reconcileAutomaticItem(context, stockChange);
-    }
+    for (const stockChange of listStockChanges(changes)) updateStockProjection(transaction, stockChange);
+    updateShoppingLists(context, [...changes]);
     saveClock();
     return { result, changes };
   });

@@ -1,5 +1,6 @@
 import { CATEGORIES } from '../product/category';
-import { MILLI_PER_UNIT, type Quantity } from '../quantity/quantity';
+import { MILLI_PER_UNIT } from '../quantity/quantity';
+import type { ShoppingAmount } from './parse-shopping-amount';
 import type { ShoppingItemText } from './shopping-item-text';
 import { CATEGORY_NAMES, NOTE_LABEL, SHOPPING_LIST_TITLE } from './shopping-list-labels';
 
@@ -20,7 +21,8 @@ function formatDecimal(value: number): string {
   return String(value).replace('.', ',');
 }
 
-function formatAmount({ amountMilli, unit }: Quantity, unitLabel: string | null): string {
+/** `1,5 kg`, `2 demet`. `parseShoppingAmount` reads it back. */
+export function formatAmount({ quantity: { amountMilli, unit }, unitLabel }: ShoppingAmount): string {
   if (unit === 'pcs') return `${formatDecimal(amountMilli / MILLI_PER_UNIT)} ${unitLabel ?? 'adet'}`;
   if (amountMilli < MILLI_PER_LARGE_UNIT || amountMilli % MILLI_PER_UNIT !== 0) {
     return `${formatDecimal(amountMilli / MILLI_PER_UNIT)} ${unit}`;
@@ -32,7 +34,7 @@ function formatItem({ name, quantity, unitLabel, note }: ShoppingItemText): stri
   const parts = [SHARED_ITEM_BULLET, collapseWhitespace(name)];
   // A name that contains the separator gets another, so that its end is not read as an amount.
   if (quantity || name.includes(AMOUNT_SEPARATOR)) parts.push(AMOUNT_SEPARATOR);
-  if (quantity) parts.push(formatAmount(quantity, unitLabel));
+  if (quantity) parts.push(formatAmount({ quantity, unitLabel }));
   const line = parts.join(' ');
   return note ? `${line}\n    ${NOTE_LABEL} ${collapseWhitespace(note)}` : line;
 }

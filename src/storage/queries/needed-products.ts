@@ -1,0 +1,88 @@
+import { and, eq, gt, gte, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { addDays, type LocalDate } from '../../domain/calendar/local-date';
+import type { AutomaticReason } from '../../domain/shopping/shopping-item';
+import type { Connection } from '../connection';
+import { products } from '../schema/products';
+import { shoppingItems } from '../schema/shopping-items';
+import { packages } from '../schema/stock';
+import { packageBalances, stockSummaries } from '../schema/stock-projection';
+import type { StockKey } from '../stock-key';
+import { getProductSummaries } from './product-summaries';
+import type { ProductSummary } from './products';
+import { getSettings } from './settings';
+
+export type NeededProduct = ProductSummary & { genericFoodId: string | null; reason: AutomaticReason };
+
+function matchSummary(table: Record<keyof StockKey, SQLiteColumn>) {
+  return and(eq(table.homeId, stockSummaries.homeId), eq(table.productId, stockSummaries.productId));
+}
+
+/** `crossJoin` fixes SQLite's join order, so that the index skips ended packages. */
+function selectFreshPackages(connection: Connection, lastExpiringDate: LocalDate) {
+  return connection
+    .select({ id: packages.id })
+    .from(packageBalances)
+    .crossJoin(packages)
+    .where(
+      and(
+        matchSummary(packageBalances),
+        isNull(packageBalances.endedOn),
+        eq(packages.id, packageBalances.packageId),
+        or(isNull(packages.expiry), gt(sql`json_extract(${packages.expiry}, '$.date')`, lastExpiringDate)),
+      ),
+    );
+}
+
+function selectActiveDismissals(connection: Connection) {
+  const laterPackages = connection
+    .select({ id: packages.id })
+    .from(packages)
+    .where(
+      and(
+        matchSummary(packages),
+        gte(packages.createdTimestamp, shoppingItems.dismissedTimestamp),
+        eq(packages.isDeleted, false),
+      ),
+    );
+  return connection
+    .select({ id: shoppingItems.id })
+    .from(shoppingItems)
+    .where(
+      and(matchSummary(shoppingItems), isNotNull(shoppingItems.dismissedTimestamp), notExists(laterPackages)),
+    );
+}
+
+/**
+ * Returns the products that are used up or whose packages are all within `reminderDays` of their date,
+ * except those dismissed since they were last stocked. Without `productId` the scope is the whole home.
+ */
+export function listNeededProducts(
+  connection: Connection,
+  { homeId, productId, today }: { homeId: string; productId?: string; today: LocalDate },
+): NeededProduct[] {
+  const lastExpiringDate = addDays(today, getSettings(connection).reminderDays);
+  const stocks = connection
+    .select({ id: products.id, genericFoodId: products.genericFoodId, status: stockSummaries.status })
+    .from(stockSummaries)
+    .innerJoin(products, eq(products.id, stockSummaries.productId))
+    .where(
+      and(
+        eq(stockSummaries.homeId, homeId),
+        productId ? eq(stockSummaries.productId, productId) : undefined,
+        notExists(selectFreshPackages(connection, lastExpiringDate)),
+        notExists(selectActiveDismissals(connection)),
+      ),
+    )
+    .orderBy(stockSummaries.productId)
+    .all();
+
+  const summaries = getProductSummaries(
+    connection,
+    stocks.map(({ id }) => id),
+  );
+  return stocks.flatMap(({ id, genericFoodId, status }) => {
+    const summary = summaries.get(id);
+    return summary ? { ...summary, genericFoodId, reason: status === 'usedUp' ? 'usedUp' : 'expiring' } : [];
+  });
+}
