@@ -93,15 +93,20 @@ CREATE TABLE `shopping_items` (
 	`field_timestamps` text NOT NULL,
 	`is_deleted` integer NOT NULL,
 	`home_id` text NOT NULL,
-	`product_id` text,
+	`product_id` text NOT NULL,
+	`generic_food_id` text,
 	`name` text NOT NULL,
 	`category` text NOT NULL,
+	`amount` text,
+	`note` text,
 	`automatic_reason` text,
 	`is_checked` integer NOT NULL,
+	`dismissed_timestamp` text,
 	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `shopping_items_by_home` ON `shopping_items` (`home_id`,`is_deleted`,`product_id`);--> statement-breakpoint
+CREATE INDEX `shopping_items_by_home` ON `shopping_items` (`home_id`,`is_deleted`);--> statement-breakpoint
+CREATE INDEX `shopping_items_by_product` ON `shopping_items` (`product_id`,`home_id`);--> statement-breakpoint
 CREATE TABLE `package_balances` (
 	`package_id` text PRIMARY KEY NOT NULL,
 	`home_id` text NOT NULL,

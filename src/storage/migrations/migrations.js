@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL checksum, which invalidates the Babel caches: 98bd57da0648
+// SQL checksum, which invalidates the Babel caches: fa43d69bd857
