@@ -9,6 +9,7 @@ export {
 } from './field-schemas';
 export { FormTextField } from './form-text-field';
 export { QuantityField } from './quantity-field';
-export { createQuantityInput, createQuantitySchema, type TargetUnit } from './quantity-schema';
+export { createQuantityInput } from './quantity-input';
+export { createQuantitySchema, type TargetUnit } from './quantity-schema';
 export { useAppForm } from './use-app-form';
 export { useSheetForm } from './use-sheet-form';

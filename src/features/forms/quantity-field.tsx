@@ -1,18 +1,18 @@
 import { type FieldErrors, type FieldValues, useController } from 'react-hook-form';
-import { parseQuantity } from '../../domain/quantity/parse-quantity';
 import type { Unit } from '../../domain/quantity/quantity';
-import { formatQuantity, formatQuantityParts, UNIT_LABELS, type UnitLabel } from '../../i18n/format-quantity';
+import { formatQuantity, UNIT_LABELS, type UnitLabel } from '../../i18n/format-quantity';
 import { formStrings } from '../../i18n/forms';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { Box, Text } from '../../ui/primitives';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
 import type { FieldBinding } from './form-text-field';
 import {
-  getMissingPieceSizeUnit,
   type QuantityInput,
   readQuantityInput,
-  type TargetUnit,
-} from './quantity-schema';
+  replaceUnitLabel,
+  splitQuantityInput,
+} from './quantity-input';
+import { getMissingPieceSizeUnit, type TargetUnit } from './quantity-schema';
 
 const CONVERTIBLE_UNIT_LABELS: Record<Unit, readonly UnitLabel[]> = {
   g: ['g', 'kg', 'adet'],
@@ -20,7 +20,10 @@ const CONVERTIBLE_UNIT_LABELS: Record<Unit, readonly UnitLabel[]> = {
   pcs: UNIT_LABELS,
 };
 
-type QuantityFieldProps = Pick<TextFieldProps, 'label' | 'placeholder' | 'autoFocus' | 'onSubmitEditing'> & {
+type QuantityFieldProps = Pick<
+  TextFieldProps,
+  'label' | 'placeholder' | 'autoFocus' | 'keyboardType' | 'onSubmitEditing'
+> & {
   target: TargetUnit;
 };
 
@@ -38,10 +41,6 @@ export function QuantityField<Input extends FieldValues, Output>({
   const input: QuantityInput = value;
   const errors = fieldState.error as FieldErrors<QuantityInput> | undefined;
 
-  const typedQuantity = parseQuantity(input.text);
-  const { amountText, unitLabel } = typedQuantity
-    ? formatQuantityParts(typedQuantity)
-    : { amountText: input.text, unitLabel: input.unitLabel };
   const result = readQuantityInput(input);
   const parsedText = result.isValid ? formatQuantity(result.value) : null;
   const pieceSizeUnit = result.isValid ? getMissingPieceSizeUnit(result.value, target) : null;
@@ -70,8 +69,8 @@ export function QuantityField<Input extends FieldValues, Output>({
         label={formStrings.unit}
         options={CONVERTIBLE_UNIT_LABELS[target?.unit ?? 'pcs']}
         getOptionLabel={(option) => option}
-        value={unitLabel}
-        onChange={(option) => onChange({ ...input, text: amountText, unitLabel: option })}
+        value={splitQuantityInput(input).unitLabel}
+        onChange={(option) => onChange(replaceUnitLabel(input, option))}
       />
       {pieceSizeUnit && (
         <TextField

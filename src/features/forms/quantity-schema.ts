@@ -2,42 +2,12 @@ import { z } from 'zod';
 import type { Product } from '../../domain/product/product';
 import { parseQuantityInput } from '../../domain/quantity/parse-quantity';
 import { convertQuantity, MILLI_PER_UNIT, type Quantity, type Unit } from '../../domain/quantity/quantity';
-import { BASE_UNIT_LABELS, formatQuantity, UNIT_LABELS } from '../../i18n/format-quantity';
 import { formStrings } from '../../i18n/forms';
 import { inputErrors } from '../../i18n/input-errors';
+import { type QuantityInput, quantityInputSchema, readQuantityInput } from './quantity-input';
 
 /** The unit that amounts are converted to. `null` accepts any unit as it is. */
 export type TargetUnit = Pick<Product, 'unit' | 'gramsPerPiece'> | null;
-
-const quantityInputSchema = z.object({
-  text: z.string(),
-  unitLabel: z.enum(UNIT_LABELS),
-  pieceSizeText: z.string(),
-});
-
-/** `unitLabel` applies when `text` has no unit of its own. */
-export type QuantityInput = z.infer<typeof quantityInputSchema>;
-
-export function createQuantityInput({
-  amountMilli,
-  unit,
-}: {
-  amountMilli: number | null;
-  unit: Unit;
-}): QuantityInput {
-  return {
-    text: amountMilli === null ? '' : formatQuantity({ amountMilli, unit }),
-    unitLabel: BASE_UNIT_LABELS[unit],
-    pieceSizeText: '',
-  };
-}
-
-export function readQuantityInput({ text, unitLabel }: QuantityInput) {
-  const result = parseQuantityInput(text, null);
-  return !result.isValid && result.cause === 'missingUnit'
-    ? parseQuantityInput(`${text} ${unitLabel}`, null)
-    : result;
-}
 
 /** Returns the unit in which the size of one piece has to be asked, or `null` when the conversion does not need it. */
 export function getMissingPieceSizeUnit({ unit }: Quantity, target: TargetUnit): Unit | null {
