@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import type { ZodType } from 'zod';
+import { commonStrings } from '../../i18n/common';
+import { showToast } from '../../ui/toast/show-toast';
 
 export type AppFormOptions<Input, Output> = {
   /** Turns the typed text into values. Its messages appear at the fields. */
@@ -31,7 +33,13 @@ export function useAppForm<Input extends FieldValues, Output>({
   async function saveOnce(values: Output): Promise<void> {
     if (saveStatus.current !== 'editing') return;
     saveStatus.current = 'saving';
-    const isSaved = await saveValues(values);
+    let isSaved = false;
+    try {
+      isSaved = await saveValues(values);
+    } catch (error) {
+      console.error('saveValues failed', error);
+      showToast(commonStrings.saveFailed);
+    }
     saveStatus.current = isSaved && !isReusable ? 'saved' : 'editing';
     if (!isSaved) return;
     if (isReusable) form.reset();

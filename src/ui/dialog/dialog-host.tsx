@@ -11,6 +11,8 @@ import { DialogContext, type Dialogs } from './dialog-context';
 import { DialogFrame, type DialogFrameProps } from './dialog-frame';
 
 function createDialogs(setDialog: (dialog: DialogFrameProps | null) => void): Dialogs {
+  let resolvePreviousDialog: ((answer: null) => void) | undefined;
+
   function openDialog<Answer>(
     { title, message }: { title: string; message?: string },
     dismissLabel: string,
@@ -19,7 +21,10 @@ function createDialogs(setDialog: (dialog: DialogFrameProps | null) => void): Di
     // Both would cover the dialog's buttons.
     Keyboard.dismiss();
     Toast.hide();
+    // A dialog that is replaced counts as dismissed, so that its caller does not wait forever.
+    resolvePreviousDialog?.(null);
     return new Promise((resolve) => {
+      resolvePreviousDialog = resolve;
       function closeDialog(answer: Answer | null) {
         setDialog(null);
         resolve(answer);
