@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
 import type { ThemeColor } from './theme/create-app-theme';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANT_COLORS = {
   card: { color: 'text', backgroundColor: 'card' },
@@ -11,13 +11,21 @@ const VARIANT_COLORS = {
   plain: { color: 'text', backgroundColor: 'transparent' },
 } satisfies Record<string, { color: ThemeColor; backgroundColor: ThemeColor }>;
 
-type IconButtonProps = Action & {
-  icon: LucideIcon;
-  variant?: keyof typeof VARIANT_COLORS;
-  isDisabled?: boolean;
-};
+type IconButtonProps = Action &
+  Pick<TouchableProps, 'onLongPress' | 'onPressOut'> & {
+    icon: LucideIcon;
+    variant?: keyof typeof VARIANT_COLORS;
+    isDisabled?: boolean;
+  };
 
-export function IconButton({ label, onPress, icon, variant = 'card', isDisabled }: IconButtonProps) {
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  variant = 'card',
+  isDisabled,
+  ...pressHandlers
+}: IconButtonProps) {
   const { color, backgroundColor } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -29,6 +37,7 @@ export function IconButton({ label, onPress, icon, variant = 'card', isDisabled 
       borderRadius="full"
       alignItems="center"
       justifyContent="center"
+      {...pressHandlers}
     >
       <Icon icon={icon} color={color} />
     </Touchable>

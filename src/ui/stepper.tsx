@@ -1,9 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { commonStrings } from '../i18n/common';
 import { IconButton } from './icon-button';
 import { Box, Text } from './primitives';
+
+const REPEAT_INTERVAL_MS = 100;
 
 type StepperProps = {
   label: string;
@@ -13,7 +16,21 @@ type StepperProps = {
   onChange: (value: number) => void;
 };
 
+/** A button that is held down repeats its step. */
 export function Stepper({ label, value, minimum, maximum, onChange }: StepperProps) {
+  const [heldStep, setHeldStep] = useState<-1 | 1 | null>(null);
+
+  const repeatStep = useEffectEvent((step: number) => {
+    if (value + step < minimum || value + step > maximum) setHeldStep(null);
+    else onChange(value + step);
+  });
+
+  useEffect(() => {
+    if (heldStep === null) return;
+    const timer = setInterval(() => repeatStep(heldStep), REPEAT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [heldStep]);
+
   function changeValue(nextValue: number) {
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
@@ -27,6 +44,8 @@ export function Stepper({ label, value, minimum, maximum, onChange }: StepperPro
         label={commonStrings.decrease(label)}
         isDisabled={value <= minimum}
         onPress={() => changeValue(value - 1)}
+        onLongPress={() => setHeldStep(-1)}
+        onPressOut={() => setHeldStep(null)}
       />
       <Text variant="strong" textAlign="center" minWidth={24}>
         {value}
@@ -37,6 +56,8 @@ export function Stepper({ label, value, minimum, maximum, onChange }: StepperPro
         label={commonStrings.increase(label)}
         isDisabled={value >= maximum}
         onPress={() => changeValue(value + 1)}
+        onLongPress={() => setHeldStep(1)}
+        onPressOut={() => setHeldStep(null)}
       />
     </Box>
   );

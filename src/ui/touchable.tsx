@@ -16,7 +16,7 @@ export type TouchableProps = BoxProps<Theme> &
   };
 
 /** The base of every control: labelled, at least as large as the touch target, and dimmed while pressed. */
-export function Touchable({ label, onPress, disabled, ...props }: TouchableProps) {
+export function Touchable({ label, onPress, onPressOut, disabled, ...props }: TouchableProps) {
   const { sizes } = useAppTheme();
   const [isPressed, setIsPressed] = useState(false);
   return (
@@ -29,7 +29,10 @@ export function Touchable({ label, onPress, disabled, ...props }: TouchableProps
       opacity={isPressed || disabled ? 0.5 : 1}
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
       {...props}
     />
   );
