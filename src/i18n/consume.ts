@@ -42,7 +42,8 @@ export const consumeStrings = {
   pastUseBy: {
     title: 'Son kullanma tarihi geçmiş',
     message: (date: string) =>
-      `Bu paketin son kullanma tarihi: ${date}. Tüketmek sağlığınıza zarar verebilir.`,
+      `Bu paketin son kullanma tarihi: ${date}. Tüketilmesi sağlığa zararlı olabilir.`,
+    useUnexpired: 'Tarihi geçmemiş paketten tüket',
     discard: 'Paketi çöpe at',
     proceed: 'Yine de tüket',
   },

@@ -4,7 +4,7 @@ import { shoppingItems } from '../../src/storage/schema/shopping-items';
 import { stockEvents } from '../../src/storage/schema/stock';
 import { consumeStock, listRemainingAmounts, listRows, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp, restartApp } from '../support/test-app';
-import { pressButton, pressControl, typeText } from '../support/user-actions';
+import { advanceTime, pressButton, pressControl, typeText } from '../support/user-actions';
 
 /** Opens Product Detail of a milk with one litre for each of `useByDates`. */
 async function openMilk(...useByDates: string[]) {
@@ -88,6 +88,7 @@ test('undo after finishing restores the stock and removes the log entry and the 
 test.each([
   ['Vazgeç', [1_000_000, 1_000_000]],
   ['Paketi çöpe at', [1_000_000]],
+  ['Tarihi geçmemiş paketten tüket', [1_000_000, 800_000]],
   ['Yine de tüket', [800_000, 1_000_000]],
 ])('a package past its use-by date asks first: "%s" leaves %j', async (answer, expectedAmounts) => {
   const { listAmounts } = await openMilk('2027-01-07', '2027-02-01');
@@ -116,4 +117,50 @@ test('the button on a pantry row consumes the usual amount afterwards', async ()
   await pressButton('Süt: tüket');
 
   expect(screen.getByRole('button', { name: /^Süt, 700 ml/ })).toBeVisible();
+});
+
+test.each([
+  [0, 800_000],
+  [400, 600_000],
+])('a second tap after a pause of %d ms leaves %d thousandths', async (pauseMs, expectedMilli) => {
+  const { listAmounts } = await openMilk('2027-02-01');
+
+  await pressButton('200 ml tüket');
+  await advanceTime(pauseMs);
+  await pressButton('200 ml tüket');
+
+  expect(listAmounts()).toEqual([expectedMilli]);
+});
+
+test('a double tap on the button of a pantry row consumes once', async () => {
+  const { services, home } = await createTestApp();
+  const { productId } = stockProduct(home);
+  consumeStock(home, productId, { amountMilli: 150_000 });
+  await launchApp(services);
+
+  await pressButton('Süt: tüket');
+  await pressButton('Süt: tüket');
+
+  expect(listRemainingAmounts(home, productId)).toEqual([700_000]);
+});
+
+test('pet food past its use-by date asks first too', async () => {
+  const { services, home } = await createTestApp();
+  const { productId } = stockProduct(home, {
+    name: 'Kedi maması',
+    expiry: { date: '2027-01-07', kind: 'useBy' },
+  });
+  await launchApp(services, getProductUrl(productId));
+
+  await pressButton('500 ml tüket');
+
+  expect(screen.getByRole('heading', { name: 'Son kullanma tarihi geçmiş' })).toBeVisible();
+});
+
+test('identical packages share one option', async () => {
+  await openMilk('2027-02-01', '2027-02-01', '2027-02-01');
+
+  await pressButton('Diğer');
+
+  expect(screen.getAllByRole('radio', { name: /SKT 1 Şub/ })).toHaveLength(1);
 });

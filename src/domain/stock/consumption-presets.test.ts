@@ -36,8 +36,8 @@ test('puts the usual amount first', () => {
 
 test('omits a portion larger than the stock', () => {
   expect(listAmounts(MILK, [150_000], 300_000)).toEqual([
-    ['half', 75_000],
     ['all', 150_000],
+    ['half', 75_000],
   ]);
 });
 
@@ -50,4 +50,12 @@ test('offers one piece of a weighed product whose piece size is known', () => {
     'piece',
     120_000,
   ]);
+});
+
+test('puts "all" first for the last piece', () => {
+  expect(listAmounts({ ...MILK, unit: 'pcs' }, [1000])[0]).toEqual(['all', 1000]);
+});
+
+test('keeps half first for the last piece when half is the usual amount', () => {
+  expect(listAmounts({ ...MILK, unit: 'pcs' }, [1000], 500)[0]).toEqual(['half', 500]);
 });

@@ -24,12 +24,15 @@ export function listConsumptionPresets(
   if (!firstPackage) return [];
   const totalMilli = sumRemainingMilli(packages);
 
+  const pieceMilli = convertQuantity(
+    { amountMilli: MILLI_PER_UNIT, unit: 'pcs' },
+    product.unit,
+    product.gramsPerPiece,
+  );
+  const glassMilli = product.unit === 'ml' && isFoodCategory(product.category) ? GLASS_MILLI : null;
   const portions: [PortionKind, number | null][] = [
-    [
-      'piece',
-      convertQuantity({ amountMilli: MILLI_PER_UNIT, unit: 'pcs' }, product.unit, product.gramsPerPiece),
-    ],
-    ['glass', product.unit === 'ml' && isFoodCategory(product.category) ? GLASS_MILLI : null],
+    ['piece', pieceMilli],
+    ['glass', glassMilli],
     secondPackage
       ? ['halfPackage', Math.ceil(firstPackage.initialMilli / 2)]
       : ['half', Math.ceil(totalMilli / 2)],
@@ -52,5 +55,12 @@ export function listConsumptionPresets(
       request: { amountMilli: 'all', packageId: firstPackage.id },
     });
   }
-  return [...presets, { kind: 'all', amountMilli: totalMilli, request: { amountMilli: 'all' } }];
+  const allPreset: ConsumptionPreset = {
+    kind: 'all',
+    amountMilli: totalMilli,
+    request: { amountMilli: 'all' },
+  };
+  // The last egg or the last glass is finished, not halved.
+  const isLastPortion = totalMilli <= (usualAmountMilli ?? pieceMilli ?? glassMilli ?? 0);
+  return isLastPortion ? [allPreset, ...presets] : [...presets, allPreset];
 }

@@ -1,4 +1,4 @@
-import { planConsumption } from './consumption';
+import { findUnexpiredPackage, planConsumption } from './consumption';
 
 function createStock(id, date, remainingMilli = 1000) {
   return { id, initialMilli: 1000, remainingMilli, expiry: date && { date, kind: 'useBy' } };
@@ -40,4 +40,9 @@ test('"all" with a chosen package empties only that package', () => {
 
 test('"all" without a chosen package empties every package', () => {
   expect(getAllocations(packages, { amountMilli: 'all' })).toHaveLength(3);
+});
+
+test('an unexpired package is no alternative when the amount would overflow into an expired one', () => {
+  const stock = [createStock('expired', '2027-01-07'), createStock('unexpired', '2027-02-01', 100)];
+  expect(findUnexpiredPackage(stock, { amountMilli: 200 }, '2027-01-08')).toBeUndefined();
 });

@@ -1,3 +1,5 @@
+import type { LocalDate } from '../calendar/local-date';
+import { isPastUseBy } from './expiry';
 import { allocateAmount, type PackageStock, sumRemainingMilli } from './package-order';
 
 /** `eaten` logs intake for the user, `used` is consumption by the household, `discarded` is waste. */
@@ -22,4 +24,14 @@ export function planConsumption<Stock extends PackageStock>(packages: Stock[], r
 
   const emptiedPackages = packages.filter((stock) => packageId === undefined || stock.id === packageId);
   return allocateAmount(emptiedPackages, sumRemainingMilli(emptiedPackages));
+}
+
+/** Returns the first of `packages` that holds the requested amount and is not past its use-by date. */
+export function findUnexpiredPackage(
+  packages: PackageStock[],
+  { amountMilli }: ConsumptionRequest,
+  today: LocalDate,
+): PackageStock | undefined {
+  if (amountMilli === 'all') return undefined;
+  return packages.find((stock) => stock.remainingMilli >= amountMilli && !isPastUseBy(stock.expiry, today));
 }

@@ -18,11 +18,13 @@ import { useDialogs } from '../../ui/dialog/dialog-context';
 import { Box } from '../../ui/primitives';
 import { listOutcomes } from './list-outcomes';
 import { useConsume } from './use-consume';
+import { useDoubleTapFilter } from './use-double-tap-filter';
 
 /** Consumes a preset amount in one tap. It renders nothing for a product without stock. */
 export function ConsumeBar({ stock }: { stock: ProductStock }) {
   const { product, packages, recentConsumption } = stock;
   const consume = useConsume();
+  const acceptTap = useDoubleTapFilter();
   const { askChoice } = useDialogs();
   const [chosenKind, setChosenKind] = useState<PresetKind | null>(null);
   const [chosenOutcome, setChosenOutcome] = useState<ConsumptionOutcome | null>(null);
@@ -41,6 +43,7 @@ export function ConsumeBar({ stock }: { stock: ProductStock }) {
   }
 
   async function consumePreset({ request }: ConsumptionPreset) {
+    if (!acceptTap()) return;
     // Discarding applies to one action. The other outcomes are remembered with the product.
     if (await consume(stock, { ...request, outcome })) setChosenOutcome(null);
   }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { groupBy } from '../../domain/collections/group-by';
 import { getDefaultOutcome } from '../../domain/product/product';
 import type { ConsumptionOutcome } from '../../domain/stock/consumption';
 import { listConsumptionPresets } from '../../domain/stock/consumption-presets';
@@ -43,6 +44,14 @@ function ConsumeForm({
     ]);
   }
 
+  // Packages with the same amount and date share one option.
+  const distinctPackageIds = [
+    ...groupBy(
+      packages.map(({ id }) => id),
+      getPackageLabel,
+    ).values(),
+  ].flatMap((ids) => (ids.includes(packageId) ? [packageId] : ids.slice(0, 1)));
+
   return (
     <SheetScreen
       title={product.name}
@@ -67,6 +76,7 @@ function ConsumeForm({
           formatQuantity({ amountMilli: sumRemainingMilli(chosenPackages), unit }),
         )}
         target={product}
+        keyboardType="decimal-pad"
         autoFocus
         onSubmitEditing={submitForm}
       />
@@ -83,7 +93,7 @@ function ConsumeForm({
           control={control}
           name="packageId"
           label={consumeStrings.package}
-          options={[AUTOMATIC_PACKAGE, ...packages.map(({ id }) => id)]}
+          options={[AUTOMATIC_PACKAGE, ...distinctPackageIds]}
           getOptionLabel={getPackageLabel}
         />
       )}

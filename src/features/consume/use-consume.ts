@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { consumeProduct, type ConsumeProductInput } from '../../commands/consume-product';
-import { isFoodCategory } from '../../domain/product/category';
-import { planConsumption } from '../../domain/stock/consumption';
+import { findUnexpiredPackage, planConsumption } from '../../domain/stock/consumption';
 import { isPastUseBy } from '../../domain/stock/expiry';
 import { sumRemainingMilli } from '../../domain/stock/package-order';
 import { consumeStrings } from '../../i18n/consume';
@@ -15,7 +14,8 @@ type Consumption = Omit<ConsumeProductInput, 'homeId' | 'productId'>;
 
 /**
  * Returns a function that records a consumption and resolves to whether it was saved.
- * Before food is taken from a package past its use-by date, it asks, and offers to discard that package instead.
+ * Before it draws from a package past its use-by date, it asks. It does so in every category, because the
+ * category is often inferred from the name.
  */
 export function useConsume() {
   const homeId = useActiveHome().id;
@@ -37,16 +37,25 @@ export function useConsume() {
           .isSaved;
       }
 
-      const isEaten = requestedConsumption.outcome !== 'discarded' && isFoodCategory(product.category);
       const expiredPackage = planConsumption(packages, requestedConsumption)
         .map(({ stock }) => stock)
         .find(({ expiry }) => isPastUseBy(expiry, today));
-      if (!isEaten || !expiredPackage?.expiry) return saveConsumption(requestedConsumption);
+      if (requestedConsumption.outcome === 'discarded' || !expiredPackage?.expiry)
+        return saveConsumption(requestedConsumption);
 
+      const unexpiredPackage = findUnexpiredPackage(packages, requestedConsumption, today);
       const consumption = await askChoice<Consumption>({
         title: consumeStrings.pastUseBy.title,
         message: consumeStrings.pastUseBy.message(formatFullDate(expiredPackage.expiry.date)),
         options: [
+          ...(unexpiredPackage
+            ? [
+                {
+                  label: consumeStrings.pastUseBy.useUnexpired,
+                  value: { ...requestedConsumption, packageId: unexpiredPackage.id },
+                },
+              ]
+            : []),
           {
             label: consumeStrings.pastUseBy.discard,
             value: { packageId: expiredPackage.id, amountMilli: 'all', outcome: 'discarded' },
