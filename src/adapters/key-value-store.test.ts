@@ -1,4 +1,4 @@
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 import { createFakeCrypto } from '../../dev/fakes/fake-crypto';
 import { createFakeSecretStore } from '../../dev/fakes/fake-secret-store';
 import { createKeyValueStore } from './key-value-store';
@@ -13,6 +13,8 @@ async function openStore(secretStore = createFakeSecretStore()) {
   await store.open();
   return store;
 }
+
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -52,4 +54,17 @@ test('a failed key read falls back to memory and leaves the file unopened', asyn
   expect(store.getString('theme')).toBe('dark');
   expect(createMMKV).not.toHaveBeenCalled();
   expect(deleteMMKV).not.toHaveBeenCalled();
+});
+
+test('a failed write is logged and does not throw', async () => {
+  const error = new Error('disk full');
+  jest.mocked(createMMKV).mockReturnValueOnce({
+    set() {
+      throw error;
+    },
+  } as unknown as MMKV);
+
+  (await openStore()).setString('theme', 'dark');
+
+  expect(warnSpy).toHaveBeenCalledWith('Failed to store "theme"', error);
 });

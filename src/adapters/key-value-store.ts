@@ -31,7 +31,14 @@ async function openMmkvBackend(secretStore: SecretStore, crypto: Crypto): Promis
   const store = createMMKV({ id: STORE_ID, encryptionKey, encryptionType: 'AES-256' });
   return {
     getString: (key) => store.getString(key) ?? null,
-    setString: (key, value) => store.set(key, value),
+    setString(key, value) {
+      // MMKV throws when the disk is full, and an uncaught error in a press handler ends a release build.
+      try {
+        store.set(key, value);
+      } catch (error) {
+        console.warn(`Failed to store "${key}"`, error);
+      }
+    },
     remove: (key) => store.remove(key),
     listKeys: () => store.getAllKeys(),
   };
@@ -49,7 +56,10 @@ export function createKeyValueStore(secretStore: SecretStore, crypto: Crypto): K
 
   return {
     async open() {
-      backendPromise ??= openMmkvBackend(secretStore, crypto).catch(createMemoryBackend);
+      backendPromise ??= openMmkvBackend(secretStore, crypto).catch((error) => {
+        console.warn('Failed to open the key-value store', error);
+        return createMemoryBackend();
+      });
       backend = await backendPromise;
     },
     getString: (key) => getBackend().getString(key),

@@ -37,6 +37,7 @@ const listKeyStatements = () =>
     .sort();
 
 beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   secretStore = createFakeSecretStore();
   jest.mocked(openDatabaseSync).mockImplementation(openMockDatabase);
   for (const entry of Paths.document.list()) entry.delete();

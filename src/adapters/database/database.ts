@@ -47,7 +47,8 @@ export function createDatabase(secretStore: SecretStore, crypto: Crypto): Databa
       client.execSync('SELECT count(*) FROM sqlite_master');
       client.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
       return { status: 'opened', connection: createConnection(client) };
-    } catch {
+    } catch (error) {
+      console.warn(`Failed to open the database ${databaseId}`, error);
       closeClient();
       return { status: 'unreadable' };
     }
@@ -62,7 +63,8 @@ export function createDatabase(secretStore: SecretStore, crypto: Crypto): Databa
       // A new key is read back before a file depends on it.
       if (!existingId) await secretStore.setSecret(secretName, createRandomHex(KEY_BYTE_COUNT));
       key = await secretStore.getSecret(secretName);
-    } catch {
+    } catch (error) {
+      console.warn(`Failed to access the secret ${secretName}`, error);
       return { status: 'keyUnavailable' };
     }
     return key === null ? { status: 'keyMissing' } : openFile(databaseId, key);
