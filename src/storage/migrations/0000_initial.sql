@@ -3,6 +3,43 @@ CREATE TABLE `device_state` (
 	`latest_timestamp` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `budgets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`monthly_kurus` integer,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `expenses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`date` text NOT NULL,
+	`amount_kurus` integer NOT NULL,
+	`category` text NOT NULL,
+	`merchant_name` text,
+	`note` text,
+	`source` text NOT NULL,
+	`receipt_time` text,
+	`receipt_number` text,
+	`items` text NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `expenses_by_date` ON `expenses` (`home_id`,`is_deleted`,`date`,`amount_kurus`);--> statement-breakpoint
+CREATE TABLE `item_category_corrections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`category` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `food_log_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
