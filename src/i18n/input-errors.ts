@@ -36,6 +36,7 @@ const quantity: Record<QuantityCause, string> = {
   zero: 'Miktar sıfırdan büyük olmalı. Örnek: 500 g',
   tooLarge: 'Bu miktar çok büyük; birimi kontrol edin. Örnek: 1500 g',
   tooPrecise: 'Virgülden sonra çok fazla basamak var. Örnek: 0,75 kg',
+  tooSmall: 'Bu miktar çok küçük; birimi kontrol edin. Örnek: 750 g ya da 0,75 kg',
   missingUnit: 'Birimi de yazın. Örnek: 500 g, 1 L ya da 6 adet',
   unknownUnit: 'Birim anlaşılamadı. Örnek: 500 g, 1 L ya da 6 adet',
 };

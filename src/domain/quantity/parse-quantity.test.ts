@@ -101,3 +101,10 @@ test('reads back every gram amount in Turkish format', () => {
     }),
   );
 });
+
+test.each(['0,750 gr', '0.500 g', '0,330 ml'])(
+  '"%s" is refused, because the larger unit is meant',
+  (text) => {
+    expect(parseQuantityInput(text, null)).toEqual({ isValid: false, cause: 'tooSmall' });
+  },
+);

@@ -5,7 +5,8 @@ import type { ParseResult } from '../text/parse-result';
 import { MILLI_PER_UNIT, type Quantity, type Unit } from './quantity';
 import { getUnitSize } from './unit-words';
 
-export type QuantityCause = InputTextCause | NumberCause | 'zero' | 'missingUnit' | 'unknownUnit';
+export type QuantityCause =
+  InputTextCause | NumberCause | 'zero' | 'tooSmall' | 'missingUnit' | 'unknownUnit';
 
 type QuantityResult = ParseResult<Quantity, QuantityCause>;
 
@@ -23,6 +24,8 @@ const PACK_SUFFIX_PATTERN = / ?'? ?l[iu](?: (?:paket|koli|kutu))?$/;
 const SIZE_SUFFIX_PATTERN = /'?l[iu]k$/;
 const FRACTION_PATTERN = /yarim|ceyrek|bucuk|\//;
 const MULTIPLICATION_PATTERN = / ?[x×*] ?/;
+/** A scale's reading in kilograms. People copy it as `0,750 gr` and mean 750 g. */
+const SCALE_READING_PATTERN = /^0[.,]\d\d0$/;
 
 function isNumberText(text: string): boolean {
   const number = parseNumber(text.replace(/^(?:- ?|eksi )/, ''), 'likely');
@@ -32,6 +35,8 @@ function isNumberText(text: string): boolean {
 function parseAmount(numberText: string, { amountMilli, unit }: Quantity): QuantityResult {
   const number = parseNumber(numberText, amountMilli > MILLI_PER_UNIT ? 'implausible' : 'likely');
   if (!number.isValid) return number;
+  if (unit !== 'pcs' && amountMilli === MILLI_PER_UNIT && SCALE_READING_PATTERN.test(numberText))
+    return { isValid: false, cause: 'tooSmall' };
   return {
     isValid: true,
     value: { amountMilli: Math.round(scaleFraction(number.value, amountMilli)), unit },
