@@ -1,7 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { useServices } from '../../services/services-context';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../ui/double-tap-timeout';
 
 /**
  * Returns a function that registers a tap and returns `false` for the second one of a double tap.

@@ -1,8 +1,9 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinSpokenParts } from '../../i18n/join-text';
 import { Button } from '../button';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../double-tap-timeout';
 import { Box, Text } from '../primitives';
 import { useAnnouncement } from '../use-announcement';
 
@@ -12,6 +13,16 @@ export type DialogFrameProps = PropsWithChildren<{
   dismissLabel: string;
   onDismiss: () => void;
 }>;
+
+/** Covers a new dialog briefly, so that a double tap on the control that opened it does not answer it. */
+function DoubleTapOverlay() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive && <Box style={StyleSheet.absoluteFill} collapsable={false} />;
+}
 
 /** A panel at the bottom of its parent, over a scrim. */
 export function DialogFrame({ title, message, dismissLabel, onDismiss, children }: DialogFrameProps) {
@@ -51,6 +62,7 @@ export function DialogFrame({ title, message, dismissLabel, onDismiss, children 
           </Box>
         </ScrollView>
       </Box>
+      <DoubleTapOverlay />
     </Box>
   );
 }
