@@ -10,5 +10,6 @@ export const navigationStrings = {
     title: 'Bu ekran açılamadı',
     message: 'Kayıtlı verileriniz yerinde. Yeniden deneyebilirsiniz.',
   },
+  linkFailed: 'Bağlantıyı açacak bir uygulama bulunamadı.',
   notFound: { title: 'Bulunamadı', message: 'Aradığınız kayıt silinmiş ya da bağlantı hatalı olabilir.' },
 };

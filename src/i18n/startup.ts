@@ -1,5 +1,12 @@
 export const startupStrings = {
   opening: 'Kileriniz açılıyor',
+  erasing: 'Verileriniz siliniyor',
+  erasureFailed: {
+    title: 'Silme tamamlanamadı',
+    message: 'Verilerinizin bir kısmı hâlâ telefonda olabilir. Yeniden deneyin.',
+  },
+  remindersNotCancelled:
+    'Planlanmış hatırlatmalar iptal edilemedi. Bildirimleri telefon ayarlarından kapatabilirsiniz.',
   recoveryTitle: 'Verileriniz açılamadı',
   failures: {
     keyUnavailable:

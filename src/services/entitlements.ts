@@ -1,5 +1,6 @@
-/** `unreachable` says nothing about the subscription. */
-export type SubscriptionStatus = 'subscribed' | 'notSubscribed' | 'unreachable';
+import type { SubscriptionStatus } from '../domain/premium/premium-state';
+
+export type { SubscriptionStatus };
 
 /** `pending` awaits a payment or a parent's approval; `subscribe` reports its completion. */
 export type PurchaseResult = 'purchased' | 'pending' | 'cancelled' | 'failed';

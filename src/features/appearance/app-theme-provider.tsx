@@ -5,15 +5,11 @@ import { useColorScheme } from 'react-native';
 import { Box } from '../../ui/primitives';
 import { createAppTheme } from '../../ui/theme/create-app-theme';
 import { usePreference } from '../data-access';
-import {
-  colorBlindnessPreference,
-  colorSchemePreference,
-  largeTouchPreference,
-  themeNamePreference,
-} from './display-preferences';
+import { colorBlindnessPreference, colorSchemePreference, largeTouchPreference } from './display-preferences';
+import { useThemeName } from './use-theme-name';
 
 export function AppThemeProvider({ children }: PropsWithChildren) {
-  const [themeName] = usePreference(themeNamePreference);
+  const { themeName } = useThemeName();
   const [preferredScheme] = usePreference(colorSchemePreference);
   const [colorBlindnessMode] = usePreference(colorBlindnessPreference);
   const [isLargeTouch] = usePreference(largeTouchPreference);

@@ -1,12 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
 import { appearanceStrings } from '../../i18n/appearance';
+import { joinSpokenParts } from '../../i18n/join-text';
+import { premiumStrings } from '../../i18n/premium';
 import { Icon } from '../../ui/icon';
 import { Box, Text } from '../../ui/primitives';
 import type { ThemeName } from '../../ui/theme/palettes';
 import { ThemeOverride } from '../../ui/theme/theme-override';
 import { Touchable } from '../../ui/touchable';
-import { usePreference } from '../data-access';
-import { themeNamePreference } from './display-preferences';
+import { openPaywall } from '../premium';
+import { useThemeName } from './use-theme-name';
 
 function ThemePreview() {
   return (
@@ -27,35 +30,66 @@ function ThemePreview() {
   );
 }
 
-/** Shows each of `themeNames` in its own colours. */
-export function ThemePicker({ themeNames }: { themeNames: readonly ThemeName[] }) {
-  const [selectedName, setSelectedName] = usePreference(themeNamePreference);
+type ThemeOptionProps = { name: string; isSelected: boolean; isLocked: boolean; onPress: () => void };
+
+function ThemeOption({ name, isSelected, isLocked, onPress }: ThemeOptionProps) {
   return (
-    <Box role="radiogroup" aria-label={appearanceStrings.theme} flexDirection="row" flexWrap="wrap" gap="s">
+    <Touchable
+      role="radio"
+      label={joinSpokenParts([name, isLocked && premiumStrings.title])}
+      aria-checked={isSelected}
+      onPress={onPress}
+      width="48.5%"
+      gap="s"
+      padding="m"
+      borderRadius="card"
+      borderWidth={2}
+      borderColor={isSelected ? 'primary' : 'softPrimary'}
+      backgroundColor="softPrimary"
+    >
+      <ThemePreview />
+      <Box
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        columnGap="xs"
+      >
+        <Text variant="label" color="primary" flexShrink={1}>
+          {name}
+        </Text>
+        {isSelected && <Icon icon={Check} color="primary" size={18} />}
+        {isLocked && (
+          <Box flexDirection="row" alignItems="center" gap="xs">
+            <Icon icon={Lock} color="muted" size={12} />
+            <Text variant="badge">{premiumStrings.title}</Text>
+          </Box>
+        )}
+      </Box>
+    </Touchable>
+  );
+}
+
+/** Shows each of `themeNames` in its own colours. A locked theme opens the Paywall. */
+export function ThemePicker({ themeNames }: { themeNames: readonly ThemeName[] }) {
+  const { themeName: selectedName, isThemeLocked, selectTheme } = useThemeName();
+  return (
+    <Box
+      role="radiogroup"
+      aria-label={appearanceStrings.theme}
+      flexDirection="row"
+      flexWrap="wrap"
+      justifyContent="space-between"
+      rowGap="s"
+    >
       {themeNames.map((themeName) => (
         <ThemeOverride key={themeName} themeName={themeName}>
-          <Touchable
-            role="radio"
-            label={appearanceStrings.themeNames[themeName]}
-            aria-checked={themeName === selectedName}
-            onPress={() => setSelectedName(themeName)}
-            flexBasis="40%"
-            flexGrow={1}
-            gap="s"
-            padding="m"
-            borderRadius="card"
-            borderWidth={2}
-            borderColor={themeName === selectedName ? 'primary' : 'softPrimary'}
-            backgroundColor="softPrimary"
-          >
-            <ThemePreview />
-            <Box flexDirection="row" alignItems="center" justifyContent="space-between">
-              <Text variant="label" color="primary" flexShrink={1}>
-                {appearanceStrings.themeNames[themeName]}
-              </Text>
-              {themeName === selectedName && <Icon icon={Check} color="primary" size={18} />}
-            </Box>
-          </Touchable>
+          <ThemeOption
+            name={appearanceStrings.themeNames[themeName]}
+            isSelected={themeName === selectedName}
+            isLocked={isThemeLocked(themeName)}
+            onPress={isThemeLocked(themeName) ? openPaywall : () => selectTheme(themeName)}
+          />
         </ThemeOverride>
       ))}
     </Box>

@@ -14,12 +14,13 @@ export function RootLayout() {
         <ResourceGate>
           <PremiumProvider>
             <AppThemeProvider>
-              <ScreenErrorBoundary>
-                <DatabaseGate>
-                  <RootNavigator />
-                </DatabaseGate>
-              </ScreenErrorBoundary>
-              <ToastHost />
+              <ToastHost>
+                <ScreenErrorBoundary>
+                  <DatabaseGate>
+                    <RootNavigator />
+                  </DatabaseGate>
+                </ScreenErrorBoundary>
+              </ToastHost>
             </AppThemeProvider>
           </PremiumProvider>
         </ResourceGate>

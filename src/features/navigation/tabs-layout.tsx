@@ -1,13 +1,26 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { AdSlot } from '../ads';
 import { ScreenErrorBoundary } from './screen-error-boundary';
 import { TabBar } from './tab-bar';
+
+const ROUTE_NAMES_WITH_AD = ['index', 'shopping-list', 'expenses'];
+
+function TabsFooter(props: BottomTabBarProps) {
+  const selectedRoute = props.state.routes[props.state.index];
+  return (
+    <>
+      {selectedRoute && ROUTE_NAMES_WITH_AD.includes(selectedRoute.name) && <AdSlot />}
+      <TabBar {...props} />
+    </>
+  );
+}
 
 export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabsFooter {...props} />}
     />
   );
 }

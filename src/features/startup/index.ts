@@ -1,2 +1,3 @@
 export { DatabaseGate } from './database-gate';
+export { useStartErasure } from './erasure-context';
 export { ResourceGate } from './resource-gate';

@@ -1,3 +1,4 @@
+import { type PropsWithChildren, useState } from 'react';
 import { Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import type { Action } from '../button';
 import { Box, Text, useAppTheme } from '../primitives';
 import { Touchable } from '../touchable';
+import { ToastOffsetContext } from './toast-offset';
 
 function renderMessage({
   isVisible,
@@ -51,13 +53,13 @@ function renderMessage({
 
 const TOAST_CONFIG: ToastConfig = { message: renderMessage };
 
-export function ToastHost() {
+function ToastOverlay({ offset }: { offset: number }) {
   const { sizes, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   // The toast covers no control: one row of them sits on the keyboard, and two at the bottom of the screen.
   const controlRowHeight = sizes.mainButtonHeight + spacing.xl;
-  const bottomOffset = Math.max(keyboardHeight, insets.bottom + controlRowHeight) + controlRowHeight;
+  const bottomOffset = Math.max(keyboardHeight, insets.bottom + controlRowHeight + offset) + controlRowHeight;
   // The library's own keyboard handling works only on iOS.
   const toast = (
     <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
@@ -66,4 +68,14 @@ export function ToastHost() {
   // iOS presents sheets above the root view.
   if (Platform.OS !== 'ios') return toast;
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
+}
+
+export function ToastHost({ children }: PropsWithChildren) {
+  const [offset, setOffset] = useState(0);
+  return (
+    <ToastOffsetContext value={setOffset}>
+      {children}
+      <ToastOverlay offset={offset} />
+    </ToastOffsetContext>
+  );
 }

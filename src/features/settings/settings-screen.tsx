@@ -1,0 +1,73 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Info from 'lucide-react-native/icons/info';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Palette from 'lucide-react-native/icons/palette';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { ScrollView } from 'react-native';
+import { settingsStrings } from '../../i18n/settings';
+import { useServices } from '../../services/services-context';
+import { Button } from '../../ui/button';
+import { RowCard } from '../../ui/card';
+import { useDialogs } from '../../ui/dialog/dialog-context';
+import { Box } from '../../ui/primitives';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { TabHeader } from '../../ui/tab-header';
+import { openPaywall, PremiumStatusCard } from '../premium';
+import { useStartErasure } from '../startup';
+import { RemindersRow } from './reminders-row';
+import { SettingsRow } from './settings-row';
+
+const { sections, rows } = settingsStrings;
+const COMING_SOON_BADGE = { label: settingsStrings.comingSoon };
+
+export function SettingsScreen() {
+  const { productDatabase } = useServices();
+  const { askConfirmation } = useDialogs();
+  const startErasure = useStartErasure();
+
+  async function confirmErasure(): Promise<void> {
+    if (await askConfirmation(settingsStrings.eraseConfirmation)) startErasure();
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={settingsStrings.title} />
+      <ScrollView>
+        <Box gap="s" paddingHorizontal="l">
+          <PremiumStatusCard onPress={openPaywall} />
+          <Section title={sections.preferences}>
+            <RowCard>
+              <RemindersRow />
+              <SettingsRow icon={Leaf} {...rows.diet} href="/diet" />
+              <SettingsRow icon={Palette} {...rows.appearance} href="/appearance" />
+              <SettingsRow icon={PersonStanding} {...rows.accessibility} href="/accessibility" />
+            </RowCard>
+          </Section>
+          <Section title={sections.data}>
+            <RowCard>
+              <SettingsRow
+                icon={HeartHandshake}
+                {...rows.contributions}
+                badge={productDatabase.isContributionAvailable ? undefined : COMING_SOON_BADGE}
+                href="/contributions"
+              />
+              <SettingsRow icon={RefreshCw} {...rows.liveSync} badge={COMING_SOON_BADGE} />
+            </RowCard>
+          </Section>
+          <Section title={sections.app}>
+            <RowCard>
+              <SettingsRow icon={ShieldCheck} {...rows.privacy} href="/privacy" />
+              <SettingsRow icon={Info} {...rows.about} href="/about" />
+            </RowCard>
+          </Section>
+          <Box paddingTop="l" paddingBottom="xl">
+            <Button variant="danger" label={settingsStrings.erase} onPress={confirmErasure} />
+          </Box>
+        </Box>
+      </ScrollView>
+    </Screen>
+  );
+}

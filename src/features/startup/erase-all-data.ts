@@ -1,0 +1,21 @@
+import { startupStrings } from '../../i18n/startup';
+import type { Services } from '../../services/services';
+import { showToast } from '../../ui/toast/show-toast';
+
+/**
+ * Deletes everything except the Premium state. It closes the database connection, so no screen may be mounted.
+ * The database goes as a whole file together with its key, which covers every table, free page and log.
+ */
+export async function eraseAllData({
+  database,
+  fileStorage,
+  keyValueStore,
+  notificationScheduler,
+}: Services): Promise<void> {
+  // Not awaited: a scheduler that hangs must not keep the user on the progress screen.
+  notificationScheduler.replaceNotifications([]).catch(() => showToast(startupStrings.remindersNotCancelled));
+  await database.archive();
+  await database.deleteArchives();
+  for (const key of keyValueStore.listKeys()) keyValueStore.remove(key);
+  fileStorage.deleteTemporaryFiles();
+}
