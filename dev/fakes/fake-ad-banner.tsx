@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
   banner: {
     width: 320,
     height: 50,
+    marginVertical: 6,
     alignSelf: 'center',
     justifyContent: 'center',
     backgroundColor: '#D9DBD6',

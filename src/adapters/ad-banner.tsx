@@ -6,7 +6,8 @@ import { loadAdsModule } from './lazy-modules';
 const REQUEST_OPTIONS = { requestNonPersonalizedAdsOnly: true };
 
 const styles = StyleSheet.create({
-  expanded: { alignItems: 'center' },
+  // The padding keeps a tap that just misses a neighbouring control off the ad.
+  expanded: { alignItems: 'center', paddingVertical: 6 },
   collapsed: { height: 0, overflow: 'hidden' },
 });
 

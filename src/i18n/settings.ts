@@ -70,11 +70,20 @@ export const settingsStrings = {
   },
   comingSoon: 'Yakında',
   erase: 'Tüm verilerimi sil',
-  eraseConfirmation: {
-    title: 'Tüm verileriniz silinsin mi?',
-    message:
-      'Evleriniz, kileriniz, listeleriniz, harcamalarınız, sağlık kayıtlarınız ve ayarlarınız bu telefondan kalıcı olarak silinir. Bu işlem geri alınamaz. Aboneliğiniz varsa iptal edilmez.',
-    confirmLabel: 'Kalıcı olarak sil',
-    isDestructive: true,
+};
+
+export const eraseDataStrings = {
+  title: 'Tüm verileriniz silinsin mi?',
+  erased: {
+    title: 'Bu telefondan silinecekler',
+    subtitle:
+      'Evleriniz, kileriniz, listeleriniz, harcamalarınız, sağlık kayıtlarınız, hatırlatmalarınız ve ayarlarınız.',
   },
+  retained: {
+    title: 'Değişmeyecekler',
+    subtitle:
+      'Aboneliğiniz iptal edilmez, deneme hakkınız yenilenmez. Başka bir yere kaydettiğiniz dosyalar silinmez.',
+  },
+  confirmation: 'Geri alınamayacağını biliyorum',
+  erase: 'Kalıcı olarak sil',
 };

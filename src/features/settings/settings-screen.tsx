@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -10,13 +11,11 @@ import { settingsStrings } from '../../i18n/settings';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { RowCard } from '../../ui/card';
-import { useDialogs } from '../../ui/dialog/dialog-context';
 import { Box } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TabHeader } from '../../ui/tab-header';
 import { openPaywall, PremiumStatusCard } from '../premium';
-import { useStartErasure } from '../startup';
 import { RemindersRow } from './reminders-row';
 import { SettingsRow } from './settings-row';
 
@@ -25,13 +24,6 @@ const COMING_SOON_BADGE = { label: settingsStrings.comingSoon };
 
 export function SettingsScreen() {
   const { productDatabase } = useServices();
-  const { askConfirmation } = useDialogs();
-  const startErasure = useStartErasure();
-
-  async function confirmErasure(): Promise<void> {
-    if (await askConfirmation(settingsStrings.eraseConfirmation)) startErasure();
-  }
-
   return (
     <Screen>
       <TabHeader title={settingsStrings.title} />
@@ -64,7 +56,11 @@ export function SettingsScreen() {
             </RowCard>
           </Section>
           <Box paddingTop="l" paddingBottom="xl">
-            <Button variant="danger" label={settingsStrings.erase} onPress={confirmErasure} />
+            <Button
+              variant="danger"
+              label={settingsStrings.erase}
+              onPress={() => router.navigate('/erase-data')}
+            />
           </Box>
         </Box>
       </ScrollView>

@@ -1,6 +1,6 @@
 import { startupStrings } from '../../i18n/startup';
 import type { Services } from '../../services/services';
-import { showToast } from '../../ui/toast/show-toast';
+import { hideToast, showToast } from '../../ui/toast/show-toast';
 
 /**
  * Deletes everything except the Premium state. It closes the database connection, so no screen may be mounted.
@@ -12,6 +12,8 @@ export async function eraseAllData({
   keyValueStore,
   notificationScheduler,
 }: Services): Promise<void> {
+  // Its undo action would write to the closed connection.
+  hideToast();
   // Not awaited: a scheduler that hangs must not keep the user on the progress screen.
   notificationScheduler.replaceNotifications([]).catch(() => showToast(startupStrings.remindersNotCancelled));
   await database.archive();

@@ -16,12 +16,12 @@ type SignalColors = {
 };
 
 const RED_GREEN_SAFE_COLORS: SignalColors = {
-  scores: ['#1450C8', '#6DB4F2', '#F2DC4B', '#D98A00', '#7A4A12'],
+  scores: ['#1C5CD6', '#7CBDF5', '#F2DC4B', '#CF7E00', '#7A4A12'],
   danger: { light: '#7A3E00', dark: '#FFC078' },
   warning: { light: '#12508F', dark: '#9CCBFA' },
   dangerTint: '#F08C00',
   warningTint: '#3D95E8',
-  chartSeries: ['#1B6FC2', '#E69F00', '#7CC4F2', '#8A5A1E', '#F0E442', '#8C8C8C'],
+  chartSeries: ['#1B6FC2', '#CF8200', '#7CC4F2', '#7F5018', '#F0DC42', '#8C8C8C'],
 };
 
 export const SIGNAL_COLORS: Record<ColorBlindnessMode, SignalColors> = {
@@ -41,6 +41,6 @@ export const SIGNAL_COLORS: Record<ColorBlindnessMode, SignalColors> = {
     warning: { light: '#005F68', dark: '#86DDE6' },
     dangerTint: '#E8384A',
     warningTint: '#19AEBD',
-    chartSeries: ['#008591', '#D92638', '#6FD8E2', '#FF9FB0', '#6B3A52', '#8C8C8C'],
+    chartSeries: ['#008591', '#D92638', '#6FD8E2', '#FF9FB0', '#7A425E', '#8C8C8C'],
   },
 };

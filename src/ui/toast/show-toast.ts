@@ -9,3 +9,7 @@ export function showToast(message: string, action?: Action): void {
   Toast.show({ type: 'message', text1: message, props: { action }, visibilityTime: VISIBILITY_TIME_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -51,6 +51,10 @@ function renderMessage({
   );
 }
 
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});
+
 const TOAST_CONFIG: ToastConfig = { message: renderMessage };
 
 function ToastOverlay({ offset }: { offset: number }) {
@@ -60,9 +64,11 @@ function ToastOverlay({ offset }: { offset: number }) {
   // The toast covers no control: one row of them sits on the keyboard, and two at the bottom of the screen.
   const controlRowHeight = sizes.mainButtonHeight + spacing.xl;
   const bottomOffset = Math.max(keyboardHeight, insets.bottom + controlRowHeight + offset) + controlRowHeight;
-  // The library's own keyboard handling works only on iOS.
+  // The library reads its own `bottomOffset` only when a toast appears, and avoids the keyboard only on iOS.
   const toast = (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
+    <View style={[styles.frame, { bottom: bottomOffset }]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+    </View>
   );
 
   // iOS presents sheets above the root view.

@@ -1,0 +1,1 @@
+export { EraseDataScreen as default } from '../../../features/settings/erase-data-screen';
