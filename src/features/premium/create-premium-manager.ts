@@ -19,7 +19,7 @@ export function createPremiumManager({ clock, entitlements, secretStore }: Premi
   let state = INITIAL_PREMIUM_STATE;
   let isStateLoaded = false;
   let storeStatus: SubscriptionStatus | null = null;
-  let confirmationCount = 0;
+  let confirmationTime: Date | null = null;
 
   function dispatchEvent(event: PremiumEvent): void {
     state = applyPremiumEvent(state, event, clock.getCurrentTime());
@@ -33,22 +33,23 @@ export function createPremiumManager({ clock, entitlements, secretStore }: Premi
     if (isStateLoaded) return;
     const storedState = await readPremiumState(secretStore).catch(() => null);
     if (!storedState || isStateLoaded) return;
-    state = storedState;
+    // After a failed or slow read, the store may have answered first.
+    state = confirmationTime ? applyPremiumEvent(storedState, 'subscribed', confirmationTime) : storedState;
     isStateLoaded = true;
     dispatchEvent(storeStatus ?? 'timePassed');
   }
 
   function applyStoreStatus(status: SubscriptionStatus): void {
-    if (status === 'subscribed') confirmationCount += 1;
+    if (status === 'subscribed') confirmationTime = clock.getCurrentTime();
     storeStatus = status;
     dispatchEvent(status);
   }
 
   async function checkSubscription(): Promise<void> {
-    const initialConfirmationCount = confirmationCount;
+    const previousConfirmationTime = confirmationTime;
     const status = await entitlements.checkSubscription().catch(() => 'unreachable' as const);
     // A slow check must not revoke a purchase that completed in the meantime.
-    if (confirmationCount === initialConfirmationCount) applyStoreStatus(status);
+    if (confirmationTime === previousConfirmationTime) applyStoreStatus(status);
   }
 
   return {
