@@ -10,6 +10,8 @@ export const shoppingListStrings = {
     'Yazın ya da söyleyin: “2 kilo domates, süt, ekmek”. Kilerde biten ve tarihi yaklaşan ürünler kendiliğinden eklenir.',
   input: 'Ürün ekle',
   add: 'Listeye ekle',
+  clearInput: 'Yazılanı sil',
+  suggestions: 'Öneriler',
   addProduct: 'Alışveriş listesine ekle',
   addNamed: (name: string) => `${name}: listeye ekle`,
   inputErrors: {

@@ -3,16 +3,14 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { addDays, type LocalDate } from '../../domain/calendar/local-date';
 import type { AutomaticReason } from '../../domain/shopping/shopping-item';
 import type { Connection } from '../connection';
-import { products } from '../schema/products';
 import { shoppingItems } from '../schema/shopping-items';
 import { packages } from '../schema/stock';
 import { packageBalances, stockSummaries } from '../schema/stock-projection';
 import type { StockKey } from '../stock-key';
-import { getProductSummaries } from './product-summaries';
-import type { ProductSummary } from './products';
+import { getProductSummaries, type LinkedProductSummary } from './product-summaries';
 import { getSettings } from './settings';
 
-export type NeededProduct = ProductSummary & { genericFoodId: string | null; reason: AutomaticReason };
+export type NeededProduct = LinkedProductSummary & { reason: AutomaticReason };
 
 function matchSummary(table: Record<keyof StockKey, SQLiteColumn>) {
   return and(eq(table.homeId, stockSummaries.homeId), eq(table.productId, stockSummaries.productId));
@@ -63,9 +61,8 @@ export function listNeededProducts(
 ): NeededProduct[] {
   const lastExpiringDate = addDays(today, getSettings(connection).reminderDays);
   const stocks = connection
-    .select({ id: products.id, genericFoodId: products.genericFoodId, status: stockSummaries.status })
+    .select({ id: stockSummaries.productId, status: stockSummaries.status })
     .from(stockSummaries)
-    .innerJoin(products, eq(products.id, stockSummaries.productId))
     .where(
       and(
         eq(stockSummaries.homeId, homeId),
@@ -81,8 +78,8 @@ export function listNeededProducts(
     connection,
     stocks.map(({ id }) => id),
   );
-  return stocks.flatMap(({ id, genericFoodId, status }) => {
+  return stocks.flatMap(({ id, status }) => {
     const summary = summaries.get(id);
-    return summary ? { ...summary, genericFoodId, reason: status === 'usedUp' ? 'usedUp' : 'expiring' } : [];
+    return summary ? { ...summary, reason: status === 'usedUp' ? 'usedUp' : 'expiring' } : [];
   });
 }

@@ -1,0 +1,1 @@
+export { EditItemScreen as default } from '../../../features/shopping-list/edit-item-screen';

@@ -1,0 +1,1 @@
+export { ShoppingListScreen as default } from '../../../features/shopping-list/shopping-list-screen';

@@ -1,0 +1,2 @@
+export { useReminderSchedule } from './use-reminder-schedule';
+export { useReminderTaps } from './use-reminder-taps';

@@ -1,0 +1,57 @@
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { checkShoppingItem } from '../../commands/check-shopping-item';
+import { removeShoppingItems } from '../../commands/remove-shopping-items';
+import { CATEGORIES } from '../../domain/product/category';
+import { shoppingListStrings } from '../../i18n/shopping-list';
+import { categoryNames } from '../../i18n/vocabulary';
+import { useServices } from '../../services/services-context';
+import type { ShoppingItem } from '../../storage/queries/shopping-items';
+import { EmptyState } from '../../ui/empty-state';
+import { GroupedList } from '../../ui/grouped-list';
+import { useExecuteCommand } from '../data-access';
+import { ItemRow } from './item-row';
+import { RunningOutStrip } from './running-out-strip';
+
+/** The open items in aisle order, then the checked ones. */
+export function ItemList({ items }: { items: ShoppingItem[] }) {
+  const { haptics } = useServices();
+  const executeCommand = useExecuteCommand();
+  const checkedItems = items.filter((item) => item.isChecked);
+
+  function toggleItem({ id: itemId, name, isChecked: wasChecked }: ShoppingItem): void {
+    haptics.playFeedback('selection');
+    const message = wasChecked ? shoppingListStrings.unchecked(name) : shoppingListStrings.checked(name);
+    executeCommand(checkShoppingItem, { itemId, isChecked: !wasChecked }, () => message);
+  }
+
+  function clearCheckedItems(): void {
+    const itemIds = checkedItems.map((item) => item.id);
+    executeCommand(removeShoppingItems, { itemIds }, () => shoppingListStrings.cleared(itemIds.length));
+  }
+
+  const aisleGroups = CATEGORIES.map((category) => ({
+    title: categoryNames[category],
+    items: items.filter((item) => !item.isChecked && item.category === category),
+  }));
+  const checkedGroup = {
+    title: shoppingListStrings.checkedGroup(checkedItems.length),
+    action: { label: shoppingListStrings.clearChecked, onPress: clearCheckedItems },
+    items: checkedItems,
+  };
+
+  return (
+    <GroupedList
+      groups={[...aisleGroups, checkedGroup]}
+      getItemKey={(item) => item.id}
+      renderItem={(item) => <ItemRow item={item} onToggle={toggleItem} />}
+      header={<RunningOutStrip items={items} />}
+      emptyState={
+        <EmptyState
+          icon={ShoppingBasket}
+          title={shoppingListStrings.emptyTitle}
+          message={shoppingListStrings.emptyMessage}
+        />
+      }
+    />
+  );
+}

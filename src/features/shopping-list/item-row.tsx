@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
+import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
+import { shoppingListStrings } from '../../i18n/shopping-list';
+import type { ShoppingItem } from '../../storage/queries/shopping-items';
+import { Badge } from '../../ui/badge';
+import { Icon } from '../../ui/icon';
+import { Box, Text } from '../../ui/primitives';
+import { Touchable } from '../../ui/touchable';
+import { formatBrandedName } from './format-branded-name';
+
+function CheckMark({ isChecked }: { isChecked: boolean }) {
+  return (
+    <Box
+      width={24}
+      height={24}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="badge"
+      borderWidth={2}
+      borderColor={isChecked ? 'primary' : 'outline'}
+      backgroundColor={isChecked ? 'primary' : 'transparent'}
+    >
+      {isChecked && <Icon icon={Check} color="onPrimary" size={16} />}
+    </Box>
+  );
+}
+
+function listDetails({ amount, automaticReason, note, stockedAlternative }: ShoppingItem) {
+  return [
+    amount && formatAmount(amount),
+    automaticReason && shoppingListStrings.reasons[automaticReason],
+    note,
+    stockedAlternative && shoppingListStrings.stockedAlternative(formatBrandedName(stockedAlternative)),
+  ];
+}
+
+export function ItemRow({ item, onToggle }: { item: ShoppingItem; onToggle: (item: ShoppingItem) => void }) {
+  const { id: itemId, isChecked, automaticReason } = item;
+  const name = formatBrandedName(item);
+  const details = listDetails(item);
+
+  return (
+    <Box flexDirection="row">
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        label={joinSpokenParts([name, ...details, automaticReason && shoppingListStrings.automatic])}
+        onPress={() => onToggle(item)}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap="m"
+        paddingLeft="l"
+        paddingVertical="m"
+      >
+        <CheckMark isChecked={isChecked} />
+        <Box flex={1} gap="xxs">
+          <Text
+            variant="strong"
+            numberOfLines={3}
+            color={isChecked ? 'muted' : 'text'}
+            textDecorationLine={isChecked ? 'line-through' : 'none'}
+          >
+            {name}
+          </Text>
+          {details.some(Boolean) && (
+            <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s" rowGap="xxs">
+              {automaticReason && <Badge tone="primary" label={shoppingListStrings.automatic} />}
+              <Text variant="caption" flexShrink={1}>
+                {joinDetails(details)}
+              </Text>
+            </Box>
+          )}
+        </Box>
+      </Touchable>
+      <Touchable
+        accessibilityRole="button"
+        label={shoppingListStrings.editNamed(name)}
+        onPress={() => router.navigate({ pathname: '/edit-list-item', params: { itemId } })}
+        alignItems="center"
+        justifyContent="center"
+      >
+        <Icon icon={Pencil} color="muted" size={18} />
+      </Touchable>
+    </Box>
+  );
+}

@@ -1,0 +1,2 @@
+export { useVoiceInput } from './use-voice-input';
+export { VoiceButton } from './voice-button';
