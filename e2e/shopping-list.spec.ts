@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { pressButton, startWithHome, typeText } from './support/actions';
-import { getDevPanel } from './support/dev-panel';
 import { test } from './support/test';
 
-test('typed and spoken items are checked off, shared and kept across a reload', async ({ page }) => {
-  const devPanel = getDevPanel(page);
+test('typed and spoken items are checked off, shared and kept across a reload', async ({
+  page,
+  devPanel,
+}) => {
   await startWithHome(page);
   await page.getByRole('tab', { name: 'Liste' }).click();
 

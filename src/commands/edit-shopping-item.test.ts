@@ -27,6 +27,16 @@ test('a renamed item is fulfilled by the product of its new name', () => {
   expect(listItems(home)).toEqual([]);
 });
 
+test.each([
+  [{ name: 'Deterjan' }, 'cleaning'],
+  [{ name: 'Deterjan', category: 'baby' }, 'baby'],
+  [{ name: 'Zımbırtı' }, 'bakery'],
+])('bread edited with %j is in the category %s', (values, category) => {
+  addTypedItems(home, 'ekmek');
+  editFirstItem(values);
+  expect(listItems(home)).toMatchObject([{ category }]);
+});
+
 test('a renamed item stays checked', () => {
   home.run(checkShoppingItem, { itemId: addTypedItems(home, 'ekmek').itemId, isChecked: true });
   editFirstItem({ name: 'Simit' });

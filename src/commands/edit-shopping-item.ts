@@ -1,3 +1,4 @@
+import type { Category } from '../domain/product/category';
 import { describeNamedProduct } from '../domain/product/named-product';
 import type { ShoppingItemDraft } from '../domain/shopping/shopping-item';
 import { normalizeSearchText } from '../domain/text/normalize-search-text';
@@ -9,7 +10,14 @@ import { checkShoppingItem } from './check-shopping-item';
 import type { CommandContext } from './command';
 import { removeShoppingItems } from './remove-shopping-items';
 
-type EditShoppingItemInput = Omit<ShoppingItemDraft, 'productId'> & { itemId: string };
+type ItemValues = Omit<ShoppingItemDraft, 'productId'>;
+
+/** The category follows the new name, unless the user changed it too or the name is unknown. */
+function createRenamedDraft(values: ItemValues, previousCategory: Category): ShoppingItemDraft {
+  const product = describeNamedProduct(values.name);
+  const keepsCategory = values.category !== previousCategory || product.category === 'other';
+  return { ...values, productId: product.id, category: keepsCategory ? values.category : product.category };
+}
 
 /**
  * A renamed item is replaced, because its id derives from its product. An automatic item is replaced by a
@@ -17,10 +25,10 @@ type EditShoppingItemInput = Omit<ShoppingItemDraft, 'productId'> & { itemId: st
  */
 export function editShoppingItem(
   context: CommandContext,
-  { itemId, ...values }: EditShoppingItemInput,
+  { itemId, ...values }: ItemValues & { itemId: string },
 ): void {
   const row = getRow(context.transaction, shoppingItems, itemId);
-  const { name } = row.automaticReason ? getProduct(context.transaction, row.productId) : row;
+  const { name, category } = row.automaticReason ? getProduct(context.transaction, row.productId) : row;
   const isRenamed = normalizeSearchText(values.name) !== normalizeSearchText(name);
   if (!isRenamed && !row.automaticReason) {
     updateRow(context, shoppingItems, itemId, values);
@@ -28,8 +36,8 @@ export function editShoppingItem(
   }
 
   removeShoppingItems(context, { itemIds: [itemId] });
-  const productId = isRenamed ? describeNamedProduct(values.name).id : row.productId;
-  const [addedItem] = addShoppingItems(context, { homeId: row.homeId, drafts: [{ ...values, productId }] });
+  const draft = isRenamed ? createRenamedDraft(values, category) : { ...values, productId: row.productId };
+  const [addedItem] = addShoppingItems(context, { homeId: row.homeId, drafts: [draft] });
   if (row.isChecked && addedItem?.wasListed === false) {
     checkShoppingItem(context, { itemId: addedItem.itemId, isChecked: true });
   }

@@ -8,7 +8,8 @@ import {
 } from '../../tests/support/test-database';
 import { homes } from '../storage/schema/homes';
 import { settings, SETTINGS_ROW_ID } from '../storage/schema/settings';
-import { insertRow, upsertFields } from '../storage/write-rows';
+import { shoppingItems } from '../storage/schema/shopping-items';
+import { insertRow, updateRow, upsertFields } from '../storage/write-rows';
 import { checkShoppingItem } from './check-shopping-item';
 import { correctProduct } from './correct-product';
 import { deletePackage } from './delete-package';
@@ -85,6 +86,12 @@ describe('a used-up product', () => {
     expect(listItems(home)).toMatchObject([{ brand: 'Yayla', stockedAlternative: { brand: 'Ova' } }]);
   });
 
+  test('is not listed with another brand that is past its use-by date', () => {
+    stockMilk({ brand: 'Ova', date: '2027-01-07' });
+    finishMilk();
+    expect(listItems(home).find(({ brand }) => brand === 'Yayla').stockedAlternative).toBeNull();
+  });
+
   test('without a brand loses its item when any brand is stocked', () => {
     consumeStock(home, stockProduct(home, { name: 'Süt' }).productId);
     stockMilk();
@@ -150,6 +157,14 @@ describe('a removed automatic item', () => {
     finishMilk();
     removeAllItems();
     home.undo(stockMilk());
+    expect(listReasons()).toEqual([]);
+  });
+
+  test('stays away when a later write, as from a merge, clears its tombstone', () => {
+    finishMilk();
+    const [{ id }] = listItems(home);
+    removeAllItems();
+    home.run((context) => updateRow(context, shoppingItems, id, { isDeleted: false }));
     expect(listReasons()).toEqual([]);
   });
 

@@ -24,7 +24,7 @@ export const shoppingListStrings = {
   alreadyListed: (name: string) => `${name} zaten listede`,
   updated: (name: string) => `${name} güncellendi`,
   automatic: 'otomatik',
-  reasons: { usedUp: 'Bitti', expiring: 'Tarihi yakın ya da geçmiş' },
+  usedUp: 'Bitti',
   stockedAlternative: (name: string) => `Evde ${name} var`,
   runningOut: 'Yakında bitecekler',
   runsOut: (date: string) => `${date} biter`,

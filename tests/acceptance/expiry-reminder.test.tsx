@@ -16,5 +16,5 @@ test('three days before the date, a notification fires at 09:00 and the item is 
   expect(services.notificationScheduler.deliveredNotifications.get()).toMatchObject([
     { body: 'Süt: SKT 3 gün sonra', deliveryTime },
   ]);
-  expect(screen.getByRole('checkbox', { name: /^Süt, Tarihi .*otomatik$/ })).toBeVisible();
+  expect(screen.getByRole('checkbox', { name: 'Süt, SKT 3 gün sonra, otomatik' })).toBeVisible();
 });

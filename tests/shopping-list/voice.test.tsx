@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { listItems } from '../support/shopping-builders';
 import { createTestApp, launchApp } from '../support/test-app';
-import { emitDeviceEvent, pressButton, pressControl, typeText } from '../support/user-actions';
+import { advanceTime, emitDeviceEvent, pressButton, pressControl, typeText } from '../support/user-actions';
 
 let home, recognizer;
 beforeEach(async () => {
@@ -80,6 +80,20 @@ test('typing works while the recognizer hangs', async () => {
   await pressButton('Sesle ekle');
   await typeText('Ürün ekle', 'ekmek');
   await pressButton('Listeye ekle');
+
+  expect(listItems(home)).toMatchObject([{ name: 'Ekmek' }]);
+});
+
+test('the words heard so far are added when the recognizer hangs after stop', async () => {
+  const startListening = jest
+    .spyOn(recognizer, 'startListening')
+    .mockReturnValue({ stop: jest.fn(), cancel: jest.fn() });
+  await pressButton('Sesle ekle');
+  const [listener] = startListening.mock.lastCall;
+  await emitDeviceEvent(() => listener.onTranscript('ekmek'));
+
+  await pressButton('Dinlemeyi bitir');
+  await advanceTime(3000);
 
   expect(listItems(home)).toMatchObject([{ name: 'Ekmek' }]);
 });

@@ -11,6 +11,6 @@ export function addTypedItems(home: TestHome, text: string) {
   return { itemId: result[0]!.itemId, changes };
 }
 
-export function listItems({ connection, homeId }: TestHome): ShoppingItem[] {
-  return listShoppingItems(connection, homeId);
+export function listItems(home: TestHome): ShoppingItem[] {
+  return listShoppingItems(home.connection, home);
 }

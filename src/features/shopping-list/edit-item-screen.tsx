@@ -13,14 +13,15 @@ import { commonStrings } from '../../i18n/common';
 import { formStrings } from '../../i18n/forms';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import { categoryNames } from '../../i18n/vocabulary';
-import { type ShoppingItem, shoppingItemsQuery } from '../../storage/queries/shopping-items';
+import type { ShoppingItem } from '../../storage/queries/shopping-items';
 import { Button } from '../../ui/button';
 import { closeScreen } from '../../ui/close-screen';
 import { Disclosure } from '../../ui/disclosure';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { SheetScreen } from '../../ui/sheet-screen';
-import { useActiveHome, useExecuteCommand, useStorageQuery } from '../data-access';
+import { useExecuteCommand } from '../data-access';
 import { allowBlank, ChoiceField, FormTextField, nameSchema, useSheetForm } from '../forms';
+import { useShoppingItems } from './use-shopping-items';
 
 const itemSchema = z.object({
   name: nameSchema,
@@ -96,7 +97,7 @@ function EditItemForm({ item: { id: itemId, name, amount, note, category } }: { 
 
 export function EditItemScreen() {
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
-  const items = useStorageQuery(shoppingItemsQuery, useActiveHome().id);
+  const items = useShoppingItems();
   // Renaming or deleting removes the row while the sheet is still closing.
   const [item] = useState(() => items.find(({ id }) => id === itemId));
   return item ? <EditItemForm item={item} /> : <NotFoundScreen />;

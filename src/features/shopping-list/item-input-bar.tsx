@@ -41,11 +41,8 @@ export function ItemInputBar({ input: { text, error, changeText, submitText } }:
           borderWidth={1}
           borderColor={error ? 'danger' : validBorderColor}
         >
-          <Icon
-            icon={voice.isListening ? AudioLines : Plus}
-            color={voice.isListening ? 'primary' : 'muted'}
-            size={20}
-          />
+          {voice.isListening && <Icon icon={AudioLines} color="primary" size={20} />}
+          {!voice.isListening && !hasText && <Icon icon={Plus} color="muted" size={20} />}
           <TextInput
             accessibilityLabel="Text input field"
             aria-label={shoppingListStrings.input}

@@ -8,7 +8,7 @@ import { useServices } from '../../services/services-context';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
-import { useExecuteCommand } from '../data-access';
+import { useExecuteCommand, useToday } from '../data-access';
 import { ItemRow } from './item-row';
 import { RunningOutStrip } from './running-out-strip';
 
@@ -16,6 +16,7 @@ import { RunningOutStrip } from './running-out-strip';
 export function ItemList({ items }: { items: ShoppingItem[] }) {
   const { haptics } = useServices();
   const executeCommand = useExecuteCommand();
+  const today = useToday();
   const checkedItems = items.filter((item) => item.isChecked);
 
   function toggleItem({ id: itemId, name, isChecked: wasChecked }: ShoppingItem): void {
@@ -43,7 +44,7 @@ export function ItemList({ items }: { items: ShoppingItem[] }) {
     <GroupedList
       groups={[...aisleGroups, checkedGroup]}
       getItemKey={(item) => item.id}
-      renderItem={(item) => <ItemRow item={item} onToggle={toggleItem} />}
+      renderItem={(item) => <ItemRow item={item} today={today} onToggle={toggleItem} />}
       header={<RunningOutStrip items={items} />}
       emptyState={
         <EmptyState

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import type { LocalDate } from '../../domain/calendar/local-date';
 import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
+import { formatExpiry } from '../../i18n/format-expiry';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
@@ -28,19 +30,25 @@ function CheckMark({ isChecked }: { isChecked: boolean }) {
   );
 }
 
-function listDetails({ amount, automaticReason, note, stockedAlternative }: ShoppingItem) {
+function listDetails(
+  { amount, automaticReason, expiry, note, stockedAlternative }: ShoppingItem,
+  today: LocalDate,
+) {
   return [
     amount && formatAmount(amount),
-    automaticReason && shoppingListStrings.reasons[automaticReason],
+    automaticReason === 'usedUp' ? shoppingListStrings.usedUp : null,
+    automaticReason === 'expiring' && expiry ? formatExpiry(expiry, today) : null,
     note,
     stockedAlternative && shoppingListStrings.stockedAlternative(formatBrandedName(stockedAlternative)),
   ];
 }
 
-export function ItemRow({ item, onToggle }: { item: ShoppingItem; onToggle: (item: ShoppingItem) => void }) {
+type ItemRowProps = { item: ShoppingItem; today: LocalDate; onToggle: (item: ShoppingItem) => void };
+
+export function ItemRow({ item, today, onToggle }: ItemRowProps) {
   const { id: itemId, isChecked, automaticReason } = item;
   const name = formatBrandedName(item);
-  const details = listDetails(item);
+  const details = listDetails(item, today);
 
   return (
     <Box flexDirection="row">

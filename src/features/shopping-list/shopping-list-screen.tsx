@@ -1,16 +1,16 @@
 import { joinDetails } from '../../i18n/join-text';
 import { shoppingListStrings } from '../../i18n/shopping-list';
-import { shoppingItemsQuery } from '../../storage/queries/shopping-items';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/tab-header';
-import { useActiveHome, useStorageQuery } from '../data-access';
+import { useActiveHome } from '../data-access';
 import { ItemComposer } from './item-composer';
 import { ItemList } from './item-list';
 import { ShareListButton } from './share-list-button';
+import { useShoppingItems } from './use-shopping-items';
 
 export function ShoppingListScreen() {
   const home = useActiveHome();
-  const items = useStorageQuery(shoppingItemsQuery, home.id);
+  const items = useShoppingItems();
   const openItems = items.filter((item) => !item.isChecked);
   const status =
     openItems.length > 0 ? shoppingListStrings.itemCount(openItems.length) : shoppingListStrings.allChecked;

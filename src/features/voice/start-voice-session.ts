@@ -1,10 +1,15 @@
 import type { SpeechRecognizer, SpeechSession } from '../../services/speech-recognizer';
 import type { VoiceFailure } from './use-voice-failure';
 
+/** The time that the recognizer has to deliver its final result after `stop`. */
+const STOP_TIMEOUT_MS = 3000;
+
+type VoiceResult = { status: 'recognized'; transcript: string } | { status: VoiceFailure };
+
 type VoiceListener = {
   /** Receives the whole transcript so far, which is empty when recording starts. */
   onTranscript: (transcript: string) => void;
-  onEnd: (result: { status: 'recognized'; transcript: string } | { status: VoiceFailure }) => void;
+  onEnd: (result: VoiceResult) => void;
 };
 
 /** The model is checked first, so that a phone that cannot recognise Turkish gets no permission prompt. */
@@ -18,24 +23,43 @@ async function findPreconditionFailure(recognizer: SpeechRecognizer): Promise<Vo
 /** Checks the model and the permission, then records. The session can be cancelled during the checks too. */
 export function startVoiceSession(recognizer: SpeechRecognizer, listener: VoiceListener): SpeechSession {
   let recording: SpeechSession | null = null;
-  let isCancelled = false;
+  let stopTimer: ReturnType<typeof setTimeout> | undefined;
+  let transcript = '';
+  let isClosed = false;
+
+  function closeSession(): void {
+    isClosed = true;
+    clearTimeout(stopTimer);
+    recording?.cancel();
+  }
+
+  function endSession(result: VoiceResult): void {
+    if (isClosed) return;
+    closeSession();
+    listener.onEnd(result);
+  }
+
+  function updateTranscript(newTranscript: string): void {
+    transcript = newTranscript;
+    listener.onTranscript(transcript);
+  }
 
   async function startRecording(): Promise<void> {
     const failure = await findPreconditionFailure(recognizer);
-    if (isCancelled) return;
-    if (failure) return listener.onEnd({ status: failure });
-    recording = recognizer.startListening(listener);
-    listener.onTranscript('');
+    if (failure) endSession({ status: failure });
+    if (isClosed) return;
+    recording = recognizer.startListening({ onTranscript: updateTranscript, onEnd: endSession });
+    updateTranscript('');
   }
 
-  startRecording().catch(() => {
-    if (!isCancelled) listener.onEnd({ status: 'failed' });
-  });
-  return {
-    stop: () => recording?.stop(),
-    cancel() {
-      isCancelled = true;
-      recording?.cancel();
-    },
-  };
+  function stopRecording(): void {
+    stopTimer ??= setTimeout(
+      () => endSession(transcript ? { status: 'recognized', transcript } : { status: 'failed' }),
+      STOP_TIMEOUT_MS,
+    );
+    recording?.stop();
+  }
+
+  startRecording().catch(() => endSession({ status: 'failed' }));
+  return { stop: stopRecording, cancel: closeSession };
 }

@@ -1,5 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
+import type { LocalDate } from '../../domain/calendar/local-date';
 import { groupBy } from '../../domain/collections/group-by';
+import { type Expiry, getMostUrgentExpiry, isPastUseBy } from '../../domain/stock/expiry';
 import { compareTurkishText } from '../../domain/text/compare-text';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
@@ -13,7 +15,9 @@ import { defineQuery } from './storage-query';
 
 export type ShoppingItem = ShoppingItemRow & {
   brand: string | null;
-  /** Another product of the same generic food that the home has in stock. */
+  /** The most urgent date among the product's packages at home. */
+  expiry: Expiry | null;
+  /** Another product of the same generic food that is in stock and not past its use-by date. */
   stockedAlternative: ProductSummary | null;
 };
 
@@ -25,41 +29,67 @@ export function listShoppingItemRows(connection: Connection, homeId: string): Sh
     .all();
 }
 
-function groupStockedProducts(connection: Connection, homeId: string, genericFoodIds: string[]) {
-  const stockedProducts = connection
-    .select({ id: products.id, genericFoodId: products.genericFoodId })
+/** Returns the products in stock that have the product id or the generic food of one of `rows`. */
+function listRelatedStocks(connection: Connection, homeId: string, rows: ShoppingItemRow[]) {
+  const productIds = rows.map((row) => row.productId);
+  const genericFoodIds = rows.flatMap((row) => row.genericFoodId ?? []);
+  return connection
+    .select({
+      productId: products.id,
+      genericFoodId: products.genericFoodId,
+      recentStock: stockSummaries.recentStock,
+    })
     .from(stockSummaries)
     .innerJoin(products, eq(products.id, stockSummaries.productId))
     .where(
       and(
         eq(stockSummaries.homeId, homeId),
         eq(stockSummaries.status, 'inStock'),
-        matchAnyValue(products.genericFoodId, genericFoodIds),
+        or(matchAnyValue(products.id, productIds), matchAnyValue(products.genericFoodId, genericFoodIds)),
       ),
     )
-    .all();
-  return groupBy(stockedProducts, (product) => product.genericFoodId);
+    .all()
+    .map(({ recentStock, ...stock }) => ({
+      ...stock,
+      expiries: recentStock.packages.filter(({ endedOn }) => endedOn === null).map(({ expiry }) => expiry),
+    }));
 }
 
 /** Returns the items by name. An automatic item has its product's current name and category. */
-export function listShoppingItems(connection: Connection, homeId: string): ShoppingItem[] {
+export function listShoppingItems(
+  connection: Connection,
+  { homeId, today }: { homeId: string; today: LocalDate },
+): ShoppingItem[] {
   const rows = listShoppingItemRows(connection, homeId);
-  const stockedProducts = groupStockedProducts(
-    connection,
-    homeId,
-    rows.flatMap((row) => row.genericFoodId ?? []),
+  const stocks = listRelatedStocks(connection, homeId, rows);
+  const productIds = [...rows, ...stocks].map(({ productId }) => productId);
+  const summaries = getProductSummaries(connection, productIds);
+  const expiriesByProduct = new Map(stocks.map(({ productId, expiries }) => [productId, expiries]));
+  const usableStocks = stocks.filter(({ expiries }) =>
+    expiries.some((expiry) => !isPastUseBy(expiry, today)),
   );
-  const summaries = getProductSummaries(connection, [
-    ...rows.map((row) => row.productId),
-    ...[...stockedProducts.values()].flat().map(({ id }) => id),
-  ]);
+  const usableStocksByFood = groupBy(usableStocks, (stock) => stock.genericFoodId);
+
+  function findAlternative({ productId, genericFoodId }: ShoppingItemRow): ProductSummary | null {
+    if (genericFoodId === null) return null;
+    const stock = usableStocksByFood
+      .get(genericFoodId)
+      ?.find((candidate) => candidate.productId !== productId);
+    return (stock && summaries.get(stock.productId)) ?? null;
+  }
 
   const items = rows.map((row) => {
     const product = summaries.get(row.productId);
     const { name, category } = row.automaticReason && product ? product : row;
-    const alternative = stockedProducts.get(row.genericFoodId)?.find(({ id }) => id !== row.productId);
-    const stockedAlternative = (alternative && summaries.get(alternative.id)) ?? null;
-    return { ...row, name, category, brand: product?.brand ?? null, stockedAlternative };
+    const expiry = getMostUrgentExpiry(expiriesByProduct.get(row.productId) ?? [], today);
+    return {
+      ...row,
+      name,
+      category,
+      brand: product?.brand ?? null,
+      expiry,
+      stockedAlternative: findAlternative(row),
+    };
   });
   return items.sort((left, right) => compareTurkishText(left.name, right.name));
 }
