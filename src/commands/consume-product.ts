@@ -1,3 +1,5 @@
+import { createProductFood } from '../domain/health/create-food';
+import { getDefaultMeal } from '../domain/health/meal';
 import { calculateIntake } from '../domain/product/calculate-intake';
 import {
   type ConsumptionOutcome,
@@ -53,9 +55,9 @@ export function consumeProduct(context: CommandContext, input: ConsumeProductInp
     const quantity = { amountMilli: consumedMilli, unit: product.unit };
     insertRow(context, foodLogEntries, {
       date: context.today,
-      productId,
+      meal: getDefaultMeal(context.now),
       stockActionId: actionId,
-      name: product.name,
+      ...createProductFood(product),
       ...quantity,
       nutrients: calculateIntake(product, quantity),
     });

@@ -2,7 +2,7 @@ import { MILLI_PER_UNIT, type Quantity } from '../quantity/quantity';
 import type { GenericFood } from './generic-food';
 
 /** Dilim, su bardağı, çay bardağı, yemek kaşığı, tatlı kaşığı, çay kaşığı and kase. */
-const KITCHEN_MEASURES = [
+export const KITCHEN_MEASURES = [
   'slice',
   'waterGlass',
   'teaGlass',
