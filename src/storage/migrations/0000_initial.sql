@@ -46,15 +46,22 @@ CREATE TABLE `food_log_entries` (
 	`field_timestamps` text NOT NULL,
 	`is_deleted` integer NOT NULL,
 	`date` text NOT NULL,
-	`product_id` text,
+	`meal` text NOT NULL,
 	`stock_action_id` text,
+	`food_key` text NOT NULL,
+	`product_id` text,
 	`name` text NOT NULL,
+	`nutrient_source` text NOT NULL,
+	`per_100` text NOT NULL,
+	`unit_sizes` text NOT NULL,
+	`nutri_score` text,
+	`nova_group` integer,
 	`amount_milli` integer NOT NULL,
 	`unit` text NOT NULL,
 	`nutrients` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `food_log_entries_by_date` ON `food_log_entries` (`date`);--> statement-breakpoint
+CREATE INDEX `food_log_entries_by_date` ON `food_log_entries` (`is_deleted`,`date`,`id`);--> statement-breakpoint
 CREATE TABLE `homes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
@@ -112,6 +119,19 @@ CREATE TABLE `products` (
 	`fetched_at_ms` integer,
 	`last_package_size` text,
 	`usual_outcome` text
+);
+--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`height_cm` real NOT NULL,
+	`weight_kg` real NOT NULL,
+	`age` integer NOT NULL,
+	`sex` text NOT NULL,
+	`goal` text NOT NULL,
+	`activity` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `settings` (

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL checksum, which invalidates the Babel caches: 1924582b45e2
+// SQL checksum, which invalidates the Babel caches: c7382dcf31b3
