@@ -12,6 +12,7 @@ beforeEach(async () => {
 
 test.each([
   ['Kiler', 1],
+  ['Liste', 1],
   ['Ayarlar', 0],
 ])('the %s tab shows a free user %d banner(s)', async (tabLabel, expectedCount) => {
   await launchApp(services);
