@@ -15,5 +15,6 @@ export function createFakeKeyValueStore(): FakeKeyValueStore {
       entries.set(remainingEntries);
     },
     listKeys: () => Object.keys(entries.get()),
+    clear: () => entries.set({}),
   };
 }

@@ -18,6 +18,7 @@ function createMemoryBackend(): Backend {
     setString: (key, value) => entries.set(key, value),
     remove: (key) => entries.delete(key),
     listKeys: () => [...entries.keys()],
+    clear: () => entries.clear(),
   };
 }
 
@@ -41,6 +42,7 @@ async function openMmkvBackend(secretStore: SecretStore, crypto: Crypto): Promis
     },
     remove: (key) => store.remove(key),
     listKeys: () => store.getAllKeys(),
+    clear: () => store.clearAll(),
   };
 }
 
@@ -66,5 +68,6 @@ export function createKeyValueStore(secretStore: SecretStore, crypto: Crypto): K
     setString: (key, value) => getBackend().setString(key, value),
     remove: (key) => getBackend().remove(key),
     listKeys: () => getBackend().listKeys(),
+    clear: () => getBackend().clear(),
   };
 }

@@ -6,4 +6,6 @@ export interface KeyValueStore {
   setString(key: string, value: string): void;
   remove(key: string): void;
   listKeys(): string[];
+  /** Truncates the file. After `remove`, an entry's bytes stay in it. */
+  clear(): void;
 }

@@ -18,6 +18,6 @@ export async function eraseAllData({
   notificationScheduler.replaceNotifications([]).catch(() => showToast(startupStrings.remindersNotCancelled));
   await database.archive();
   await database.deleteArchives();
-  for (const key of keyValueStore.listKeys()) keyValueStore.remove(key);
+  keyValueStore.clear();
   fileStorage.deleteTemporaryFiles();
 }
