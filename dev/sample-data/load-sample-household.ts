@@ -7,6 +7,8 @@ import { parseQuantity } from '../../src/domain/quantity/parse-quantity';
 import type { Connection } from '../../src/storage/connection';
 import { findActiveHome } from '../../src/storage/queries/homes';
 import { listActivePackages } from '../../src/storage/queries/packages';
+import { loadSampleExpenses } from './load-sample-expenses';
+import { getPastPriceKurus } from './past-price';
 import { SAMPLE_HOUSEHOLD, type SampleProduct } from './sample-household';
 import { SAMPLE_RECORDS } from './sample-records';
 
@@ -32,7 +34,7 @@ function replayProductHistory(
       size,
       packageCount,
       expiry: shelfLife && { date: addDays(purchasedOn, shelfLife[0]), kind: shelfLife[1] },
-      priceKurus,
+      priceKurus: getPastPriceKurus(priceKurus, daysAgo),
       purchasedOn,
     }).result.productId;
   }
@@ -52,9 +54,10 @@ function replayProductHistory(
   }
 }
 
-/** Adds four weeks of purchases and consumption to the active home, which it creates when there is none. */
+/** Adds purchases, consumption and expenses to the active home, which it creates when there is none. */
 export function loadSampleHousehold(connection: Connection, now: Date): void {
   const homeId =
     findActiveHome(connection)?.id ?? runCommand(connection, now, createHome, { name: 'Evim' }).result;
   for (const sample of SAMPLE_HOUSEHOLD) replayProductHistory(connection, homeId, now, sample);
+  runCommand(connection, now, loadSampleExpenses, homeId);
 }

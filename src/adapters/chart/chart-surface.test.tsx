@@ -38,3 +38,13 @@ test('a new width resizes the drawing', () => {
   screen.rerender(buildChart('bar', '#123456', 350));
   expect(countShapes({ bbWidth: 350 })).toBeGreaterThan(0);
 });
+
+test('labels are drawn in the font of `textStyle`', () => {
+  const option: ChartOption = {
+    textStyle: { fontFamily: 'Inter_400Regular' },
+    xAxis: { type: 'category', data: ['Şub'] },
+    yAxis: { type: 'value' },
+  };
+  render(<chartSurface.Chart option={option} width={300} height={200} />);
+  expect(countShapes({ fontFamily: 'Inter_400Regular' })).toBeGreaterThan(0);
+});

@@ -9,15 +9,16 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export const EXPENSE_SOURCES = ['manual', 'package', 'receipt'] as const;
 
-/** A row of a receipt. A discount has no category, because it follows the item that it reduces. */
+/** A row of a receipt. */
 export type ExpenseItem = Pick<ReceiptItem, 'name' | 'kind' | 'quantity' | 'priceKurus'> & {
+  /** `null` for a discount, which takes the category of what it reduces. */
   category: ExpenseCategory | null;
 };
 
 export type ExpenseFields = {
   date: LocalDate;
   amountKurus: number;
-  /** Applies to the whole amount unless `items` add up to it. */
+  /** Applies to the whole amount, unless `isSplitByItems`. */
   category: ExpenseCategory;
   merchantName: string | null;
   note: string | null;

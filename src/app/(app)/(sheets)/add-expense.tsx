@@ -1,0 +1,1 @@
+export { AddExpenseScreen as default } from '../../../features/expenses/add-expense-screen';

@@ -1,0 +1,1 @@
+export { ReviewReceiptScreen as default } from '../../features/receipts/review-receipt-screen';

@@ -1,0 +1,37 @@
+import { buildDiscount, buildItem } from '../../../tests/support/expense-builders';
+import { categorizeItems, getItemKey, guessMerchantCategory, setItemCategory } from './categorize-receipt';
+
+test.each([
+  [buildItem('other', 100, 'BEYAZ PEYNIR 500G'), 'dairy'],
+  [buildItem('other', 100, 'XQZ 12'), 'groceries'],
+  [{ ...buildItem('other', 50, 'POŞET'), kind: 'bag' as const }, 'other'],
+  [buildDiscount(-10, 'PEYNIR INDIRIMI'), null],
+])('item %# gets its default category', (item, expected) => {
+  expect(categorizeItems([item], new Map())[0]?.category).toBe(expected);
+});
+
+test('two readings of one name have the same key', () => {
+  expect(getItemKey('T.YAĞLI YOĞURT 1L')).toBe(getItemKey('T. YAGLI Y0GURT IL'));
+});
+
+test.each([
+  ['Çınar Lokantası', 'dining'],
+  ['Usta Döner', 'dining'],
+  ['Dönerler Market', 'groceries'],
+  [null, 'groceries'],
+])('the merchant %s suggests %s', (merchantName, expected) => {
+  expect(guessMerchantCategory(merchantName)).toBe(expected);
+});
+
+test.each([
+  ['every item of that name', 'MAMA', ['pet', 'pet', 'baby']],
+  ['one item when its name is unread', '', ['pet', 'baby', 'baby']],
+])('a correction applies to %s', (_, name, expected) => {
+  const target = buildItem('baby', 100, name);
+  const items = setItemCategory(
+    [target, buildItem('baby', 100, name), buildItem('baby', 100, 'BEZ')],
+    target,
+    'pet',
+  );
+  expect(items.map((item) => item.category)).toEqual(expected);
+});

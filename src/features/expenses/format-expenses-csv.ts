@@ -1,0 +1,35 @@
+import { unparse } from 'papaparse';
+import type { ExpenseFields } from '../../domain/expenses/expense';
+import { splitExpense } from '../../domain/expenses/split-expense';
+import { expenseCategoryNames, expenseExportStrings } from '../../i18n/expenses';
+import { formatDateInput } from '../../i18n/format-date';
+
+/** Without it Excel reads the file in the system's code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Papa Parse's default pattern misses a formula that contains a line break. */
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+/** Amounts are positive, so `FORMULA_START` never turns one into text. */
+function formatAmount(amountKurus: number): string {
+  return (amountKurus / 100).toFixed(2).replace('.', ',');
+}
+
+/** Returns CSV as Excel reads it under Turkish regional settings, with one row for each category of an expense. */
+export function formatExpensesCsv(expenses: ExpenseFields[]): string {
+  const rows = expenses.flatMap((expense) => {
+    const date = formatDateInput(expense.date);
+    return splitExpense(expense).map(({ category, amountKurus }) => [
+      date,
+      expense.merchantName,
+      expenseCategoryNames[category],
+      formatAmount(amountKurus),
+      expense.note,
+    ]);
+  });
+  const csv = unparse([expenseExportStrings.columns, ...rows], {
+    delimiter: ';',
+    newline: '\r\n',
+    escapeFormulae: FORMULA_START,
+  });
+  return BYTE_ORDER_MARK + csv;
+}

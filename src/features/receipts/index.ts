@@ -1,0 +1,1 @@
+export { openReceiptScan } from './receipt-scan';

@@ -1,0 +1,72 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import type { Receipt } from '../../domain/receipt/receipt';
+import { commonStrings } from '../../i18n/common';
+import { formatExpenseTitle } from '../../i18n/expenses';
+import { receiptStrings } from '../../i18n/receipts';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useDialogs } from '../../ui/dialog/dialog-context';
+import { NotFoundScreen } from '../../ui/not-found-screen';
+import { Screen } from '../../ui/screen';
+import { ScreenBody } from '../../ui/screen-body';
+import { StackHeader } from '../../ui/stack-header';
+import { AmountField, CategoryField, ExpenseDateField, ItemsSection, MerchantField } from '../expense-form';
+import { clearScannedReceipt, getScannedReceipt } from './receipt-scan';
+import { useDuplicateExpense } from './use-duplicate-expense';
+import { useReceiptForm } from './use-receipt-form';
+
+function ReceiptForm({ receipt }: { receipt: Receipt }) {
+  const form = useReceiptForm(receipt);
+  const duplicate = useDuplicateExpense(receipt, form.control);
+  const navigation = useNavigation();
+  const { askConfirmation } = useDialogs();
+  const isTotalUnread = receipt.totalKurus === null;
+
+  // The photos are not kept, so leaving loses the receipt even when no field was edited.
+  usePreventRemove(duplicate === null, async ({ data }) => {
+    if (form.isSaved() || (await askConfirmation(receiptStrings.discardConfirmation)))
+      navigation.dispatch(data.action);
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen>
+        <StackHeader title={receiptStrings.review} />
+        <ScreenBody
+          footer={
+            <Button
+              label={duplicate ? receiptStrings.saveAnyway : commonStrings.save}
+              onPress={form.submitForm}
+            />
+          }
+        >
+          {duplicate && (
+            <Banner
+              tone="warning"
+              title={receiptStrings.duplicateTitle}
+              message={receiptStrings.duplicateMessage(formatExpenseTitle(duplicate), duplicate.amountKurus)}
+            />
+          )}
+          <AmountField
+            autoFocus={isTotalUnread}
+            hint={isTotalUnread ? receiptStrings.totalUnread : undefined}
+          />
+          <ExpenseDateField hasShortcuts={receipt.date === null} />
+          <MerchantField />
+          <CategoryField />
+          <ItemsSection />
+        </ScreenBody>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+/** Opened by `openReceiptScan`. A link to it has no receipt. */
+export function ReviewReceiptScreen() {
+  const [receipt] = useState(getScannedReceipt);
+  useEffect(() => () => clearScannedReceipt(receipt), [receipt]);
+  return receipt ? <ReceiptForm receipt={receipt} /> : <NotFoundScreen />;
+}

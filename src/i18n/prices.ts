@@ -1,0 +1,40 @@
+import type { LocalDate } from '../domain/calendar/local-date';
+import {
+  calculateUnitPriceKurus,
+  type PartialTotal,
+  type PurchasePrice,
+} from '../domain/prices/purchase-price';
+import type { Unit } from '../domain/quantity/quantity';
+import { formatLongDate, formatRelativeDate } from './format-date';
+import { formatMoney } from './format-number';
+import { formatQuantity } from './format-quantity';
+import { formatPercent, formatWholeLira } from './format-rounded';
+
+const REFERENCE_UNIT_LABELS: Record<Unit, string> = { g: 'kg', ml: 'L', pcs: 'adet' };
+
+/** `₺124,94/kg` */
+export function formatUnitPrice(price: PurchasePrice): string {
+  return `${formatMoney(calculateUnitPriceKurus(price))}/${REFERENCE_UNIT_LABELS[price.size.unit]}`;
+}
+
+/** `Son fiyat ₺19,99 (160 g, 2 Oca)` */
+export function formatLastPrice({ priceKurus, size, date }: PurchasePrice, today: LocalDate): string {
+  return `Son fiyat ${formatMoney(priceKurus)} (${formatQuantity(size)}, ${formatRelativeDate(date, today)})`;
+}
+
+/** Returns `null` when no price is known. */
+export function formatEstimatedTotal({ knownKurus, unknownCount }: PartialTotal): string | null {
+  if (knownKurus === 0) return null;
+  const estimate = `tahmini ${formatWholeLira(knownKurus)}`;
+  return unknownCount === 0 ? estimate : `${estimate} (fiyatı bilinmeyen ${unknownCount} ürün hariç)`;
+}
+
+export const priceStrings = {
+  title: 'Fiyat',
+  chart: 'Fiyat grafiği',
+  describeChange(changeFraction: number, startDate: LocalDate, today: LocalDate): string {
+    const period = `${formatLongDate(startDate, today)} tarihinden beri`;
+    if (Math.abs(changeFraction) < 0.005) return `${period} aynı düzeyde`;
+    return `${period} ${formatPercent(Math.abs(changeFraction))} ${changeFraction > 0 ? 'arttı' : 'düştü'}`;
+  },
+};

@@ -1,0 +1,59 @@
+import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { getMonthRange, type LocalMonth } from '../../domain/calendar/local-month';
+import { type PartialTotal, sumKnownCosts } from '../../domain/prices/purchase-price';
+import { isFoodCategory } from '../../domain/product/category';
+import type { Connection } from '../connection';
+import { packages } from '../schema/stock';
+import { stockMovements, stockSummaries } from '../schema/stock-projection';
+import { STOCK_TABLES } from './packages';
+import { getProductSummaries } from './product-summaries';
+import { PRODUCT_TABLES } from './products';
+import { defineQuery } from './storage-query';
+
+/** Returns what the food discarded in `month` cost. `unknownCount` counts packages. */
+export function getDiscardedCost(
+  connection: Connection,
+  { homeId, month }: { homeId: string; month: LocalMonth },
+): PartialTotal {
+  const { startDate, endDate } = getMonthRange(month);
+  // Naming the products lets SQLite seek the month in `stock_movements_by_date` instead of scanning the history.
+  const homeProductIds = connection
+    .select({ productId: stockSummaries.productId })
+    .from(stockSummaries)
+    .where(eq(stockSummaries.homeId, homeId));
+  const discardedPackages = connection
+    .select({
+      productId: packages.productId,
+      costKurus: sql<
+        number | null
+      >`round(${packages.priceKurus} * total(${stockMovements.amountMilli}) / ${packages.initialMilli})`,
+    })
+    .from(stockMovements)
+    .innerJoin(packages, eq(packages.id, stockMovements.packageId))
+    .where(
+      and(
+        eq(stockMovements.homeId, homeId),
+        inArray(stockMovements.productId, homeProductIds),
+        between(stockMovements.date, startDate, endDate),
+        eq(stockMovements.kind, 'discarded'),
+      ),
+    )
+    .groupBy(packages.id)
+    .all();
+
+  const summaries = getProductSummaries(
+    connection,
+    discardedPackages.map(({ productId }) => productId),
+  );
+  return sumKnownCosts(
+    discardedPackages
+      .filter(({ productId }) => isFoodCategory(summaries.get(productId)?.category ?? 'other'))
+      .map(({ costKurus }) => costKurus),
+  );
+}
+
+export const discardedCostQuery = defineQuery(
+  'discardedCost',
+  [...STOCK_TABLES, ...PRODUCT_TABLES],
+  getDiscardedCost,
+);
