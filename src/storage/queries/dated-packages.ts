@@ -1,13 +1,14 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Expiry } from '../../domain/stock/expiry';
+import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { homes } from '../schema/homes';
+import { products } from '../schema/products';
 import { packages } from '../schema/stock';
 import { packageBalances, stockSummaries } from '../schema/stock-projection';
 import { type Home, listHomes } from './homes';
 import { STOCK_TABLES } from './packages';
-import { getProductSummaries } from './product-summaries';
-import { PRODUCT_TABLES } from './products';
+import { PRODUCT_TABLES, selectProductSummaries } from './products';
 import { defineQuery } from './storage-query';
 
 export type DatedPackage = { id: string; expiry: Expiry; productName: string; home: Home };
@@ -26,16 +27,16 @@ function listHomePackages(connection: Connection, home: Home): DatedPackage[] {
         eq(packageBalances.productId, stockSummaries.productId),
         isNull(packageBalances.endedOn),
         eq(packages.id, packageBalances.packageId),
+        isNotNull(packages.expiry),
       ),
     )
     .all();
-  const summaries = getProductSummaries(
-    connection,
-    rows.map((row) => row.productId),
-  );
+  const productIds = [...new Set(rows.map((row) => row.productId))];
+  const summaries = selectProductSummaries(connection).where(matchAnyValue(products.id, productIds)).all();
+  const productNames = new Map(summaries.map(({ id, name }) => [id, name]));
   return rows.flatMap(({ id, productId, expiry }) => {
-    const product = summaries.get(productId);
-    return expiry && product ? { id, expiry, productName: product.name, home } : [];
+    const productName = productNames.get(productId);
+    return expiry && productName ? { id, expiry, productName, home } : [];
   });
 }
 
