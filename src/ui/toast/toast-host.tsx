@@ -29,7 +29,7 @@ function renderMessage({
       borderRadius="field"
       backgroundColor="inverseBackground"
     >
-      <Text variant="caption" color="inverseText" flex={1} paddingVertical="m" numberOfLines={4}>
+      <Text variant="caption" color="inverseText" flex={1} minWidth={0} paddingVertical="m" numberOfLines={4}>
         {text1}
       </Text>
       {action && (
@@ -67,7 +67,7 @@ function ToastOverlay({ offset }: { offset: number }) {
   // The library reads its own `bottomOffset` only when a toast appears, and avoids the keyboard only on iOS.
   const toast = (
     <View style={[styles.frame, { bottom: bottomOffset }]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+      <Toast type="message" config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
     </View>
   );
 
