@@ -1,11 +1,9 @@
 import { expect } from '@playwright/test';
 import { createSampleReceipt } from '../dev/sample-data/sample-texts';
 import { pressButton, startWithHome } from './support/actions';
-import { getDevPanel } from './support/dev-panel';
 import { test } from './support/test';
 
-test('a scanned receipt is drawn by category and kept across a reload', async ({ page }) => {
-  const devPanel = getDevPanel(page);
+test('a scanned receipt is drawn by category and kept across a reload', async ({ page, devPanel }) => {
   await startWithHome(page);
   await devPanel.setTime('2027-01-08 12:00');
   await devPanel.setOcrText(createSampleReceipt(new Date(2027, 0, 8, 10, 15)));

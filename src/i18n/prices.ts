@@ -1,9 +1,5 @@
 import type { LocalDate } from '../domain/calendar/local-date';
-import {
-  calculateUnitPriceKurus,
-  type PartialTotal,
-  type PurchasePrice,
-} from '../domain/prices/purchase-price';
+import { calculateUnitPriceKurus, type PurchasePrice } from '../domain/prices/purchase-price';
 import type { Unit } from '../domain/quantity/quantity';
 import { formatLongDate, formatRelativeDate } from './format-date';
 import { formatMoney } from './format-number';
@@ -22,16 +18,11 @@ export function formatLastPrice({ priceKurus, size, date }: PurchasePrice, today
   return `Son fiyat ${formatMoney(priceKurus)} (${formatQuantity(size)}, ${formatRelativeDate(date, today)})`;
 }
 
-/** Returns `null` when no price is known. */
-export function formatEstimatedTotal({ knownKurus, unknownCount }: PartialTotal): string | null {
-  if (knownKurus === 0) return null;
-  const estimate = `tahmini ${formatWholeLira(knownKurus)}`;
-  return unknownCount === 0 ? estimate : `${estimate} (fiyatı bilinmeyen ${unknownCount} ürün hariç)`;
-}
-
 export const priceStrings = {
   title: 'Fiyat',
   chart: 'Fiyat grafiği',
+  estimatedTotal: (amountKurus: number) => `tahmini ${formatWholeLira(amountKurus)}`,
+  unpricedItems: (itemCount: number) => `Fiyatı bilinmeyen ${itemCount} ürün tahmine dahil değil.`,
   describeChange(changeFraction: number, startDate: LocalDate, today: LocalDate): string {
     const period = `${formatLongDate(startDate, today)} tarihinden beri`;
     if (Math.abs(changeFraction) < 0.005) return `${period} aynı düzeyde`;

@@ -1,6 +1,7 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { checkShoppingItem } from '../../commands/check-shopping-item';
 import { removeShoppingItems } from '../../commands/remove-shopping-items';
+import type { PurchasePrice } from '../../domain/prices/purchase-price';
 import { CATEGORIES } from '../../domain/product/category';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import { categoryNames } from '../../i18n/vocabulary';
@@ -12,8 +13,14 @@ import { useExecuteCommand, useToday } from '../data-access';
 import { ItemRow } from './item-row';
 import { RunningOutStrip } from './running-out-strip';
 
+type ItemListProps = {
+  items: ShoppingItem[];
+  /** By item id. */
+  lastPrices: Record<string, PurchasePrice>;
+};
+
 /** The open items in aisle order, then the checked ones. */
-export function ItemList({ items }: { items: ShoppingItem[] }) {
+export function ItemList({ items, lastPrices }: ItemListProps) {
   const { haptics } = useServices();
   const executeCommand = useExecuteCommand();
   const today = useToday();
@@ -44,7 +51,9 @@ export function ItemList({ items }: { items: ShoppingItem[] }) {
     <GroupedList
       groups={[...aisleGroups, checkedGroup]}
       getItemKey={(item) => item.id}
-      renderItem={(item) => <ItemRow item={item} today={today} onToggle={toggleItem} />}
+      renderItem={(item) => (
+        <ItemRow item={item} lastPrice={lastPrices[item.id]} today={today} onToggle={toggleItem} />
+      )}
       header={<RunningOutStrip items={items} />}
       emptyState={
         <EmptyState

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { LocalDate } from '../../domain/calendar/local-date';
+import type { PurchasePrice } from '../../domain/prices/purchase-price';
 import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
 import { formatExpiry } from '../../i18n/format-expiry';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
+import { formatLastPrice } from '../../i18n/prices';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
 import { Badge } from '../../ui/badge';
@@ -43,19 +45,30 @@ function listDetails(
   ];
 }
 
-type ItemRowProps = { item: ShoppingItem; today: LocalDate; onToggle: (item: ShoppingItem) => void };
+type ItemRowProps = {
+  item: ShoppingItem;
+  lastPrice: PurchasePrice | undefined;
+  today: LocalDate;
+  onToggle: (item: ShoppingItem) => void;
+};
 
-export function ItemRow({ item, today, onToggle }: ItemRowProps) {
+export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
   const { id: itemId, isChecked, automaticReason } = item;
   const name = formatBrandedName(item);
   const details = listDetails(item, today);
+  const priceText = lastPrice && formatLastPrice(lastPrice, today);
 
   return (
     <Box flexDirection="row">
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
-        label={joinSpokenParts([name, ...details, automaticReason && shoppingListStrings.automatic])}
+        label={joinSpokenParts([
+          name,
+          ...details,
+          automaticReason && shoppingListStrings.automatic,
+          priceText,
+        ])}
         onPress={() => onToggle(item)}
         flex={1}
         flexDirection="row"
@@ -82,6 +95,7 @@ export function ItemRow({ item, today, onToggle }: ItemRowProps) {
               </Text>
             </Box>
           )}
+          {priceText ? <Text variant="caption">{priceText}</Text> : null}
         </Box>
       </Touchable>
       <Touchable

@@ -1,8 +1,13 @@
+import { estimateItemCostKurus } from '../../domain/prices/estimate-item-cost';
+import { sumKnownCosts } from '../../domain/prices/purchase-price';
 import { joinDetails } from '../../i18n/join-text';
+import { priceStrings } from '../../i18n/prices';
 import { shoppingListStrings } from '../../i18n/shopping-list';
+import { lastPricesQuery } from '../../storage/queries/prices';
+import { Text } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/tab-header';
-import { useActiveHome } from '../data-access';
+import { useActiveHome, useStorageQuery } from '../data-access';
 import { ItemComposer } from './item-composer';
 import { ItemList } from './item-list';
 import { ShareListButton } from './share-list-button';
@@ -14,17 +19,27 @@ export function ShoppingListScreen() {
   const openItems = items.filter((item) => !item.isChecked);
   const status =
     openItems.length > 0 ? shoppingListStrings.itemCount(openItems.length) : shoppingListStrings.allChecked;
+  const lastPrices = useStorageQuery(lastPricesQuery, home.id);
+  const { knownKurus, unknownCount } = sumKnownCosts(
+    openItems.map((item) => estimateItemCostKurus(item.amount, lastPrices[item.id])),
+  );
+  const estimate = knownKurus > 0 ? priceStrings.estimatedTotal(knownKurus) : null;
 
   return (
     <Screen>
       <TabHeader
-        overline={joinDetails([home.name, items.length > 0 ? status : null])}
+        overline={joinDetails([home.name, items.length > 0 ? status : null, estimate])}
         title={shoppingListStrings.title}
       >
         {openItems.length > 0 && <ShareListButton items={openItems} />}
       </TabHeader>
+      {estimate !== null && unknownCount > 0 && (
+        <Text variant="caption" paddingHorizontal="l" paddingBottom="xs">
+          {priceStrings.unpricedItems(unknownCount)}
+        </Text>
+      )}
       <ItemComposer>
-        <ItemList items={items} />
+        <ItemList items={items} lastPrices={lastPrices} />
       </ItemComposer>
     </Screen>
   );

@@ -45,14 +45,6 @@ export function sumExpensesByMonth(
   return new Map(rows.map((row) => [row.month, row.totalKurus]));
 }
 
-/** A `date` of `null`, as from an unfinished date field, has no expenses. */
-export const dayExpensesQuery = defineQuery(
-  'dayExpenses',
-  [expenses],
-  (connection, { homeId, date }: { homeId: string; date: LocalDate | null }) =>
-    date === null ? [] : listDayExpenses(connection, homeId, date),
-);
-
 export const expenseQuery = defineQuery(
   'expense',
   [expenses],
