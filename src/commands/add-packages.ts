@@ -3,11 +3,13 @@ import { MAX_PACKAGE_COUNT } from '../domain/limits';
 import { deriveGramsPerPiece } from '../domain/product/product';
 import { convertQuantity, type Quantity } from '../domain/quantity/quantity';
 import type { Expiry } from '../domain/stock/expiry';
+import { updateCalculatedNutriScore } from '../storage/projection/calculated-nutri-score';
 import { getProduct, hasPackages } from '../storage/queries/products';
 import { products } from '../storage/schema/products';
 import { packages } from '../storage/schema/stock';
 import { excludeFromUndo, insertRow, updateRow } from '../storage/write-rows';
 import { assertIntegerInRange, type CommandContext } from './command';
+import { queueContribution } from './contribution-queue';
 import { correctProduct, type ProductCorrection } from './correct-product';
 import { ensureProduct, type ProductReference } from './ensure-product';
 
@@ -16,6 +18,8 @@ export type AddPackagesInput = {
   product: ProductReference;
   /** What the user entered about the product, such as the name of an unknown barcode. */
   correction?: ProductCorrection;
+  /** Queues the product for the product database. */
+  isContributed?: boolean;
   /** The size of one package. */
   size: Quantity;
   packageCount: number;
@@ -35,6 +39,7 @@ function initializeUnit(context: CommandContext, productId: string, size: Quanti
     unit: size.unit,
     gramsPerPiece: deriveGramsPerPiece(printedSize, size) ?? undefined,
   });
+  updateCalculatedNutriScore(context, productId);
 }
 
 export function addPackages(
@@ -61,5 +66,6 @@ export function addPackages(
   const packageIds = Array.from({ length: packageCount }, () =>
     insertRow(context, packages, { homeId, productId, initialMilli, expiry, priceKurus, purchasedOn }),
   );
+  if (input.isContributed) queueContribution(context, productId);
   return { productId, packageIds };
 }

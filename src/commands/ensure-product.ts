@@ -2,7 +2,8 @@ import { describeNamedProduct } from '../domain/product/named-product';
 import { getBarcodeProductId } from '../domain/product/product';
 import type { ProductRecord } from '../domain/product/product-record';
 import { normalizeSearchText } from '../domain/text/normalize-search-text';
-import { hasPackages } from '../storage/queries/products';
+import { updateCalculatedNutriScore } from '../storage/projection/calculated-nutri-score';
+import { hasPackages, listRenamedProducts } from '../storage/queries/products';
 import { products } from '../storage/schema/products';
 import { upsertRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
@@ -16,10 +17,25 @@ export type ProductReference =
   | { kind: 'name'; name: string };
 
 function ensureNamedProduct(context: CommandContext, name: string): string {
-  if (normalizeSearchText(name) === '') throw new RangeError('name must not be blank');
-  const { id, ...values } = describeNamedProduct(name);
-  if (!hasPackages(context.transaction, id)) upsertRow(context, products, id, values);
-  return id;
+  const normalizedName = normalizeSearchText(name);
+  if (normalizedName === '') throw new RangeError('name must not be blank');
+  const renamedProducts = listRenamedProducts(context.transaction);
+  const renamedMatch = renamedProducts.find(
+    (product) => normalizeSearchText(product.name) === normalizedName,
+  );
+  if (renamedMatch) return renamedMatch.id;
+
+  const { id: derivedId, ...values } = describeNamedProduct(name);
+  // A renamed product keeps the id of its first name, and may be another food now.
+  const takenIds = new Set(renamedProducts.map(({ id }) => id));
+  let productId = derivedId;
+  for (let suffix = 2; takenIds.has(productId); suffix += 1) productId = `${derivedId}:${suffix}`;
+
+  if (!hasPackages(context.transaction, productId)) {
+    upsertRow(context, products, productId, values);
+    updateCalculatedNutriScore(context, productId);
+  }
+  return productId;
 }
 
 /** Returns the id of the referenced product, and stores the product when it is new. */

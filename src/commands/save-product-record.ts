@@ -1,6 +1,7 @@
 import { matchGenericFood } from '../domain/catalogue/match-generic-food';
 import { deriveGramsPerPiece, getBarcodeProductId } from '../domain/product/product';
 import type { ProductRecord } from '../domain/product/product-record';
+import { updateCalculatedNutriScore } from '../storage/projection/calculated-nutri-score';
 import { products } from '../storage/schema/products';
 import { findRow, upsertRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
@@ -18,5 +19,6 @@ export function saveProductRecord(context: CommandContext, record: ProductRecord
       storedRow?.gramsPerPiece ?? deriveGramsPerPiece(record.packageSize, storedRow?.lastPackageSize ?? null),
     fetchedAtMs: context.now.getTime(),
   });
+  updateCalculatedNutriScore(context, productId);
   return productId;
 }

@@ -1,3 +1,4 @@
+import type { RejectionReason } from '../domain/open-food-facts/contribution-failure';
 import type { ProductContribution } from '../domain/open-food-facts/create-write-fields';
 import type { ProductRecord } from '../domain/product/product-record';
 
@@ -18,17 +19,7 @@ export type ContributionResult =
   | { status: 'accepted' }
   | UnavailableResult
   /** A permanent failure: a retry gets the same answer. */
-  | {
-      status: 'rejected';
-      reason:
-        | 'noAccount'
-        | 'invalidCredentials'
-        | 'inStoreBarcode'
-        | 'invalidBarcode'
-        | 'otherProductType'
-        | 'responseTooLarge'
-        | 'editRefused';
-    };
+  | { status: 'rejected'; reason: RejectionReason };
 
 export interface ProductDatabase {
   /** Resolves within 8 seconds and never rejects. */

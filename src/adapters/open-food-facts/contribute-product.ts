@@ -1,9 +1,9 @@
-import { parseInStoreBarcode } from '../../domain/barcode/in-store-barcode';
 import { normalizeBarcode } from '../../domain/barcode/parse-barcode';
 import {
   createWriteFields,
   type ProductContribution,
 } from '../../domain/open-food-facts/create-write-fields';
+import { isShopAssigned } from '../../domain/open-food-facts/is-shop-assigned';
 import type { ContributionResult } from '../../services/product-database';
 import { readProduct } from './read-product';
 import { type ConnectionOptions, sendRequest } from './send-request';
@@ -14,9 +14,6 @@ export type AppIdentity = {
   appName?: string;
   appVersion?: string;
 };
-
-/** The item code of weighed goods, padded to a storage key. */
-const PADDED_ITEM_CODE_PATTERN = /^02[789]\d{5}$/;
 
 async function writeProduct(
   connection: ConnectionOptions,
@@ -46,9 +43,7 @@ export async function contributeProduct(
   if (!account) return { status: 'rejected', reason: 'noAccount' };
   const barcode = normalizeBarcode(contribution.barcode);
   if (barcode === null) return { status: 'rejected', reason: 'invalidBarcode' };
-  if (parseInStoreBarcode(barcode) || PADDED_ITEM_CODE_PATTERN.test(barcode)) {
-    return { status: 'rejected', reason: 'inStoreBarcode' };
-  }
+  if (isShopAssigned(barcode)) return { status: 'rejected', reason: 'inStoreBarcode' };
 
   const stored = await readProduct(connection, barcode);
   if (stored.status === 'unavailable') return stored;

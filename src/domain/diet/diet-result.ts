@@ -17,3 +17,7 @@ export type DietReason =
   | { kind: 'missingIngredients' | 'unreadableIngredients' | 'missingHalalLabel' | 'missingSugar' };
 
 export type DietResult = { status: DietStatus; reason: DietReason };
+
+export function isDietWarning({ status }: DietResult): boolean {
+  return status === 'conflict' || status === 'mayContain';
+}

@@ -1,8 +1,8 @@
+import { KJ_PER_KCAL } from '../product/conversion-factors';
 import type { Entry } from './list-entries';
 import { type Column, selectValue } from './select-column';
 import type { ValueToken, ValueUnit } from './tokenize-label';
 
-const KJ_PER_KCAL = 4.184;
 /** Labels compute kJ and kcal with separately rounded factors. */
 const KJ_TOLERANCE_RATIO = 0.025;
 /** Excludes the reference intake of 2000 kcal in the footnote. */

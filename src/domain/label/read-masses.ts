@@ -1,9 +1,8 @@
+import { SALT_PER_SODIUM } from '../product/conversion-factors';
 import { createNutrients, type Nutrients } from '../product/nutrients';
 import type { Entry } from './list-entries';
 import type { RowName } from './row-names';
 import type { ValueToken } from './tokenize-label';
-
-const SALT_PER_SODIUM = 2.5;
 
 /** A row of the table with its value in the selected column. */
 export type Cell = { entry: Pick<Entry, 'name' | 'units'>; value: ValueToken | null };

@@ -1,4 +1,5 @@
 import { findEnergyMismatch, findImpossibleNutrients } from '../product/check-nutrients';
+import { calculateMacronutrientKcal } from '../product/conversion-factors';
 import { createNutrients, type NutrientName, type Nutrients, UNKNOWN_NUTRIENTS } from '../product/nutrients';
 import { areEnergiesEqual, type Energy } from './read-energy';
 
@@ -11,10 +12,10 @@ const MIN_CONFIRMATION_TOLERANCE_KCAL = 4;
 /** Few foods have this much salt, so a whole number from here up is more likely to have lost its decimal mark. */
 const MIN_DOUBTFUL_SALT_GRAMS = 10;
 
-export function isConfirmedByEnergy({ fat, carbs, protein, fiber }: Nutrients, kcal: number | null): boolean {
-  if (kcal === null || fat === null || carbs === null || protein === null) return false;
+export function isConfirmedByEnergy(masses: Nutrients, kcal: number | null): boolean {
+  const expectedKcal = calculateMacronutrientKcal(masses);
+  if (kcal === null || expectedKcal === null) return false;
   const toleranceKcal = Math.max(MIN_CONFIRMATION_TOLERANCE_KCAL, kcal * CONFIRMATION_TOLERANCE_RATIO);
-  const expectedKcal = 9 * fat + 4 * (carbs + protein) + 2 * (fiber ?? 0);
   return Math.abs(expectedKcal - kcal) <= toleranceKcal;
 }
 

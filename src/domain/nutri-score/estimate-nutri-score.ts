@@ -1,4 +1,5 @@
 import { analyzeIngredients } from '../ingredients/analyze-ingredients';
+import { KJ_PER_KCAL } from '../product/conversion-factors';
 import type { NutrientName, Nutrients } from '../product/nutrients';
 import type { ProductRecord } from '../product/product-record';
 import type { NutriScoreGrade } from '../product/scores';
@@ -17,7 +18,6 @@ export type NutriScoreEstimate =
   | { status: 'missingNutrients'; nutrients: NutrientName[] };
 
 const REQUIRED_NUTRIENTS = ['kcal', 'fat', 'saturatedFat', 'sugar', 'protein', 'salt'] as const;
-const KJ_PER_KCAL = 4.184;
 
 const PLAIN_PRODUCE_TAGS = [
   'en:fruit-juices',

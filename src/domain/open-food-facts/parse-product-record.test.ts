@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { analyzeIngredients } from '../ingredients/analyze-ingredients';
 
 import { UNKNOWN_NUTRIENTS } from '../product/nutrients';
 import { parseProductRecord } from './parse-product-record';
@@ -163,4 +164,9 @@ test('the Turkish ingredient text is preferred', () => {
 
 test('ingredient text is cut to 10,000 characters', () => {
   expect(parseProduct({ ingredients_text: 'tuz,'.repeat(5000) }).ingredientsText).toHaveLength(10_000);
+});
+
+test('an ingredient list that is truncated at a space is not verified', () => {
+  const { ingredientsText } = parseProductRecord('8690000000012', { ingredients_text: 'tuz, '.repeat(2500) });
+  expect(analyzeIngredients(ingredientsText).isVerified).toBe(false);
 });

@@ -12,6 +12,12 @@ import { cleanRecordText, truncateText } from './record-text';
 
 const NOVA_GROUPS: NovaGroup[] = [1, 2, 3, 4];
 
+/** A truncated text has exactly the maximum length, by which `analyzeIngredients` knows not to verify it. */
+function limitIngredientsText(text: string): string {
+  if (text.length <= MAX_INGREDIENTS_LENGTH) return text;
+  return truncateText(text, MAX_INGREDIENTS_LENGTH).padEnd(MAX_INGREDIENTS_LENGTH, '…');
+}
+
 /** Reads the `product` object of an Open Food Facts response. It accepts any JSON value and never throws. */
 export function parseProductRecord(barcode: string, product: unknown): ProductRecord {
   const fields = parseProductFields(product);
@@ -30,6 +36,6 @@ export function parseProductRecord(barcode: string, product: unknown): ProductRe
     per100: parseNutrients(fields),
     ...parseAllergens(fields),
     dietTags: parseDietTags(fields),
-    ingredientsText: truncateText(ingredientsText, MAX_INGREDIENTS_LENGTH) || null,
+    ingredientsText: limitIngredientsText(ingredientsText) || null,
   };
 }

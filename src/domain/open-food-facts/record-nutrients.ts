@@ -1,4 +1,5 @@
 import { findImpossibleNutrients } from '../product/check-nutrients';
+import { KJ_PER_KCAL, SALT_PER_SODIUM } from '../product/conversion-factors';
 import { createNutrients, type NutrientName, type Nutrients } from '../product/nutrients';
 import type { ProductFields } from './product-fields';
 
@@ -13,8 +14,6 @@ export const NUTRIENT_IDS: Record<NutrientName, string> = {
   salt: 'salt',
 };
 
-const KILOJOULES_PER_KCAL = 4.184;
-const SALT_PER_SODIUM = 2.5;
 /** Removes single-precision noise such as 1.2000000476837. */
 const DECIMAL_DIGIT_COUNT = 4;
 
@@ -22,7 +21,7 @@ function deriveNutrient({ nutriments }: ProductFields, name: NutrientName): numb
   // `energy_100g` is always in kilojoules.
   const kilojoules = nutriments['energy-kj_100g'] ?? nutriments.energy_100g ?? null;
   const sodiumGrams = nutriments.sodium_100g ?? null;
-  if (name === 'kcal' && kilojoules !== null) return Math.round(kilojoules / KILOJOULES_PER_KCAL);
+  if (name === 'kcal' && kilojoules !== null) return Math.round(kilojoules / KJ_PER_KCAL);
   if (name === 'salt' && sodiumGrams !== null) return sodiumGrams * SALT_PER_SODIUM;
   return null;
 }

@@ -1,3 +1,4 @@
+import { calculateMacronutrientKcal, KCAL_PER_GRAM } from './conversion-factors';
 import { NUTRIENT_NAMES, type NutrientName, type Nutrients } from './nutrients';
 
 export type ImpossibleNutrient = {
@@ -10,8 +11,6 @@ export type ImpossibleNutrient = {
     | 'saturatedFatOverFat'
     | 'sumOver100Grams';
 };
-
-const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9, fiber: 2, polyols: 2.4, alcohol: 7 };
 
 /** Pure fat has 900 kcal, and up to 930 on labels that use the gross factor of 9.3. */
 const MAX_KCAL = 930;
@@ -78,15 +77,11 @@ export function findEnergyMismatch(
   per100: Nutrients,
   { hasAlcohol = false }: { hasAlcohol?: boolean } = {},
 ): { expectedKcal: number } | null {
-  const { kcal, protein, carbs, fat, sugar } = per100;
-  if (kcal === null || protein === null || carbs === null || fat === null) return null;
-  const fiber = per100.fiber ?? 0;
-  const expectedKcal =
-    protein * KCAL_PER_GRAM.protein +
-    carbs * KCAL_PER_GRAM.carbs +
-    fat * KCAL_PER_GRAM.fat +
-    fiber * KCAL_PER_GRAM.fiber;
+  const { kcal, carbs, sugar } = per100;
+  const expectedKcal = calculateMacronutrientKcal(per100);
+  if (kcal === null || carbs === null || expectedKcal === null) return null;
 
+  const fiber = per100.fiber ?? 0;
   const maxPolyolGrams = sugar !== null && sugar <= carbs * MAX_SUGAR_RATIO_WITH_POLYOLS ? carbs - sugar : 0;
   const polyolDeficitKcal = maxPolyolGrams * (KCAL_PER_GRAM.carbs - KCAL_PER_GRAM.polyols);
   const fiberInsideCarbsKcal = Math.min(fiber, carbs) * KCAL_PER_GRAM.carbs;

@@ -3,6 +3,8 @@ import { findGenericFoodByName } from '../catalogue/generic-foods';
 import { matchGenericFood } from '../catalogue/match-generic-food';
 import { capitalizeText } from '../text/capitalize-text';
 import { normalizeSearchText } from '../text/normalize-search-text';
+import type { Category } from './category';
+import type { Nutrients } from './nutrients';
 import { getGenericProductId, type Product } from './product';
 
 /** What can be guessed from any product's name. A guess never supplies nutrients or allergens. */
@@ -32,5 +34,39 @@ export function describeNamedProduct(
     gramsPerPiece: food.gramsPerPiece,
     per100: food.per100,
     allergens: [...food.allergens],
+  };
+}
+
+type StoredIdentity = Pick<Product, 'barcode' | 'genericFoodId'> & { category: Category | null };
+
+/** Returns the stored values that change when a product is renamed to `name`. An `undefined` field stays. */
+export function describeRenamedProduct(
+  stored: StoredIdentity,
+  name: string,
+): Partial<
+  Pick<Product, 'category' | 'genericFoodId' | 'packageSize' | 'gramsPerPiece' | 'allergens'> & {
+    per100: Nutrients | null;
+  }
+> {
+  const hasCategory = (stored.category ?? 'other') !== 'other';
+  if (stored.barcode !== null) {
+    const { category, genericFoodId } = guessProductFields(name);
+    return { genericFoodId, category: hasCategory ? undefined : category };
+  }
+
+  const { genericFoodId, category, packageSize, gramsPerPiece, per100, allergens } =
+    describeNamedProduct(name);
+  // A variety such as `kakaolu süt` keeps the sizes of its food, and has other nutrients.
+  const isVariety = per100 === undefined && genericFoodId !== null && genericFoodId === stored.genericFoodId;
+  if (isVariety) return { per100: null };
+
+  return {
+    genericFoodId,
+    category: category === 'other' ? undefined : category,
+    packageSize: packageSize ?? null,
+    gramsPerPiece: gramsPerPiece ?? null,
+    per100: per100 ?? null,
+    // Only a catalogue name replaces the allergens.
+    allergens,
   };
 }

@@ -1,5 +1,6 @@
 import type { Quantity, Unit } from '../quantity/quantity';
 import type { ConsumptionOutcome } from '../stock/consumption';
+import type { Allergen } from './allergen';
 import { type Category, isFoodCategory } from './category';
 import type { ProductRecord } from './product-record';
 
@@ -12,6 +13,12 @@ export type Product = Omit<ProductRecord, 'barcode' | 'name' | 'category'> & {
   name: string;
   hasName: boolean;
   category: Category;
+  /** Whether `nutriScore` was calculated on this device. */
+  isNutriScoreCalculated: boolean;
+  /** Whether any of `per100` is the catalogue's figure for this kind of food. */
+  hasTypicalNutrients: boolean;
+  /** What the record declares and the user has dismissed. */
+  hiddenAllergens: Allergen[];
   /** The unit of every stored amount of this product. It is fixed while the product has packages. */
   unit: Unit;
   /** The size of one piece in grams, or in millilitres for a liquid. */

@@ -20,7 +20,8 @@ function consumeOnDays(productId, dayOffsets, amountMilli) {
 describe('listPantry', () => {
   test('a row summarises the active packages', () => {
     const { productId } = stockProduct(home, { correction: { name: 'Günlük süt' } });
-    for (const date of ['2027-01-09', '2027-01-20']) stockProduct(home, { expiry: { date, kind: 'useBy' } });
+    for (const date of ['2027-01-09', '2027-01-20'])
+      stockProduct(home, { name: 'Günlük süt', expiry: { date, kind: 'useBy' } });
     consumeStock(home, productId, { amountMilli: 1_300_000 });
     expect(listItems()).toEqual([
       {

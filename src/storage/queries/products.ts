@@ -1,7 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Category } from '../../domain/product/category';
-import { UNKNOWN_NUTRIENTS } from '../../domain/product/nutrients';
+import { mergeAllergens } from '../../domain/product/merge-allergens';
+import { NUTRIENT_NAMES, UNKNOWN_NUTRIENTS } from '../../domain/product/nutrients';
 import type { Product } from '../../domain/product/product';
+import type { NutriScoreGrade } from '../../domain/product/scores';
 import type { Unit } from '../../domain/quantity/quantity';
 import type { Connection } from '../connection';
 import { productCorrections, products } from '../schema/products';
@@ -11,7 +13,10 @@ import { defineQuery } from './storage-query';
 
 export const PRODUCT_TABLES = [products, productCorrections];
 
-export type ProductSummary = Pick<Product, 'id' | 'name' | 'brand' | 'category' | 'unit' | 'nutriScore'>;
+export type ProductSummary = Pick<
+  Product,
+  'id' | 'name' | 'brand' | 'category' | 'unit' | 'nutriScore' | 'isNutriScoreCalculated'
+>;
 
 /** Selects what lists show of each product, with corrections applied. Add joins and conditions to the result. */
 export function selectProductSummaries(connection: Connection) {
@@ -23,7 +28,8 @@ export function selectProductSummaries(connection: Connection) {
       brand: sql<string | null>`nullif(coalesce(${productCorrections.brand}, ${products.brand}), '')`,
       category: sql<Category>`coalesce(${productCorrections.category}, ${products.category}, 'other')`,
       unit: sql<Unit>`coalesce(${products.unit}, 'pcs')`,
-      nutriScore: products.nutriScore,
+      nutriScore: sql<NutriScoreGrade | null>`coalesce(${products.calculatedNutriScore}, ${products.nutriScore})`,
+      isNutriScoreCalculated: sql`${products.calculatedNutriScore} is not null`.mapWith(Boolean),
     })
     .from(products)
     .leftJoin(
@@ -32,12 +38,17 @@ export function selectProductSummaries(connection: Connection) {
     );
 }
 
+export function findCorrection(connection: Connection, productId: string) {
+  const row = findRow(connection, productCorrections, productId);
+  return row?.isDeleted ? null : row;
+}
+
 export function findProduct(connection: Connection, productId: string): Product | null {
   const [summary] = selectProductSummaries(connection).where(eq(products.id, productId)).all();
   const row = findRow(connection, products, productId);
   if (!summary || !row) return null;
-  const correctionRow = findRow(connection, productCorrections, productId);
-  const correction = correctionRow?.isDeleted ? null : correctionRow;
+  const correction = findCorrection(connection, productId);
+  const storedNutrients = row.per100 ?? UNKNOWN_NUTRIENTS;
 
   return {
     ...summary,
@@ -46,9 +57,13 @@ export function findProduct(connection: Connection, productId: string): Product 
     hasName: (correction?.name ?? row.name) !== null,
     packageSize: correction?.packageSize ?? row.packageSize,
     gramsPerPiece: correction?.gramsPerPiece ?? row.gramsPerPiece,
-    per100: correction?.per100 ?? row.per100 ?? UNKNOWN_NUTRIENTS,
-    allergens: correction?.allergens ?? row.allergens ?? [],
-    traces: correction?.traces ?? row.traces ?? [],
+    per100: { ...storedNutrients, ...correction?.per100 },
+    hasTypicalNutrients:
+      row.barcode === null &&
+      NUTRIENT_NAMES.some(
+        (name) => storedNutrients[name] !== null && correction?.per100?.[name] === undefined,
+      ),
+    ...mergeAllergens(row, correction),
     ingredientsText: (correction?.ingredientsText ?? row.ingredientsText) || null,
     novaGroup: row.novaGroup,
     categoryTags: row.categoryTags ?? [],
@@ -63,6 +78,13 @@ export function getProduct(connection: Connection, productId: string): Product {
   const product = findProduct(connection, productId);
   if (!product) throw new Error(`products has no row with id "${productId}"`);
   return product;
+}
+
+/** Returns the products without a barcode whose name the user has changed. */
+export function listRenamedProducts(connection: Connection): ProductSummary[] {
+  return selectProductSummaries(connection)
+    .where(and(isNull(products.barcode), isNotNull(productCorrections.name)))
+    .all();
 }
 
 /** A package in any home, active or ended, fixes the product's unit. */

@@ -13,7 +13,6 @@ function createCorrectableColumns() {
     category: text('category', { enum: CATEGORIES }),
     packageSize: text('package_size', { mode: 'json' }).$type<Quantity>(),
     gramsPerPiece: real('grams_per_piece'),
-    per100: text('per_100', { mode: 'json' }).$type<Nutrients>(),
     allergens: text('allergens', { mode: 'json' }).$type<Allergen[]>(),
     traces: text('traces', { mode: 'json' }).$type<Allergen[]>(),
     ingredientsText: text('ingredients_text'),
@@ -27,8 +26,11 @@ export const products = sqliteTable('products', {
   genericFoodId: text('generic_food_id'),
   unit: text('unit', { enum: UNITS }),
   nutriScore: text('nutri_score', { enum: NUTRI_SCORE_GRADES }),
+  /** Derived by `updateCalculatedNutriScore`. It overrides `nutriScore`. */
+  calculatedNutriScore: text('calculated_nutri_score', { enum: NUTRI_SCORE_GRADES }),
   novaGroup: integer('nova_group').$type<NovaGroup>(),
   ...createCorrectableColumns(),
+  per100: text('per_100', { mode: 'json' }).$type<Nutrients>(),
   categoryTags: text('category_tags', { mode: 'json' }).$type<string[]>(),
   dietTags: text('diet_tags', { mode: 'json' }).$type<string[]>(),
   fetchedAtMs: integer('fetched_at_ms'),
@@ -36,8 +38,16 @@ export const products = sqliteTable('products', {
   usualOutcome: text('usual_outcome', { enum: ['eaten', 'used'] }),
 });
 
-/** What the user entered for the product with the same id. A value here overrides the one in `products`. */
+/**
+ * What the user entered for the product with the same id. A value here overrides the one in `products`,
+ * except that `allergens` and `traces` add to it.
+ */
 export const productCorrections = sqliteTable('product_corrections', {
   ...createMergeableColumns(),
   ...createCorrectableColumns(),
+  /** Only the nutrients that the user changed. */
+  per100: text('per_100', { mode: 'json' }).$type<Partial<Nutrients>>(),
+  /** The entries of the record's lists that the user removed. */
+  dismissedAllergens: text('dismissed_allergens', { mode: 'json' }).$type<Allergen[]>(),
+  dismissedTraces: text('dismissed_traces', { mode: 'json' }).$type<Allergen[]>(),
 });
