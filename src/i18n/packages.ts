@@ -6,7 +6,6 @@ export const packageStrings = {
   continue: 'Devam',
   productName: 'Ürün adı',
   namePlaceholder: 'Örnek: domates, ekmek',
-  barcode: (barcode: string) => `Barkod: ${barcode}`,
   searching: 'Ürün aranıyor',
   skipLookup: 'Beklemeden elle gir',
   lookupNotices: {

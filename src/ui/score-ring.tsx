@@ -1,15 +1,17 @@
 import type { NutriScoreGrade } from '../domain/product/scores';
-import { formatNutriScore } from '../i18n/vocabulary';
+import { formatGrade } from '../i18n/scores';
 import { Box, Text } from './primitives';
 
-/** Shows the grade's letter inside a ring of its colour, or a question mark for an unknown grade. */
-export function ScoreRing({ grade, isLarge }: { grade: NutriScoreGrade | null; isLarge?: boolean }) {
+type ScoreRingProps = { grade: NutriScoreGrade | null; isCalculated?: boolean; isLarge?: boolean };
+
+/** Shows the grade's letter inside a ring of its colour, or a question mark. A calculated grade carries `≈`. */
+export function ScoreRing({ grade, isCalculated, isLarge }: ScoreRingProps) {
   const diameter = isLarge ? 60 : 42;
   return (
     <Box
       accessible
       role="img"
-      aria-label={formatNutriScore(grade)}
+      aria-label={formatGrade(grade, isCalculated)}
       width={diameter}
       height={diameter}
       borderRadius="full"
@@ -21,6 +23,23 @@ export function ScoreRing({ grade, isLarge }: { grade: NutriScoreGrade | null; i
       <Text variant={isLarge ? 'heading' : 'strong'} maxFontSizeMultiplier={1.4}>
         {grade ?? '?'}
       </Text>
+      {isCalculated && (
+        <Box
+          position="absolute"
+          right={-8}
+          bottom={-6}
+          width={18}
+          height={18}
+          borderRadius="full"
+          backgroundColor="subtle"
+          alignItems="center"
+          justifyContent="center"
+        >
+          <Text variant="badge" allowFontScaling={false}>
+            ≈
+          </Text>
+        </Box>
+      )}
     </Box>
   );
 }

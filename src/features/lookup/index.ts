@@ -1,2 +1,3 @@
+export { MIN_QUEUE_INTERVAL_MS, reserveProductRead } from './reserve-product-read';
 export { useBarcodeLookup } from './use-barcode-lookup';
 export { useLookupQueue } from './use-lookup-queue';

@@ -1,13 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
-import { reserveRequest } from '../../domain/lookup/rate-limit';
 import type { ProductRecord } from '../../domain/product/product-record';
 import type { ProductLookupResult } from '../../services/product-database';
 import type { Services } from '../../services/services';
-import { definePreference, queryKeys, readPreference, writePreference } from '../data-access';
+import { queryKeys } from '../data-access';
 import { createLookupPersister } from './lookup-persister';
-
-const requestTimesPreference = definePreference('lookupRequestTimesMs', z.array(z.number()), []);
+import { reserveProductRead } from './reserve-product-read';
 
 /** Carries a result other than `found` out of the query function, because the cache stores whatever that returns. */
 class UncachedLookupError extends Error {
@@ -16,19 +13,10 @@ class UncachedLookupError extends Error {
   }
 }
 
-async function requestProduct(
-  { clock, keyValueStore, networkMonitor, productDatabase }: Services,
-  barcode: string,
-): Promise<ProductLookupResult> {
-  if (!networkMonitor.isOnline()) return { status: 'unavailable', reason: 'network' };
-
-  const requestTimesMs = reserveRequest(
-    readPreference(keyValueStore, requestTimesPreference),
-    clock.getCurrentTime().getTime(),
-  );
-  if (!requestTimesMs) return { status: 'unavailable', reason: 'rateLimited' };
-  writePreference(keyValueStore, requestTimesPreference, requestTimesMs);
-  return productDatabase.lookUpProduct(barcode);
+async function requestProduct(services: Services, barcode: string): Promise<ProductLookupResult> {
+  if (!services.networkMonitor.isOnline()) return { status: 'unavailable', reason: 'network' };
+  if (!reserveProductRead(services)) return { status: 'unavailable', reason: 'rateLimited' };
+  return services.productDatabase.lookUpProduct(barcode);
 }
 
 /** Reads the lookup cache, then the product database within its rate limit. It never rejects. */

@@ -7,6 +7,7 @@ import { getBarcodeProductId, type Product } from '../../domain/product/product'
 import { useServices } from '../../services/services-context';
 import { productQuery } from '../../storage/queries/products';
 import { useExecuteCommand, useStorageQuery } from '../data-access';
+import { useConflictAlert } from '../diet';
 import { lookUpProduct } from './look-up-product';
 import { MAX_RECORD_AGE_MS } from './lookup-persister';
 
@@ -44,9 +45,20 @@ export function useBarcodeLookup(barcode: string) {
     return result.status;
   });
 
+  const alertConflicts = useEffectEvent(useConflictAlert());
+
   useEffect(() => {
-    if (!isCurrent) void runLookup().then(setStatus);
-  }, [isCurrent]);
+    if (isCurrent) return;
+    let isMounted = true;
+    void runLookup().then((finalStatus) => {
+      if (isMounted) setStatus(finalStatus);
+      // The screen that would show the record's conflicts has closed.
+      else if (finalStatus === 'found') alertConflicts(getBarcodeProductId(barcode));
+    });
+    return () => {
+      isMounted = false;
+    };
+  }, [barcode, isCurrent]);
 
   return {
     status: product?.hasName ? 'found' : status,

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import type { Product } from '../../domain/product/product';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
 import { packageStrings } from '../../i18n/packages';
-import { formatNutriScore } from '../../i18n/vocabulary';
+import { formatGrade } from '../../i18n/scores';
 import { stockedUnitQuery } from '../../storage/queries/stocked-unit';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -12,7 +12,9 @@ import { ListRow } from '../../ui/list-row';
 import { ProductAvatar } from '../../ui/product-avatar';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { useStorageQuery } from '../data-access';
-import { FormTextField, QuantityField } from '../forms';
+import { AllergenChips, DietBanner } from '../diet';
+import { QuantityField } from '../forms';
+import { ProductDetailFields, ProductNameField } from '../product-form';
 import { ExpiryField } from './expiry-field';
 import { PackageCountField } from './package-count-field';
 import { PurchaseFields } from './purchase-fields';
@@ -46,28 +48,26 @@ export function AddPackageForm({ product, lookupNotice, onSaved }: AddPackageFor
               screenReaderLabel={joinSpokenParts([
                 product.name,
                 product.brand,
-                formatNutriScore(product.nutriScore),
+                formatGrade(product.nutriScore, product.isNutriScoreCalculated),
               ])}
             />
           </RowCard>
         ) : (
           lookupNotice && <Banner {...lookupNotice} />
         )}
-        {isNewProduct && (
-          <FormTextField
-            control={form.control}
-            name="name"
-            label={packageStrings.productName}
-            hint={product.barcode ? packageStrings.barcode(product.barcode) : undefined}
-            autoFocus
-            returnKeyType="done"
-            onSubmitEditing={form.submitForm}
-          />
-        )}
+        <DietBanner productId={product.id} />
+        {(product.hasName || product.fetchedAtMs !== null) && <AllergenChips product={product} />}
+        {isNewProduct && <ProductNameField product={product} autoFocus onSubmitEditing={form.submitForm} />}
         <QuantityField control={form.control} name="size" label={packageStrings.size} target={target} />
         <PackageCountField />
         <ExpiryField />
-        <PurchaseFields />
+        {isNewProduct ? (
+          <ProductDetailFields product={product}>
+            <PurchaseFields />
+          </ProductDetailFields>
+        ) : (
+          <PurchaseFields />
+        )}
       </SheetScreen>
     </FormProvider>
   );

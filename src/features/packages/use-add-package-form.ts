@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { z } from 'zod';
 import { addPackages } from '../../commands/add-packages';
 import type { Product } from '../../domain/product/product';
@@ -5,33 +6,40 @@ import { MILLI_PER_UNIT, type Quantity } from '../../domain/quantity/quantity';
 import { formatDateInput } from '../../i18n/format-date';
 import { packageStrings } from '../../i18n/packages';
 import { useActiveHome, useExecuteCommand, useToday } from '../data-access';
-import { allowBlank, createQuantityInput, nameSchema, type TargetUnit, useSheetForm } from '../forms';
+import { createQuantityInput, type TargetUnit, useSheetForm } from '../forms';
+import { createProductInput, createProductSchema } from '../product-form';
 import { createExpiryInput } from './expiry-schema';
 import { createPackageSchema } from './package-schema';
 import { usePastExpiryCheck } from './use-past-expiry-check';
 
 const ONE_PIECE: Quantity = { amountMilli: MILLI_PER_UNIT, unit: 'pcs' };
 
+/** The size typed for a new product is also its package size. A piece count would hide a later record's weight. */
+function getNewPackageSize({ hasName, packageSize }: Product, size: Quantity): Quantity | undefined {
+  return hasName || packageSize || size.unit === 'pcs' ? undefined : size;
+}
+
 export function useAddPackageForm(product: Product, target: TargetUnit, onSaved: () => void) {
   const home = useActiveHome();
   const today = useToday();
   const executeCommand = useExecuteCommand();
   const checkExpiry = usePastExpiryCheck();
+  const [initialProduct] = useState(product);
 
   return useSheetForm({
     schema: createPackageSchema(target, today).extend({
-      name: product.hasName ? allowBlank(nameSchema) : nameSchema,
+      product: createProductSchema(initialProduct, { isNameRequired: !product.hasName }),
       packageCount: z.number(),
     }),
     defaultValues: {
-      name: '',
+      product: createProductInput(initialProduct),
       size: createQuantityInput(product.lastPackageSize ?? product.packageSize ?? ONE_PIECE),
       packageCount: 1,
       expiry: createExpiryInput(null),
       priceKurus: '',
       purchasedOn: formatDateInput(today),
     },
-    async saveValues({ name, size, ...values }) {
+    async saveValues({ product: { correction, isContributed }, size, ...values }) {
       if (!(await checkExpiry(values.expiry))) return false;
       const outcome = executeCommand(
         addPackages,
@@ -39,10 +47,15 @@ export function useAddPackageForm(product: Product, target: TargetUnit, onSaved:
           ...values,
           homeId: home.id,
           product: { kind: 'stored', productId: product.id },
-          correction: { name: name ?? undefined, gramsPerPiece: size.gramsPerPiece },
+          correction: {
+            ...correction,
+            packageSize: getNewPackageSize(product, size.quantity),
+            gramsPerPiece: size.gramsPerPiece,
+          },
+          isContributed,
           size: size.quantity,
         },
-        () => packageStrings.added(name ?? product.name, values.packageCount),
+        () => packageStrings.added(correction.name ?? product.name, values.packageCount),
       );
       return outcome.isSaved;
     },

@@ -6,13 +6,14 @@ import { formatExpiry } from '../../i18n/format-expiry';
 import { formatQuantity } from '../../i18n/format-quantity';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
 import { pantryStrings } from '../../i18n/pantry';
-import { formatNutriScore } from '../../i18n/vocabulary';
+import { formatGrade } from '../../i18n/scores';
 import type { PantryItem } from '../../storage/queries/pantry';
-import { BadgeRow } from '../../ui/badge';
+import { Badge, BadgeRow } from '../../ui/badge';
 import { ExpiryBadge } from '../../ui/expiry-badge';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { ProductAvatar } from '../../ui/product-avatar';
+import { useDietMark } from '../diet';
 
 type PantryRowProps = {
   item: PantryItem;
@@ -23,6 +24,7 @@ type PantryRowProps = {
 
 export const PantryRow = memo(function PantryRow({ item, today, reminderDays, onConsume }: PantryRowProps) {
   const { product, remainingMilli, packageCount, expiry, forecast } = item;
+  const dietMark = useDietMark(product.id);
   const details = [
     formatQuantity({ amountMilli: remainingMilli, unit: product.unit }),
     packageCount > 1 && pantryStrings.packageCount(packageCount),
@@ -36,9 +38,10 @@ export const PantryRow = memo(function PantryRow({ item, today, reminderDays, on
       subtitle={joinDetails(details)}
       screenReaderLabel={joinSpokenParts([
         product.name,
+        dietMark?.label,
         ...details,
         expiry && formatExpiry(expiry, today),
-        product.nutriScore && formatNutriScore(product.nutriScore),
+        product.nutriScore && formatGrade(product.nutriScore, product.isNutriScoreCalculated),
       ])}
       onPress={() => router.navigate({ pathname: '/product', params: { productId: product.id } })}
       accessibilityActions={[{ name: 'consume', label: pantryStrings.consume(product.name) }]}
@@ -52,9 +55,10 @@ export const PantryRow = memo(function PantryRow({ item, today, reminderDays, on
         />
       }
     >
-      {expiry && (
+      {(dietMark ?? expiry) && (
         <BadgeRow>
-          <ExpiryBadge expiry={expiry} today={today} reminderDays={reminderDays} />
+          {dietMark && <Badge {...dietMark} />}
+          {expiry && <ExpiryBadge expiry={expiry} today={today} reminderDays={reminderDays} />}
         </BadgeRow>
       )}
     </ListRow>

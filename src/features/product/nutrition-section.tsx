@@ -1,17 +1,37 @@
+import { findDoubtfulEnergy } from '../../domain/product/find-doubtful-energy';
 import { NUTRIENT_NAMES } from '../../domain/product/nutrients';
+import { getNutritionUnit } from '../../domain/product/nutrition-unit';
 import type { Product } from '../../domain/product/product';
 import { joinSpokenParts } from '../../i18n/join-text';
 import { productStrings } from '../../i18n/product';
+import { productFormStrings } from '../../i18n/product-form';
 import { formatNutrient, nutrientNames } from '../../i18n/vocabulary';
+import { Badge, BadgeRow } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Box, Text } from '../../ui/primitives';
 import { Section } from '../../ui/section';
 
-export function NutritionSection({ product: { per100, unit, packageSize } }: { product: Product }) {
-  const isLiquid = unit === 'ml' || packageSize?.unit === 'ml';
+/** Not a `Banner`, whose announcement would interrupt that of a diet conflict. */
+function DoubtfulEnergyNote({ product }: { product: Product }) {
+  const mismatch = findDoubtfulEnergy(product);
+  if (!mismatch) return null;
+  const { title, message } = productFormStrings.doubtfulEnergy(mismatch.expectedKcal);
+  return (
+    <Box gap="xs" paddingTop="s">
+      <BadgeRow>
+        <Badge tone="warning" label={title} />
+      </BadgeRow>
+      <Text variant="caption">{message}</Text>
+    </Box>
+  );
+}
+
+export function NutritionSection({ product }: { product: Product }) {
+  const { per100, hasTypicalNutrients } = product;
+  const formatTitle = hasTypicalNutrients ? productStrings.typicalPer100 : productStrings.per100;
   const isUnknown = NUTRIENT_NAMES.every((name) => per100[name] === null);
   return (
-    <Section title={productStrings.per100(isLiquid ? 'ml' : 'g')}>
+    <Section title={formatTitle(getNutritionUnit(product))}>
       {isUnknown ? (
         <Card>
           <Text variant="caption">{productStrings.nutrientsUnknown}</Text>
@@ -38,6 +58,7 @@ export function NutritionSection({ product: { per100, unit, packageSize } }: { p
           })}
         </Card>
       )}
+      <DoubtfulEnergyNote product={product} />
     </Section>
   );
 }

@@ -1,10 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { Linking } from 'react-native';
 import { isFoodCategory } from '../../domain/product/category';
 import { productStrings } from '../../i18n/product';
+import { productFormStrings } from '../../i18n/product-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Text } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
@@ -13,6 +16,8 @@ import { Section } from '../../ui/section';
 import { StackHeader } from '../../ui/stack-header';
 import { ConsumeBar } from '../consume';
 import { useProductStock } from '../data-access';
+import { AllergenChips, DietBanner } from '../diet';
+import { AddToListButton } from '../shopping-list';
 import { NutritionSection } from './nutrition-section';
 import { PackagesSection } from './packages-section';
 import { ProductHeading } from './product-heading';
@@ -34,9 +39,18 @@ export function ProductScreen() {
 
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader>
+        <AddToListButton product={product} />
+        <IconButton
+          icon={Pencil}
+          label={productFormStrings.editProduct}
+          onPress={() => router.navigate({ pathname: '/edit-product', params: { productId } })}
+        />
+      </StackHeader>
       <ScreenBody footer={isInStock ? <ConsumeBar stock={stock} /> : <Button {...addPackageAction} />}>
         <ProductHeading product={product} />
+        <DietBanner productId={productId} />
+        <AllergenChips product={product} />
         {isInStock ? (
           <>
             <StockSummary stock={stock} />

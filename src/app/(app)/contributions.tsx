@@ -1,0 +1,1 @@
+export { ContributionsScreen as default } from '../../features/contributions/contributions-screen';

@@ -1,0 +1,2 @@
+export { ProductDetailFields, ProductNameField } from './product-fields';
+export { createProductInput, createProductSchema } from './product-schema';

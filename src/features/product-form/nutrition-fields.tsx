@@ -1,0 +1,98 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import { useEffect, useState } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { parseNutritionLabel } from '../../domain/label/parse-nutrition-label';
+import { parseDecimalInput } from '../../domain/number/parse-decimal';
+import type { TextLine } from '../../domain/ocr/text-line';
+import { findDoubtfulEnergy } from '../../domain/product/find-doubtful-energy';
+import { createNutrients, type NutrientName, type Nutrients } from '../../domain/product/nutrients';
+import type { Product } from '../../domain/product/product';
+import { productFormStrings } from '../../i18n/product-form';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Box, Text } from '../../ui/primitives';
+import { FormTextField } from '../forms';
+import { openTextCapture } from '../text-capture';
+import { formatDecimalInput } from './decimal-input';
+import type { ProductFormInput } from './product-schema';
+
+/** In the order of a Turkish label. */
+const LABEL_ROWS: NutrientName[] = [
+  'kcal',
+  'fat',
+  'saturatedFat',
+  'carbs',
+  'sugar',
+  'fiber',
+  'protein',
+  'salt',
+];
+
+function parseLabelPhoto([lines = []]: TextLine[][]): Nutrients | null {
+  const per100 = parseNutritionLabel(lines);
+  return LABEL_ROWS.some((name) => per100[name] !== null) ? per100 : null;
+}
+
+function DoubtfulEnergyNotice({ categoryTags }: Pick<Product, 'categoryTags'>) {
+  const input = useWatch<ProductFormInput, 'product'>({ name: 'product' });
+  const per100 = createNutrients((name) => {
+    const result = parseDecimalInput(input.per100[name]);
+    return result.isValid ? result.value : null;
+  });
+  const mismatch = findDoubtfulEnergy({ ...input, per100, categoryTags });
+  return mismatch && <Banner tone="warning" {...productFormStrings.doubtfulEnergy(mismatch.expectedKcal)} />;
+}
+
+export function NutritionFields({ product, nutritionUnit }: { product: Product; nutritionUnit: string }) {
+  const { control, setValue, trigger } = useFormContext<ProductFormInput>();
+  const [readValueCount, setReadValueCount] = useState(0);
+  const { isSubmitted } = useFormState({ control });
+  const nutrientTexts = useWatch({ control, name: 'product.per100' });
+
+  // The form revalidates only the edited field, and one nutrient can resolve another's error.
+  useEffect(() => {
+    if (isSubmitted) void trigger('product.per100');
+  }, [isSubmitted, nutrientTexts, trigger]);
+
+  function fillFields(per100: Nutrients): void {
+    const readNames = LABEL_ROWS.filter((name) => per100[name] !== null);
+    for (const name of readNames) {
+      setValue(`product.per100.${name}`, formatDecimalInput(per100[name]), { shouldDirty: true });
+    }
+    setReadValueCount(readNames.length);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={CameraIcon}
+        label={productFormStrings.photographLabel}
+        onPress={() =>
+          openTextCapture({
+            instruction: productFormStrings.labelInstruction,
+            aspectRatio: 0.9,
+            parsePhotos: parseLabelPhoto,
+            onCaptured: fillFields,
+          })
+        }
+      />
+      {readValueCount > 0 && <Banner tone="primary" {...productFormStrings.labelRead(readValueCount)} />}
+      <Text variant="caption">{productFormStrings.nutritionHint(nutritionUnit)}</Text>
+      <Box flexDirection="row" flexWrap="wrap" gap="m">
+        {LABEL_ROWS.map((name) => (
+          <Box key={name} flexBasis="40%" flexGrow={1}>
+            <FormTextField
+              control={control}
+              name={`product.per100.${name}`}
+              label={productFormStrings.nutrient(name)}
+              keyboardType="decimal-pad"
+              selectTextOnFocus
+            />
+          </Box>
+        ))}
+      </Box>
+      <DoubtfulEnergyNotice categoryTags={product.categoryTags} />
+    </>
+  );
+}
