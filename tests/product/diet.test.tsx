@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+import type { ProductRecord } from '../../src/domain/product/product-record';
+import { listDietProfiles } from '../../src/storage/queries/diet-profiles';
+import { addRestriction } from '../support/diet-builders';
+import { expirePremium, grantPremium } from '../support/premium';
+import { buildProductRecord, stockProduct } from '../support/stock-builders';
+import { createTestApp, getProductUrl, launchApp } from '../support/test-app';
+import {
+  advanceTime,
+  emitDeviceEvent,
+  pressButton,
+  pressControl,
+  scanBarcode,
+  typeText,
+} from '../support/user-actions';
+
+const WAFER = buildProductRecord({ name: 'Çıtır', allergens: [], ingredientsText: 'Şeker, fındık, kakao' });
+
+/** A Premium household in which Ada is allergic to nuts. */
+async function createHousehold() {
+  const { services, home } = await createTestApp();
+  await grantPremium(services);
+  addRestriction(home, { kind: 'allergy', allergen: 'nuts' }, 'Ada');
+  const stockRecord = (record: ProductRecord) =>
+    stockProduct(home, { product: { kind: 'record', record } }).productId;
+  return { services, home, stockRecord };
+}
+
+test('a member is added with an allergy of their own', async () => {
+  const { services, home } = await createHousehold();
+  await launchApp(services, '/diet');
+
+  await pressButton('Kişi ekle');
+  await typeText('Kişinin adı', 'Can');
+  await pressButton('Ekle');
+  await pressControl('checkbox', 'Susam');
+
+  expect(listDietProfiles(home.connection)).toMatchObject([
+    { name: null, allergens: [] },
+    { name: 'Ada', allergens: ['nuts'] },
+    { name: 'Can', allergens: ['sesame'] },
+  ]);
+});
+
+test('undo brings a deleted member back with their allergies', async () => {
+  const { services } = await createHousehold();
+  await launchApp(services, '/diet');
+  await pressControl('radio', 'Ada');
+
+  await pressButton('Bu kişiyi sil');
+  await pressButton('Geri al');
+
+  expect(screen.getByRole('checkbox', { name: 'Sert kabuklu yemişler' })).toBeChecked();
+});
+
+test('the preferences are locked without Premium', async () => {
+  const { services } = await createTestApp();
+  await launchApp(services, '/diet');
+
+  expect(screen.getByRole('heading', { name: 'Beslenme tercihleri' })).toBeVisible();
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('the banner on Product Detail names the person and the reason', async () => {
+  const { services, stockRecord } = await createHousehold();
+  await launchApp(services, getProductUrl(stockRecord(WAFER)));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /Ada: Sert kabuklu yemişler içerir.*İçindekiler: fındık/,
+  );
+});
+
+test.each([
+  [null, 'Ada: Sert kabuklu yemişler için doğrulanmadı'],
+  ['Şeker, kakao, tuz', 'Kayıt eksik ya da eski olabilir; etiketi de okuyun.'],
+])('with the ingredients %p the banner says "%s"', async (ingredientsText, expectedText) => {
+  const { services, stockRecord } = await createHousehold();
+  await launchApp(services, getProductUrl(stockRecord({ ...WAFER, ingredientsText })));
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('after Premium expires the banner is gone and the chip of a saved allergy stays marked', async () => {
+  const { services, stockRecord } = await createHousehold();
+  await expirePremium(services);
+  await launchApp(services, getProductUrl(stockRecord(WAFER)));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByText('Sert kabuklu yemişler içerir · fındık · alerji: Ada')).toBeVisible();
+});
+
+test('a conflict that arrives with a queued lookup is raised and marks the pantry row', async () => {
+  const { services } = await createHousehold();
+  services.productDatabase.addRecord(WAFER);
+  services.networkMonitor.setOnline(false);
+  await launchApp(services);
+  await scanBarcode(services, WAFER.barcode);
+  await typeText('Ürün adı', 'Atıştırmalık');
+  await pressButton('Kilere ekle');
+
+  await emitDeviceEvent(() => services.networkMonitor.setOnline(true));
+  await advanceTime(7000);
+
+  expect(screen.getByText('Atıştırmalık için uyarı. Ada: Sert kabuklu yemişler içerir')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Atıştırmalık, Ada: Sert kabuklu yemişler içerir/ }),
+  ).toBeVisible();
+});
+
+test('a conflict in a refresh that ends after the sheet has closed is raised', async () => {
+  const { services, home } = await createHousehold();
+  stockProduct(home, { product: { kind: 'barcode', barcode: WAFER.barcode }, correction: { name: 'Çıtır' } });
+  services.productDatabase.lookUpProduct = () =>
+    new Promise((resolve) => setTimeout(() => resolve({ status: 'found', record: WAFER }), 3000));
+  await launchApp(services);
+  await scanBarcode(services, WAFER.barcode);
+  await pressButton('Kilere ekle');
+
+  await advanceTime(4000);
+
+  expect(screen.getByText(/^Çıtır için uyarı/)).toBeOnTheScreen();
+});
