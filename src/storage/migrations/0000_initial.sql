@@ -3,6 +3,16 @@ CREATE TABLE `device_state` (
 	`latest_timestamp` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `diet_profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`name` text,
+	`diets` text,
+	`allergens` text
+);
+--> statement-breakpoint
 CREATE TABLE `budgets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
@@ -70,6 +80,17 @@ CREATE TABLE `homes` (
 	`name` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `pending_contributions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`contribution` text NOT NULL,
+	`failed_attempt_count` integer NOT NULL,
+	`next_attempt_at_ms` integer,
+	`last_failure` text
+);
+--> statement-breakpoint
 CREATE TABLE `pending_lookups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
@@ -89,10 +110,12 @@ CREATE TABLE `product_corrections` (
 	`category` text,
 	`package_size` text,
 	`grams_per_piece` real,
-	`per_100` text,
 	`allergens` text,
 	`traces` text,
-	`ingredients_text` text
+	`ingredients_text` text,
+	`per_100` text,
+	`dismissed_allergens` text,
+	`dismissed_traces` text
 );
 --> statement-breakpoint
 CREATE TABLE `products` (
@@ -104,16 +127,17 @@ CREATE TABLE `products` (
 	`generic_food_id` text,
 	`unit` text,
 	`nutri_score` text,
+	`calculated_nutri_score` text,
 	`nova_group` integer,
 	`name` text,
 	`brand` text,
 	`category` text,
 	`package_size` text,
 	`grams_per_piece` real,
-	`per_100` text,
 	`allergens` text,
 	`traces` text,
 	`ingredients_text` text,
+	`per_100` text,
 	`category_tags` text,
 	`diet_tags` text,
 	`fetched_at_ms` integer,

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL checksum, which invalidates the Babel caches: c7382dcf31b3
+// SQL checksum, which invalidates the Babel caches: a664f4e3996e
