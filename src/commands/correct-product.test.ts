@@ -99,6 +99,12 @@ describe('allergens', () => {
     expect(readProduct().allergens).toEqual(['nuts']);
   });
 
+  test("a corrected name does not hide an allergen in the record's name", () => {
+    applyCorrection({ name: 'Kahvaltılık' });
+    home.run(saveProductRecord, { ...record, name: 'Fındık ezmesi', allergens: [] });
+    expect(readProduct().allergens).toEqual(['nuts']);
+  });
+
   test("a corrected ingredient list does not hide an allergen in the record's list", () => {
     applyCorrection({ ingredientsText: 'İnek sütü' });
     home.run(saveProductRecord, { ...record, ingredientsText: 'İnek sütü, şeker, fındık' });

@@ -23,7 +23,7 @@ function addToStoredCorrection(
 
   // Dismissing an allergen that the record lacks would hide it when the record gains it.
   function keepDeclared(allergens: Allergen[], listName: 'allergens' | 'traces'): Allergen[] {
-    const declared = listRecordAllergens(getRow(transaction, products, productId), true)[listName];
+    const declared = listRecordAllergens(getRow(transaction, products, productId))[listName];
     return allergens.filter((allergen) => declared.includes(allergen));
   }
 

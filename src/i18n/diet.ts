@@ -20,7 +20,7 @@ export function formatAllergen(allergen: Allergen, presence: Presence): string {
 }
 
 export const dietStrings = {
-  title: 'Beslenme tercihleri',
+  title: 'Diyet ve alerjiler',
   description: 'Taradığınız ürün size ya da evdekilere uymuyorsa uyarır.',
   person: 'Kişi',
   ownProfile: 'Ben',

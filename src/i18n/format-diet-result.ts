@@ -1,42 +1,48 @@
-import type { DietReason, DietStatus } from '../domain/diet/diet-result';
-import type { PersonResult } from '../domain/diet/evaluate-for-people';
+import type { DietReason, DietWarning } from '../domain/diet/diet-result';
+import type { PersonResult, Restriction } from '../domain/diet/evaluate-for-people';
 import { ALLERGENS } from '../domain/product/allergen';
 import { dietStrings, presenceVerbs } from './diet';
 import { formatNutrient, allergenNames } from './vocabulary';
 
-// No wording says that a food is safe or suitable.
-const ALLERGY_VERDICTS: Record<DietStatus, string> = {
-  conflict: presenceVerbs.contains,
-  mayContain: presenceVerbs.mayContain,
-  notVerified: 'için doğrulanmadı',
-  noConflictListed: 'kayıtta geçmiyor',
+const VERDICTS = {
+  conflict: { allergy: presenceVerbs.contains, diet: 'beslenmeye uygun değil', shortDiet: 'değil' },
+  mayContain: {
+    allergy: presenceVerbs.mayContain,
+    diet: 'beslenmeye uygun olmayabilir',
+    shortDiet: 'olmayabilir',
+  },
 };
 
-const DIET_VERDICTS: Record<DietStatus, string> = {
-  conflict: 'beslenmeye uygun değil',
-  mayContain: 'beslenmeye uygun olmayabilir',
-  notVerified: 'olduğu doğrulanmadı',
-  noConflictListed: 'beslenmeyle çelişen bilgi yok',
-};
-
-const SHORT_DIET_VERDICTS = { ...DIET_VERDICTS, conflict: 'değil', mayContain: 'olmayabilir' };
-
+/** It must not say that the food is safe or suitable. */
 export const noConflictNotice = {
   title: 'Kayıtta tercihlerinizle çelişen bilgi yok',
   message: 'Kayıt eksik ya da eski olabilir; etiketi de okuyun.',
 };
 
+function formatRestriction(restriction: Restriction): string {
+  return restriction.kind === 'allergy'
+    ? allergenNames[restriction.allergen]
+    : dietStrings.diets[restriction.diet].title;
+}
+
 /** `Ada: Vegan beslenmeye uygun değil`, or `Ada: Vegan değil` with `isShort`. */
 export function formatDietVerdict(
-  { person, restriction, status }: PersonResult,
+  { person, restriction, status }: PersonResult & DietWarning,
   { isShort = false } = {},
 ): string {
-  const dietVerdicts = isShort ? SHORT_DIET_VERDICTS : DIET_VERDICTS;
-  const verdict =
-    restriction.kind === 'allergy'
-      ? `${allergenNames[restriction.allergen]} ${ALLERGY_VERDICTS[status]}`
-      : `${dietStrings.diets[restriction.diet].title} ${dietVerdicts[status]}`;
+  const wording = isShort && restriction.kind === 'diet' ? 'shortDiet' : restriction.kind;
+  const verdict = `${formatRestriction(restriction)} ${VERDICTS[status][wording]}`;
   return person.name === null ? verdict : `${person.name}: ${verdict}`;
+}
+
+/** `Doğrulanmadı: Susam (Ada), Vegan` */
+export function formatUnverifiedResults(results: PersonResult[]): string {
+  const names = results.map(({ person, restriction }) =>
+    person.name === null
+      ? formatRestriction(restriction)
+      : `${formatRestriction(restriction)} (${person.name})`,
+  );
+  return `Doğrulanmadı: ${names.join(', ')}`;
 }
 
 export function formatDietReason(reason: DietReason): string {

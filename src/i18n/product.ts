@@ -35,7 +35,9 @@ export const productStrings = {
   per100: (unit: string) => `100 ${unit} için`,
   typicalPer100: (unit: string) => `100 ${unit} için tipik değerler`,
   unknown: 'bilinmiyor',
-  nutrientsUnknown: 'Besin değerleri bilinmiyor. Ürünü düzenleyip etiketi okutabilirsiniz.',
+  nutrientsUnknown: 'Besin değerleri bilinmiyor.',
+  addNutrients: 'Değerleri gir',
+  correctNutrients: 'Değerleri düzelt',
   ingredients: 'İçindekiler',
   attribution: 'Ürün verileri: Open Food Facts (ODbL)',
 };

@@ -33,6 +33,8 @@ function describeMissingGrade(estimate: NutriScoreEstimate): string {
       return 'Baharat, alkollü içecek, bebek gıdası ve gıda dışı ürünlere not verilmez.';
     case 'needsPreparedValues':
       return 'Bu ürüne hazırlanmış hâline göre not verilir; bilinen değerler ise paketteki hâline ait.';
+    case 'doubtfulEnergy':
+      return 'Enerji değeri diğer besin değerleriyle çeliştiği için not hesaplanmadı. Ürünü düzenleyip etiketi okutabilirsiniz.';
     case 'missingNutrients': {
       const names = estimate.nutrients.map((name) => nutrientNames[name].toLowerCase()).join(', ');
       return `Hesaplamak için şu değerler eksik: ${names}. Ürünü düzenleyip etiketi okutabilirsiniz.`;

@@ -57,7 +57,7 @@ test('the preferences are locked without Premium', async () => {
   const { services } = await createTestApp();
   await launchApp(services, '/diet');
 
-  expect(screen.getByRole('heading', { name: 'Beslenme tercihleri' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Diyet ve alerjiler' })).toBeVisible();
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
@@ -71,7 +71,7 @@ test('the banner on Product Detail names the person and the reason', async () =>
 });
 
 test.each([
-  [null, 'Ada: Sert kabuklu yemişler için doğrulanmadı'],
+  [null, 'Doğrulanmadı: Sert kabuklu yemişler (Ada)'],
   ['Şeker, kakao, tuz', 'Kayıt eksik ya da eski olabilir; etiketi de okuyun.'],
 ])('with the ingredients %p the banner says "%s"', async (ingredientsText, expectedText) => {
   const { services, stockRecord } = await createHousehold();
@@ -119,4 +119,13 @@ test('a conflict in a refresh that ends after the sheet has closed is raised', a
   await advanceTime(4000);
 
   expect(screen.getByText(/^Çıtır için uyarı/)).toBeOnTheScreen();
+});
+
+test("a trace of a member's allergen is named before a diet conflict", async () => {
+  const { services, home, stockRecord } = await createHousehold();
+  addRestriction(home, { kind: 'diet', diet: 'vegan' });
+  stockRecord(buildProductRecord({ allergens: ['milk'], traces: ['nuts'] }));
+  await launchApp(services);
+
+  expect(screen.getByText('Ada: Sert kabuklu yemişler içerebilir · Vegan değil')).toBeVisible();
 });

@@ -133,3 +133,23 @@ test('a tap on the NOVA group explains it', async () => {
 
   expect(screen.getByText(/Ev mutfağında bulunmayan katkılar/)).toBeVisible();
 });
+
+test('no grade is calculated from doubtful energy', async () => {
+  await openProduct({
+    nutriScore: null,
+    category: 'snacks',
+    per100: { ...DOUBTFUL_NUTRIENTS, sugar: 4.7, saturatedFat: 2.1, salt: 0.1 },
+  });
+
+  await pressButton('Nutri-Score nedir?');
+
+  expect(screen.getByText(/çeliştiği için not hesaplanmadı/)).toBeVisible();
+});
+
+test('the nutrition section opens the form with its fields unfolded', async () => {
+  await openProduct();
+
+  await pressButton('Değerleri düzelt');
+
+  expect(screen.getByLabelText('Enerji (kcal)')).toHaveDisplayValue('61');
+});

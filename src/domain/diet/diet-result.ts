@@ -18,6 +18,8 @@ export type DietReason =
 
 export type DietResult = { status: DietStatus; reason: DietReason };
 
-export function isDietWarning({ status }: DietResult): boolean {
-  return status === 'conflict' || status === 'mayContain';
+export type DietWarning = { status: 'conflict' | 'mayContain' };
+
+export function isDietWarning<Result extends DietResult>(result: Result): result is Result & DietWarning {
+  return result.status === 'conflict' || result.status === 'mayContain';
 }

@@ -98,7 +98,7 @@ describe('evaluateAllergy', () => {
 });
 
 describe('evaluateForPeople', () => {
-  test('orders the results by seriousness, with allergies before diets', () => {
+  test('puts allergy warnings first, and orders the rest by status', () => {
     const people = [
       { name: 'Anne', diets: ['vegetarian', 'halal', 'vegan'], allergens: [] },
       { name: 'Çocuk', diets: [], allergens: ['nuts', 'milk'] },
@@ -109,8 +109,8 @@ describe('evaluateForPeople', () => {
     );
     expect(results).toMatchObject([
       { person: { name: 'Çocuk' }, restriction: { allergen: 'milk' }, status: 'conflict' },
-      { person: { name: 'Anne' }, restriction: { diet: 'vegan' }, status: 'conflict' },
       { person: { name: 'Çocuk' }, restriction: { allergen: 'nuts' }, status: 'mayContain' },
+      { person: { name: 'Anne' }, restriction: { diet: 'vegan' }, status: 'conflict' },
       { person: { name: 'Anne' }, restriction: { diet: 'halal' }, status: 'notVerified' },
       { person: { name: 'Anne' }, restriction: { diet: 'vegetarian' }, status: 'noConflictListed' },
     ]);

@@ -1,7 +1,7 @@
 import { collectProductEvidence } from '../ingredients/collect-product-evidence';
 import type { Allergen } from '../product/allergen';
 import type { Diet } from './diet';
-import { DIET_STATUSES, type DietResult } from './diet-result';
+import { DIET_STATUSES, type DietResult, isDietWarning } from './diet-result';
 import { type DietProduct, evaluateAllergy, evaluateDiet } from './evaluate-diet';
 
 export type DietPerson = { name: string | null; diets: readonly Diet[]; allergens: readonly Allergen[] };
@@ -9,6 +9,13 @@ export type DietPerson = { name: string | null; diets: readonly Diet[]; allergen
 export type Restriction = { kind: 'allergy'; allergen: Allergen } | { kind: 'diet'; diet: Diet };
 
 export type PersonResult<Person = DietPerson> = DietResult & { person: Person; restriction: Restriction };
+
+/** Even a trace of someone's allergen ranks before a diet conflict. */
+function getRank(result: PersonResult): number {
+  const statusRank = DIET_STATUSES.indexOf(result.status);
+  const isAllergyWarning = result.restriction.kind === 'allergy' && isDietWarning(result);
+  return isAllergyWarning ? statusRank : DIET_STATUSES.length + statusRank;
+}
 
 /** Returns one result for each restriction of each person: the most serious first, and allergies before diets. */
 export function evaluateForPeople<Person extends DietPerson>(
@@ -33,5 +40,5 @@ export function evaluateForPeople<Person extends DietPerson>(
       })),
     ),
   ];
-  return DIET_STATUSES.flatMap((status) => results.filter((result) => result.status === status));
+  return results.sort((left, right) => getRank(left) - getRank(right));
 }

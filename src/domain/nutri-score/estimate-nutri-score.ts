@@ -1,4 +1,5 @@
 import { analyzeIngredients } from '../ingredients/analyze-ingredients';
+import { findEnergyMismatch } from '../product/check-nutrients';
 import { KJ_PER_KCAL } from '../product/conversion-factors';
 import type { NutrientName, Nutrients } from '../product/nutrients';
 import type { ProductRecord } from '../product/product-record';
@@ -15,6 +16,8 @@ export type NutriScoreEstimate =
   | { status: 'notApplicable' }
   /** The product is scored as prepared, and `per100` describes it as sold: soup powder, dry tea. */
   | { status: 'needsPreparedValues' }
+  /** The energy contradicts the macronutrients, so one of the inputs is wrong. */
+  | { status: 'doubtfulEnergy' }
   | { status: 'missingNutrients'; nutrients: NutrientName[] };
 
 const REQUIRED_NUTRIENTS = ['kcal', 'fat', 'saturatedFat', 'sugar', 'protein', 'salt'] as const;
@@ -54,6 +57,7 @@ export function estimateNutriScore(product: ScorableProduct): NutriScoreEstimate
   const per100 = inferZeroParts(product.per100);
   const nutrients = REQUIRED_NUTRIENTS.filter((nutrient) => per100[nutrient] === null);
   if (nutrients.length > 0 && kind !== 'water') return { status: 'missingNutrients', nutrients };
+  if (findEnergyMismatch(per100)) return { status: 'doubtfulEnergy' };
   const { grade } = calculateNutriScore({
     kind,
     energyKj: per100.kcal === null ? null : per100.kcal * KJ_PER_KCAL,

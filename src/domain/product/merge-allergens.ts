@@ -1,13 +1,18 @@
-import { analyzeIngredients } from '../ingredients/analyze-ingredients';
+import { listProductAllergens } from '../ingredients/list-product-allergens';
+import type { Presence } from '../ingredients/substance';
 import { type Allergen, ALLERGENS } from './allergen';
+import type { Category } from './category';
 
-export type AllergenLists = { allergens: Allergen[]; traces: Allergen[] };
+type AllergenLists = { allergens: Allergen[]; traces: Allergen[] };
 
 type AllergenSource = {
+  name: string | null;
   allergens: Allergen[] | null;
   traces: Allergen[] | null;
   ingredientsText: string | null;
 };
+
+type StoredRecord = AllergenSource & { barcode: string | null; category: Category | null };
 
 type AllergenCorrection = AllergenSource & {
   dismissedAllergens: Allergen[] | null;
@@ -24,13 +29,21 @@ export function subtractAllergens(list: Allergen[], removedList: OptionalList): 
   return list.filter((allergen) => !removedList?.includes(allergen));
 }
 
-/** With `isTextReplaced`, the record's ingredient list is out of view, so what it names counts as declared. */
-export function listRecordAllergens(record: AllergenSource, isTextReplaced: boolean): AllergenLists {
-  const analysis =
-    isTextReplaced && record.ingredientsText ? analyzeIngredients(record.ingredientsText) : null;
+function listDeclaredAllergens({ allergens, traces }: StoredRecord): AllergenLists {
+  return { allergens: allergens ?? [], traces: traces ?? [] };
+}
+
+/** Returns what the record declares, together with what its ingredient list and name show. */
+export function listRecordAllergens(record: StoredRecord): AllergenLists {
+  const declared = listDeclaredAllergens(record);
+  // Without a barcode, the stored name is only what the user typed first.
+  const name = record.barcode === null ? null : record.name;
+  const entries = listProductAllergens({ ...record, ...declared, name }).allergens;
+  const listByPresence = (presence: Presence) =>
+    entries.filter((entry) => entry.presence === presence).map(({ allergen }) => allergen);
   return {
-    allergens: uniteAllergens(record.allergens, analysis?.allergens),
-    traces: uniteAllergens(record.traces, analysis?.traces),
+    allergens: listByPresence('contains'),
+    traces: uniteAllergens(declared.traces, listByPresence('mayContain')),
   };
 }
 
@@ -39,10 +52,12 @@ export function listRecordAllergens(record: AllergenSource, isTextReplaced: bool
  * record declares later appears. `hiddenAllergens` are those that the result understates because of a dismissal.
  */
 export function mergeAllergens(
-  record: AllergenSource,
+  record: StoredRecord,
   correction: AllergenCorrection | null,
 ): AllergenLists & { hiddenAllergens: Allergen[] } {
-  const declared = listRecordAllergens(record, (correction?.ingredientsText ?? null) !== null);
+  // A replaced name or ingredient list is no longer analysed with the product, so its allergens count as declared.
+  const isTextReplaced = (correction?.name ?? correction?.ingredientsText ?? null) !== null;
+  const declared = isTextReplaced ? listRecordAllergens(record) : listDeclaredAllergens(record);
   const allergens = uniteAllergens(
     correction?.allergens,
     subtractAllergens(declared.allergens, correction?.dismissedAllergens),

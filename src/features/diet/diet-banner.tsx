@@ -1,22 +1,40 @@
-import { formatDietReason, formatDietVerdict, noConflictNotice } from '../../i18n/format-diet-result';
+import { isDietWarning } from '../../domain/diet/diet-result';
+import {
+  formatDietReason,
+  formatDietVerdict,
+  formatUnverifiedResults,
+  noConflictNotice,
+} from '../../i18n/format-diet-result';
+import { joinDetails } from '../../i18n/join-text';
 import { Banner } from '../../ui/banner';
-import { STATUS_TONES } from './diet-mark';
+import { getWarningTone } from './diet-mark';
 import { useDietResults } from './use-diet-results';
 
 /** Leads with the most serious result. It is one banner, because a second announcement would interrupt the first. */
 export function DietBanner({ productId }: { productId: string }) {
-  const [firstResult, ...otherResults] = useDietResults(productId);
-  if (!firstResult) return null;
-  if (firstResult.status === 'noConflictListed') return <Banner {...noConflictNotice} />;
+  const results = useDietResults(productId);
+  const [firstWarning, ...otherWarnings] = results.filter(isDietWarning);
+  const unverifiedResults = results.filter(({ status }) => status === 'notVerified');
 
-  const otherLines = otherResults
-    .filter(({ status }) => status !== 'noConflictListed')
-    .map((result) => `• ${formatDietVerdict(result, { isShort: true })}. ${formatDietReason(result.reason)}`);
-  return (
-    <Banner
-      tone={STATUS_TONES[firstResult.status]}
-      title={formatDietVerdict(firstResult)}
-      message={[formatDietReason(firstResult.reason), ...otherLines].join('\n')}
-    />
-  );
+  if (firstWarning) {
+    const lines = [
+      formatDietReason(firstWarning.reason),
+      ...otherWarnings.map(
+        (result) => `• ${formatDietVerdict(result, { isShort: true })}. ${formatDietReason(result.reason)}`,
+      ),
+    ];
+    if (unverifiedResults.length > 0) lines.push(`• ${formatUnverifiedResults(unverifiedResults)}`);
+    return (
+      <Banner
+        tone={getWarningTone(results)}
+        title={formatDietVerdict(firstWarning)}
+        message={lines.join('\n')}
+      />
+    );
+  }
+  if (unverifiedResults.length > 0) {
+    const reasons = new Set(unverifiedResults.map(({ reason }) => formatDietReason(reason)));
+    return <Banner title={formatUnverifiedResults(unverifiedResults)} message={joinDetails([...reasons])} />;
+  }
+  return results.length > 0 ? <Banner {...noConflictNotice} /> : null;
 }

@@ -1,4 +1,4 @@
-import { type DietStatus, isDietWarning } from '../../domain/diet/diet-result';
+import { isDietWarning } from '../../domain/diet/diet-result';
 import type { PersonResult } from '../../domain/diet/evaluate-for-people';
 import { formatDietVerdict } from '../../i18n/format-diet-result';
 import { joinDetails } from '../../i18n/join-text';
@@ -7,26 +7,23 @@ import { useDietResults } from './use-diet-results';
 
 const MAX_VERDICT_COUNT = 2;
 
-export const STATUS_TONES: Record<DietStatus, Tone> = {
-  conflict: 'danger',
-  mayContain: 'warning',
-  notVerified: 'neutral',
-  noConflictListed: 'neutral',
-};
-
 type DietMark = { label: string; tone: Tone };
+
+export function getWarningTone(results: PersonResult[]): Tone {
+  return results.some(({ status }) => status === 'conflict') ? 'danger' : 'warning';
+}
 
 /** Summarises the warnings among `results` as the props of a `Badge`. Returns `null` when there are none. */
 export function createDietMark(results: PersonResult[]): DietMark | null {
   const warnings = results.filter(isDietWarning);
-  if (!warnings[0]) return null;
+  if (warnings.length === 0) return null;
   const verdicts = warnings
     .slice(0, MAX_VERDICT_COUNT)
     .map((result) => formatDietVerdict(result, { isShort: true }));
   const omittedCount = warnings.length - verdicts.length;
   return {
     label: joinDetails([...verdicts, omittedCount > 0 && `+${omittedCount}`]),
-    tone: STATUS_TONES[warnings[0].status],
+    tone: getWarningTone(warnings),
   };
 }
 

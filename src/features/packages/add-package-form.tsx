@@ -55,9 +55,9 @@ export function AddPackageForm({ product, lookupNotice, onSaved }: AddPackageFor
         ) : (
           lookupNotice && <Banner {...lookupNotice} />
         )}
+        {isNewProduct && <ProductNameField product={product} autoFocus onSubmitEditing={form.submitForm} />}
         <DietBanner productId={product.id} />
         {(product.hasName || product.fetchedAtMs !== null) && <AllergenChips product={product} />}
-        {isNewProduct && <ProductNameField product={product} autoFocus onSubmitEditing={form.submitForm} />}
         <QuantityField control={form.control} name="size" label={packageStrings.size} target={target} />
         <PackageCountField />
         <ExpiryField />

@@ -16,7 +16,13 @@ import { ProductDetailFields, ProductNameField } from './product-fields';
 import { createProductInput, createProductSchema } from './product-schema';
 import { SizeFields } from './size-fields';
 
-function EditProductForm({ product }: { product: Product }) {
+function EditProductForm({
+  product,
+  isNutritionExpanded,
+}: {
+  product: Product;
+  isNutritionExpanded: boolean;
+}) {
   const executeCommand = useExecuteCommand();
   const [initialProduct] = useState(product);
   const form = useSheetForm({
@@ -37,7 +43,7 @@ function EditProductForm({ product }: { product: Product }) {
         footer={<Button label={commonStrings.save} onPress={form.submitForm} />}
       >
         <ProductNameField product={product} />
-        <ProductDetailFields product={product}>
+        <ProductDetailFields product={product} isNutritionExpanded={isNutritionExpanded}>
           <SizeFields product={product} />
         </ProductDetailFields>
       </SheetScreen>
@@ -46,7 +52,11 @@ function EditProductForm({ product }: { product: Product }) {
 }
 
 export function EditProductScreen() {
-  const { productId = '' } = useLocalSearchParams<{ productId?: string }>();
+  const { productId = '', section } = useLocalSearchParams<{ productId?: string; section?: string }>();
   const product = useStorageQuery(productQuery, productId);
-  return product ? <EditProductForm key={productId} product={product} /> : <NotFoundScreen />;
+  return product ? (
+    <EditProductForm key={productId} product={product} isNutritionExpanded={section === 'nutrition'} />
+  ) : (
+    <NotFoundScreen />
+  );
 }

@@ -36,8 +36,10 @@ export function ProductNameField({ product, ...textProps }: ProductNameFieldProp
   );
 }
 
+type ProductDetailFieldsProps = PropsWithChildren<{ product: Product; isNutritionExpanded?: boolean }>;
+
 /** The optional fields, folded. `children` are the form's own folded sections, which come first. */
-export function ProductDetailFields({ product, children }: PropsWithChildren<{ product: Product }>) {
+export function ProductDetailFields({ product, isNutritionExpanded, children }: ProductDetailFieldsProps) {
   const { control } = useFormContext<ProductFormInput>();
   const errors = useFormState({ control }).errors.product;
   // The unit of a new product is not settled until it is saved.
@@ -63,7 +65,10 @@ export function ProductDetailFields({ product, children }: PropsWithChildren<{ p
             getOptionLabel={(category) => categoryNames[category]}
           />
         </Disclosure>
-        <Disclosure title={productFormStrings.nutrition} mustExpand={Boolean(errors?.per100)}>
+        <Disclosure
+          title={productFormStrings.nutrition}
+          mustExpand={isNutritionExpanded || Boolean(errors?.per100)}
+        >
           <NutritionFields product={product} nutritionUnit={nutritionUnit} />
         </Disclosure>
         <Disclosure

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 import { findDoubtfulEnergy } from '../../domain/product/find-doubtful-energy';
 import { NUTRIENT_NAMES } from '../../domain/product/nutrients';
 import { getNutritionUnit } from '../../domain/product/nutrition-unit';
@@ -10,6 +12,10 @@ import { Badge, BadgeRow } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Box, Text } from '../../ui/primitives';
 import { Section } from '../../ui/section';
+
+/** The longest nutrient name, with its share of the screen's margins. */
+const MIN_COLUMN_WIDTH = 97;
+const MAX_COLUMN_COUNT = 4;
 
 /** Not a `Banner`, whose announcement would interrupt that of a diet conflict. */
 function DoubtfulEnergyNote({ product }: { product: Product }) {
@@ -30,8 +36,16 @@ export function NutritionSection({ product }: { product: Product }) {
   const { per100, hasTypicalNutrients } = product;
   const formatTitle = hasTypicalNutrients ? productStrings.typicalPer100 : productStrings.per100;
   const isUnknown = NUTRIENT_NAMES.every((name) => per100[name] === null);
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)) || 1);
+  const editAction = {
+    label: isUnknown ? productStrings.addNutrients : productStrings.correctNutrients,
+    onPress: () =>
+      router.navigate({ pathname: '/edit-product', params: { productId: product.id, section: 'nutrition' } }),
+  };
+
   return (
-    <Section title={formatTitle(getNutritionUnit(product))}>
+    <Section title={formatTitle(getNutritionUnit(product))} action={editAction}>
       {isUnknown ? (
         <Card>
           <Text variant="caption">{productStrings.nutrientsUnknown}</Text>
@@ -48,8 +62,7 @@ export function NutritionSection({ product }: { product: Product }) {
                 role="group"
                 aria-label={joinSpokenParts([nutrientNames[name], valueText ?? productStrings.unknown])}
                 alignItems="center"
-                minWidth="25%"
-                flexGrow={1}
+                minWidth={`${Math.floor(100 / columnCount)}%`}
               >
                 <Text variant="strong">{valueText ?? '–'}</Text>
                 <Text variant="caption">{nutrientNames[name]}</Text>

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Linking } from 'react-native';
 import { isFoodCategory } from '../../domain/product/category';
 import { productStrings } from '../../i18n/product';
 import { productFormStrings } from '../../i18n/product-form';
@@ -9,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
+import { openLink } from '../../ui/open-link';
 import { Text } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
 import { ScreenBody } from '../../ui/screen-body';
@@ -73,7 +73,7 @@ export function ProductScreen() {
           <Button
             variant="text"
             label={productStrings.attribution}
-            onPress={() => void Linking.openURL(PRODUCT_PAGE_URL + product.barcode)}
+            onPress={() => openLink(PRODUCT_PAGE_URL + product.barcode)}
           />
         )}
       </ScreenBody>
