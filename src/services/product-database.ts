@@ -21,7 +21,7 @@ export type ContributionResult =
   /** A permanent failure: a retry gets the same answer. */
   | { status: 'rejected'; reason: RejectionReason };
 
-export interface ProductDatabase {
+interface ProductDatabase {
   /** Resolves within 8 seconds and never rejects. */
   lookUpProduct(barcode: string): Promise<ProductLookupResult>;
 }

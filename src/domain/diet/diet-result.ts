@@ -4,7 +4,7 @@ import type { Substance } from '../ingredients/substance';
 /** From the most serious to the least. No status means that a food is safe. */
 export const DIET_STATUSES = ['conflict', 'mayContain', 'notVerified', 'noConflictListed'] as const;
 
-export type DietStatus = (typeof DIET_STATUSES)[number];
+type DietStatus = (typeof DIET_STATUSES)[number];
 
 export type DietReason =
   | (EvidenceCause & { substance: Substance })

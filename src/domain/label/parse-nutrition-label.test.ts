@@ -198,3 +198,14 @@ describe('doubtful values', () => {
     expect(parseTable('Hazırlanışı\nŞeker  80 g\nTuz  2 g\nUn  250 g')).toEqual(UNKNOWN_NUTRIENTS);
   });
 });
+
+test('reads the energy from a left-aligned cell that is wider than its column', () => {
+  const text = [
+    '              100 g için            30 g için',
+    'Enerji        1912 kJ / 455 kcal    574 kJ / 137 kcal',
+    'Yağ           15,0 g                4,5 g',
+    'Karbonhidrat  71,0 g                21,3 g',
+    'Protein       7,6 g                 2,3 g',
+  ].join('\n');
+  expect(parseNutritionLabel(layOutLines(text)).kcal).toBe(455);
+});

@@ -45,6 +45,14 @@ function inferUnit(
   return energyEntry.units[0] ?? energyEntry.nameToken.impliedUnit;
 }
 
+/** A cell such as `1912 kJ / 455 kcal` reaches towards the next column, so a complete row is read by order. */
+function selectEnergyValue(values: ValueToken[], column: Column): ValueToken | null {
+  const isCompleteRow =
+    values.length === column.centerXs.length &&
+    values.every(({ rowIndex }) => rowIndex === values[0]?.rowIndex);
+  return isCompleteRow ? (values[column.index] ?? null) : selectValue(values, column);
+}
+
 /** `values` are all the values of the table, because the energy values can be recognized apart from their name. */
 export function readEnergy(values: ValueToken[], energyEntry: Entry | undefined, column: Column): Energy {
   const columnCount = column.centerXs.length;
@@ -59,8 +67,8 @@ export function readEnergy(values: ValueToken[], energyEntry: Entry | undefined,
   const kcalValues = listValues('kcal', MAX_TABLE_KCAL);
   const kjValues = listValues('kj', MAX_TABLE_KCAL * KJ_PER_KCAL);
 
-  const kcal = selectValue(kcalValues, column);
-  const kj = selectValue(kjValues, column);
+  const kcal = selectEnergyValue(kcalValues, column);
+  const kj = selectEnergyValue(kjValues, column);
   return {
     kcal: kcal && readNumber(kcal),
     kcalFromKj: kj && readNumber(kj) / KJ_PER_KCAL,

@@ -8,7 +8,7 @@ import type { Nutrients } from './nutrients';
 import { getGenericProductId, type Product } from './product';
 
 /** What can be guessed from any product's name. A guess never supplies nutrients or allergens. */
-export function guessProductFields(name: string): Pick<Product, 'category' | 'genericFoodId'> {
+function guessProductFields(name: string): Pick<Product, 'category' | 'genericFoodId'> {
   return { category: classifyProductName(name), genericFoodId: matchGenericFood(name)?.id ?? null };
 }
 
