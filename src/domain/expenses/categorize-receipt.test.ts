@@ -1,5 +1,5 @@
 import { buildDiscount, buildItem } from '../../../tests/support/expense-builders';
-import { categorizeItems, getItemKey, guessMerchantCategory, setItemCategory } from './categorize-receipt';
+import { categorizeItems, getItemKey, guessReceiptCategory, setItemCategory } from './categorize-receipt';
 
 test.each([
   [buildItem('other', 100, 'BEYAZ PEYNIR 500G'), 'dairy'],
@@ -18,9 +18,17 @@ test.each([
   ['Çınar Lokantası', 'dining'],
   ['Usta Döner', 'dining'],
   ['Dönerler Market', 'groceries'],
+  ['Şifa Eczanesi', 'other'],
   [null, 'groceries'],
 ])('the merchant %s suggests %s', (merchantName, expected) => {
-  expect(guessMerchantCategory(merchantName)).toBe(expected);
+  expect(guessReceiptCategory(merchantName, [])).toBe(expected);
+});
+
+test.each([
+  ['YİYECEK', 'dining'],
+  ['YEMEKLİK TUZ', 'groceries'],
+])('the item %s from an unknown merchant suggests %s', (name, expected) => {
+  expect(guessReceiptCategory('Çınar Gıda', [buildItem('other', 100, name)])).toBe(expected);
 });
 
 test.each([

@@ -10,7 +10,11 @@ const MERCHANT_WORDS: [ExpenseCategory, RegExp][] = [
     'dining',
     /\b(?:lokanta|restoran|restaurant|[ck]afe|coffee|keba[bp]|doner|pide|kofte|lahmacun|burger|pizza|ocakbasi)/,
   ],
+  ['other', /\b(?:petrol|akaryakit|eczane|hirdavat|nalbur|kirtasiye|tuhafiye|giyim|otopark)/],
 ];
+
+/** What a restaurant's cash register prints in place of the dishes. */
+const DINING_DEPARTMENT = /^(?:yiyecek|yemek|yemek bedeli)$/;
 
 /** Returns the key under which a correction is remembered. It ignores the spacing and look-alikes that OCR varies. */
 export function getItemKey(name: string): string {
@@ -20,9 +24,14 @@ export function getItemKey(name: string): string {
     .replaceAll('0', 'o');
 }
 
-export function guessMerchantCategory(merchantName: string | null): ExpenseCategory {
+export function guessReceiptCategory(
+  merchantName: string | null,
+  items: UncategorizedItem[],
+): ExpenseCategory {
   const normalizedName = normalizeSearchText(merchantName ?? '');
-  return MERCHANT_WORDS.find(([, pattern]) => pattern.test(normalizedName))?.[0] ?? 'groceries';
+  const merchantCategory = MERCHANT_WORDS.find(([, pattern]) => pattern.test(normalizedName))?.[0];
+  if (merchantCategory) return merchantCategory;
+  return items.some(({ name }) => DINING_DEPARTMENT.test(normalizeSearchText(name))) ? 'dining' : 'groceries';
 }
 
 function guessItemCategory({ name, kind }: UncategorizedItem): ExpenseCategory {

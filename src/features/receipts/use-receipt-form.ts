@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { saveReceipt } from '../../commands/expenses';
-import { guessMerchantCategory } from '../../domain/expenses/categorize-receipt';
+import { guessReceiptCategory } from '../../domain/expenses/categorize-receipt';
 import type { Receipt } from '../../domain/receipt/receipt';
 import { receiptStrings } from '../../i18n/receipts';
 import { suggestItemCategories } from '../../storage/queries/item-categories';
@@ -20,7 +20,7 @@ export function useReceiptForm(receipt: Receipt) {
       amountKurus: receipt.totalKurus,
       date: receipt.date,
       merchantName: receipt.merchantName,
-      category: guessMerchantCategory(receipt.merchantName),
+      category: guessReceiptCategory(receipt.merchantName, receipt.items),
       items: suggestItemCategories(connection, receipt.items),
     }),
   );
