@@ -102,5 +102,5 @@ export const expenseExportStrings = {
 
 export const packageExpenseStrings = {
   offer: 'Harcamalara da ekle',
-  receiptExists: 'O güne ait bir fiş kayıtlı. Ürün o fişteyse yeniden eklemeyin.',
+  tripRecorded: 'O gün için kayıtlı bir alışveriş var. Bu ürün ona dahilse yeniden eklemeyin.',
 };

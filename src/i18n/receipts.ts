@@ -12,7 +12,7 @@ export const receiptStrings = {
   saved: (amountKurus: number) => `${formatMoney(amountKurus)} tutarındaki fiş kaydedildi`,
   replacementTitle: 'Aynı alışveriş mi?',
   replacementMessage:
-    'Aynı gün kilere eklerken harcama olarak yazdığınız ürünler var. Bu fiştelerse iki kez sayılmasınlar.',
+    'Aynı gün kilere eklerken harcama olarak yazdığınız ürünler var. Fiş bunları da içeriyorsa aynı harcama iki kez sayılır.',
   replaceMatches: 'Yalnızca fişte bulunanların yerine yaz',
   replaceAll: 'Evet, fişi bunların yerine yaz',
   keepAll: 'Hayır, ayrı alışveriş',

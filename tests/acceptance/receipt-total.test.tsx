@@ -25,7 +25,8 @@ test('the prefilled amount can be edited before it is saved', async () => {
   expect(screen.getByRole('group', { name: 'Market, %100, ₺210,50' })).toBeVisible();
 });
 
-test('the photo is handed to the recognizer, which deletes it', async () => {
+// src/adapters/text-recognizer.test.ts verifies that the recognizer deletes each photo.
+test('the photo is handed to the recognizer', async () => {
   const { services } = await createTestApp();
   const recognizeText = jest.spyOn(services.textRecognizer, 'recognizeText');
   await launchApp(services, '/expenses');

@@ -43,3 +43,8 @@ export function findReplaceableExpenses(
   );
   return { candidates, matches };
 }
+
+/** Returns whether a receipt or a typed total may already include a package bought that day. */
+export function hasShoppingTrip(sameDayExpenses: Expense[]): boolean {
+  return sameDayExpenses.some(({ source, category }) => source !== 'package' && category !== 'dining');
+}

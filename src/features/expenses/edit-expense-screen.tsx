@@ -55,8 +55,8 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
         <MerchantField />
         <NoteField />
         <CategoryField />
-        <ItemsSection />
         <Button variant="danger" icon={Trash} label={expenseStrings.delete} onPress={deleteAndClose} />
+        <ItemsSection />
       </SheetScreen>
     </FormProvider>
   );

@@ -15,6 +15,7 @@ import { useStorageQuery } from '../data-access';
 import { AllergenChips, DietBanner } from '../diet';
 import { QuantityField } from '../forms';
 import { ProductDetailFields, ProductNameField } from '../product-form';
+import { ExpenseOfferField } from './expense-offer-field';
 import { ExpiryField } from './expiry-field';
 import { PackageCountField } from './package-count-field';
 import { PurchaseFields } from './purchase-fields';
@@ -32,6 +33,11 @@ export function AddPackageForm({ product, lookupNotice, onSaved }: AddPackageFor
   const form = useAddPackageForm(product, target, onSaved);
   // The name field stays when a late lookup finds a name, because the user may be typing in it.
   const [isNewProduct] = useState(!product.hasName);
+  const purchaseFields = (
+    <PurchaseFields>
+      <ExpenseOfferField />
+    </PurchaseFields>
+  );
 
   return (
     <FormProvider {...form}>
@@ -62,11 +68,9 @@ export function AddPackageForm({ product, lookupNotice, onSaved }: AddPackageFor
         <PackageCountField />
         <ExpiryField />
         {isNewProduct ? (
-          <ProductDetailFields product={product}>
-            <PurchaseFields />
-          </ProductDetailFields>
+          <ProductDetailFields product={product}>{purchaseFields}</ProductDetailFields>
         ) : (
-          <PurchaseFields />
+          purchaseFields
         )}
       </SheetScreen>
     </FormProvider>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { formStrings } from '../../i18n/forms';
 import { packageStrings } from '../../i18n/packages';
@@ -5,7 +6,8 @@ import { Disclosure } from '../../ui/disclosure';
 import { DateField, FormTextField } from '../forms';
 import type { PackageInput } from './package-schema';
 
-export function PurchaseFields() {
+/** `children` appear under the price. */
+export function PurchaseFields({ children }: PropsWithChildren) {
   const { control } = useFormContext<PackageInput>();
   const { errors, defaultValues } = useFormState({ control });
   return (
@@ -20,6 +22,7 @@ export function PurchaseFields() {
         placeholder={formStrings.optional}
         keyboardType="decimal-pad"
       />
+      {children}
       <DateField control={control} name="purchasedOn" direction="past" label={packageStrings.purchaseDate} />
     </Disclosure>
   );

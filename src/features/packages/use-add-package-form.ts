@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import { addPackages } from '../../commands/add-packages';
+import { addPackagesWithExpense } from '../../commands/add-packages-with-expense';
 import type { Product } from '../../domain/product/product';
 import { MILLI_PER_UNIT, type Quantity } from '../../domain/quantity/quantity';
 import { formatDateInput } from '../../i18n/format-date';
@@ -10,6 +11,7 @@ import { createQuantityInput, type TargetUnit, useSheetForm } from '../forms';
 import { createProductInput, createProductSchema } from '../product-form';
 import { createExpiryInput } from './expiry-schema';
 import { createPackageSchema } from './package-schema';
+import { useExpenseOffer } from './use-expense-offer';
 import { usePastExpiryCheck } from './use-past-expiry-check';
 
 const ONE_PIECE: Quantity = { amountMilli: MILLI_PER_UNIT, unit: 'pcs' };
@@ -24,12 +26,14 @@ export function useAddPackageForm(product: Product, target: TargetUnit, onSaved:
   const today = useToday();
   const executeCommand = useExecuteCommand();
   const checkExpiry = usePastExpiryCheck();
+  const { resolveOffer, rememberChoice } = useExpenseOffer();
   const [initialProduct] = useState(product);
 
   return useSheetForm({
     schema: createPackageSchema(target, today).extend({
       product: createProductSchema(initialProduct, { isNameRequired: !product.hasName }),
       packageCount: z.number(),
+      expenseChoice: z.boolean().nullable(),
     }),
     defaultValues: {
       product: createProductInput(initialProduct),
@@ -38,11 +42,12 @@ export function useAddPackageForm(product: Product, target: TargetUnit, onSaved:
       expiry: createExpiryInput(null),
       priceKurus: '',
       purchasedOn: formatDateInput(today),
+      expenseChoice: null,
     },
-    async saveValues({ product: { correction, isContributed }, size, ...values }) {
+    async saveValues({ product: { correction, isContributed }, size, expenseChoice, ...values }) {
       if (!(await checkExpiry(values.expiry))) return false;
       const outcome = executeCommand(
-        addPackages,
+        resolveOffer(expenseChoice, values.purchasedOn).isAccepted ? addPackagesWithExpense : addPackages,
         {
           ...values,
           homeId: home.id,
@@ -57,6 +62,7 @@ export function useAddPackageForm(product: Product, target: TargetUnit, onSaved:
         },
         () => packageStrings.added(correction.name ?? product.name, values.packageCount),
       );
+      if (outcome.isSaved && expenseChoice !== null) rememberChoice(expenseChoice);
       return outcome.isSaved;
     },
     onSaved,

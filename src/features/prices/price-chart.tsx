@@ -28,6 +28,8 @@ function createPriceOption(prices: PurchasePrice[], colors: Theme['colors']): Ch
       splitNumber: 2,
       // One lira, because the labels have no kuruş.
       minInterval: 100,
+      axisLine: { show: false },
+      axisTick: { show: false },
       axisLabel: { color: colors.muted, formatter: formatWholeLira },
       splitLine: { lineStyle: { color: colors.divider } },
     },

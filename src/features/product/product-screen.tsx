@@ -17,6 +17,7 @@ import { StackHeader } from '../../ui/stack-header';
 import { ConsumeBar } from '../consume';
 import { useProductStock } from '../data-access';
 import { AllergenChips, DietBanner } from '../diet';
+import { PriceSection } from '../prices';
 import { AddToListButton } from '../shopping-list';
 import { NutritionSection } from './nutrition-section';
 import { PackagesSection } from './packages-section';
@@ -60,6 +61,7 @@ export function ProductScreen() {
           <Banner title={productStrings.outOfStock} />
         )}
         {isFoodCategory(product.category) && <NutritionSection product={product} />}
+        <PriceSection productId={productId} />
         {product.ingredientsText !== null && (
           <Section title={productStrings.ingredients}>
             <Card>
