@@ -4,11 +4,14 @@ import { packages, stockEvents } from '../storage/schema/stock';
 import type { StockKey } from '../storage/stock-key';
 import { getRow, insertRow, type RowValues, updateRow } from '../storage/write-rows';
 import { assertIntegerInRange, type CommandContext } from './command';
+import { correctProduct } from './correct-product';
 
 type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey>> & {
   packageId: string;
   /** Records a correction of the remaining amount. */
   remainingMilli?: number;
+  /** The product's piece size, when the user entered it to convert an amount. */
+  gramsPerPiece?: number;
 };
 
 /** Reduces the subtractions that no longer fit in the package, which would overflow into other packages. */
@@ -26,7 +29,7 @@ function clampSubtractions(context: CommandContext, packageRow: typeof packages.
 /** A new size keeps what was consumed, so the remaining amount moves with it, down to 0. */
 export function editPackage(
   context: CommandContext,
-  { packageId, remainingMilli, ...values }: EditPackageInput,
+  { packageId, remainingMilli, gramsPerPiece, ...values }: EditPackageInput,
 ): void {
   const previousRow = getRow(context.transaction, packages, packageId);
   const { homeId, productId } = previousRow;
@@ -34,6 +37,7 @@ export function editPackage(
   assertIntegerInRange('initialMilli', initialMilli, 1);
   assertIntegerInRange('priceKurus', values.priceKurus ?? 0, 0);
 
+  correctProduct(context, { productId, correction: { gramsPerPiece } });
   updateRow(context, packages, packageId, values);
   if (initialMilli < previousRow.initialMilli) clampSubtractions(context, { ...previousRow, initialMilli });
   if (remainingMilli === undefined) return;

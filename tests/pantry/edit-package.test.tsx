@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { formStrings } from '../../src/i18n/forms';
 import { findPackage } from '../../src/storage/queries/packages';
+import { getProduct } from '../../src/storage/queries/products';
 import { consumeStock, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp } from '../support/test-app';
 import { pressButton, typeText } from '../support/user-actions';
@@ -17,7 +19,7 @@ async function choosePackageAction(action: string | RegExp) {
   await launchApp(services, getProductUrl(productId));
   await pressButton(/^1 L paket, kalan 700 ml/);
   await pressButton(action);
-  return { getPackage, originalPackage };
+  return { home, productId, getPackage, originalPackage };
 }
 
 test('saving the form unchanged keeps every value', async () => {
@@ -45,6 +47,35 @@ test('the remaining amount can be corrected', async () => {
   await pressButton('Kaydet');
 
   expect(screen.getByRole('button', { name: /^1 L paket, kalan 900 ml/ })).toBeVisible();
+});
+
+test.each(['0', '0,0 L', '0 adet'])('a remaining amount of %s finishes the package', async (text) => {
+  const { getPackage } = await choosePackageAction('Düzenle');
+
+  await typeText('Kalan miktar', text);
+  await pressButton('Kaydet');
+
+  expect(getPackage()?.remainingMilli).toBe(0);
+});
+
+test('the piece size asked for a conversion is saved', async () => {
+  const { home, productId } = await choosePackageAction('Düzenle');
+
+  await typeText('Kalan miktar', '2 adet');
+  await typeText(formStrings.pieceSize('ml'), '200');
+  await pressButton('Kaydet');
+
+  expect(getProduct(home.connection, productId).gramsPerPiece).toBe(200);
+});
+
+test('identical packages share a row whose actions apply to one of them', async () => {
+  const { services, home } = await createTestApp();
+  await launchApp(services, getProductUrl(stockProduct(home, { packageCount: 99 }).productId));
+
+  await pressButton('1 L paket, kalan 1 L, aynısından 99 tane');
+  await pressButton(/^Paketi sil/);
+
+  expect(screen.getByText('98 × 1 L')).toBeVisible();
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { editPackage } from '../../commands/edit-package';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { Product } from '../../domain/product/product';
+import { parseQuantityInput } from '../../domain/quantity/parse-quantity';
 import { formatDateInput } from '../../i18n/format-date';
 import { formatMoneyInput } from '../../i18n/format-number';
 import { packageStrings } from '../../i18n/packages';
@@ -11,10 +12,24 @@ import { createExpiryInput } from './expiry-schema';
 import { createPackageSchema } from './package-schema';
 import { usePastExpiryCheck } from './use-past-expiry-check';
 
+function isZeroAmount(text: string): boolean {
+  const result = parseQuantityInput(text, 'pcs');
+  return !result.isValid && result.cause === 'zero';
+}
+
+/** A quantity that can also be 0, in any unit. */
+function createRemainingSchema(product: Product) {
+  const quantitySchema = createQuantitySchema(product);
+  return quantitySchema.in
+    .transform((input) => (isZeroAmount(input.text) ? null : input))
+    .pipe(quantitySchema.nullable())
+    .transform((remaining) => remaining ?? { amountMilli: 0, gramsPerPiece: undefined });
+}
+
 /** Outputs the input of `editPackage`. A remaining amount that was left as it is follows the size. */
 function createEditSchema(stock: Package, product: Product, today: LocalDate) {
   return createPackageSchema(product, today)
-    .extend({ remaining: createQuantitySchema(product) })
+    .extend({ remaining: createRemainingSchema(product) })
     .transform(({ size, remaining, ...values }, context) => {
       const isRemainingEdited = remaining.amountMilli !== stock.remainingMilli;
       if (isRemainingEdited && remaining.amountMilli > size.amountMilli) {
@@ -36,6 +51,7 @@ function createEditSchema(stock: Package, product: Product, today: LocalDate) {
         packageId: stock.id,
         initialMilli: size.amountMilli,
         remainingMilli: isRemainingEdited ? remaining.amountMilli : undefined,
+        gramsPerPiece: size.gramsPerPiece ?? remaining.gramsPerPiece,
       };
     });
 }

@@ -6,6 +6,7 @@ import { CATEGORIES } from '../../domain/product/category';
 import { subtractAllergens } from '../../domain/product/merge-allergens';
 import type { Product } from '../../domain/product/product';
 import { parseQuantityInput } from '../../domain/quantity/parse-quantity';
+import { capitalizeText } from '../../domain/text/capitalize-text';
 import { formatQuantity } from '../../i18n/format-quantity';
 import { formStrings } from '../../i18n/forms';
 import { inputErrors } from '../../i18n/input-errors';
@@ -60,7 +61,7 @@ export function createProductSchema(
   const initial = createProductInput(initialProduct);
   return z
     .object({
-      name: isNameRequired ? nameSchema : omitUnchanged(nameSchema, initial.name),
+      name: isNameRequired ? nameSchema.transform(capitalizeText) : omitUnchanged(nameSchema, initial.name),
       brand: omitUnchanged(createTextSchema(MAX_NAME_LENGTH), initial.brand),
       category: z
         .enum(CATEGORIES)

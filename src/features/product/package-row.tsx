@@ -20,7 +20,10 @@ import { Box } from '../../ui/primitives';
 import { ProgressBar } from '../../ui/progress-bar';
 import { useExecuteCommand, useStorageQuery, useToday } from '../data-access';
 
-export function PackageRow({ stock, unit }: { stock: Package; unit: Unit }) {
+type PackageRowProps = { stock: Package; packageCount: number; unit: Unit };
+
+/** Shows `packageCount` identical packages. Its actions apply to one of them, `stock`. */
+export function PackageRow({ stock, packageCount, unit }: PackageRowProps) {
   const { id: packageId, productId, initialMilli, remainingMilli, expiry, priceKurus, purchasedOn } = stock;
   const today = useToday();
   const { reminderDays } = useStorageQuery(settingsQuery);
@@ -28,11 +31,13 @@ export function PackageRow({ stock, unit }: { stock: Package; unit: Unit }) {
   const { askChoice } = useDialogs();
   const remainingText = formatQuantity({ amountMilli: remainingMilli, unit });
   const sizeText = formatQuantity({ amountMilli: initialMilli, unit });
-  const title = `${remainingText} / ${sizeText}`;
+  const amountText = `${remainingText} / ${sizeText}`;
+  const isGroup = packageCount > 1;
+  const title = isGroup ? productStrings.packageGroup(packageCount, remainingText) : amountText;
 
   async function showActions() {
     const action = await askChoice({
-      title,
+      title: joinDetails([isGroup && productStrings.oneOfPackages(packageCount), amountText]),
       message: joinDetails([
         productStrings.purchasedOn(formatLongDate(purchasedOn, today)),
         priceKurus !== null && formatMoney(priceKurus),
@@ -54,6 +59,7 @@ export function PackageRow({ stock, unit }: { stock: Package; unit: Unit }) {
       title={title}
       screenReaderLabel={joinSpokenParts([
         productStrings.packageLabel(sizeText, remainingText),
+        isGroup && productStrings.identicalPackages(packageCount),
         expiry && formatExpiry(expiry, today),
       ])}
       trailing={
