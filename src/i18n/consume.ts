@@ -41,8 +41,8 @@ export const consumeStrings = {
     `${name}: ${amount} ${PAST_TENSE_VERBS[outcome]}${isUsedUp ? '. Bitti; alışveriş listesinde.' : ''}`,
   pastUseBy: {
     title: 'Son kullanma tarihi geçmiş',
-    message: (date: string) =>
-      `Bu paketin son kullanma tarihi: ${date}. Tüketilmesi sağlığa zararlı olabilir.`,
+    message: (name: string, date: string) =>
+      `${name} paketinin son kullanma tarihi: ${date}. Tüketilmesi sağlığa zararlı olabilir.`,
     useUnexpired: 'Tarihi geçmemiş paketten tüket',
     discard: 'Paketi çöpe at',
     proceed: 'Yine de tüket',

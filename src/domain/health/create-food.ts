@@ -1,6 +1,7 @@
 import type { Dish } from '../catalogue/dishes/dish';
+import { listDishes } from '../catalogue/dishes/dishes';
 import type { GenericFood } from '../catalogue/generic-food';
-import { findGenericFood } from '../catalogue/generic-foods';
+import { findGenericFood, listGenericFoods } from '../catalogue/generic-foods';
 import { convertKitchenMeasure, KITCHEN_MEASURES } from '../catalogue/kitchen-measure';
 import type { Nutrients } from '../product/nutrients';
 import { getNutritionUnit } from '../product/nutrition-unit';
@@ -41,7 +42,7 @@ export function createProductFood(product: Product): Food {
   };
 }
 
-export function createCatalogueFood(food: GenericFood): Food {
+function createCatalogueFood(food: GenericFood): Food {
   return {
     foodKey: getGenericProductId(food.id),
     productId: null,
@@ -54,9 +55,13 @@ export function createCatalogueFood(food: GenericFood): Food {
   };
 }
 
+function getDishKey(dish: Dish): string {
+  return `dish:${dish.id}`;
+}
+
 export function createDishFood(dish: Dish): Food {
   return {
-    foodKey: `dish:${dish.id}`,
+    foodKey: getDishKey(dish),
     productId: null,
     name: dish.name,
     nutrientSource: 'estimate',
@@ -65,6 +70,14 @@ export function createDishFood(dish: Dish): Food {
     nutriScore: null,
     novaGroup: null,
   };
+}
+
+/** Returns the dish or the catalogue food with `foodKey`. */
+export function findBundledFood(foodKey: string): Food | null {
+  const dish = listDishes().find((candidate) => getDishKey(candidate) === foodKey);
+  if (dish) return createDishFood(dish);
+  const genericFood = listGenericFoods().find(({ id }) => getGenericProductId(id) === foodKey);
+  return genericFood ? createCatalogueFood(genericFood) : null;
 }
 
 /** A custom food has no weight. Its only unit is the portion, which has the size 100 so that `per100` describes it. */

@@ -3,7 +3,7 @@ import { calculateIntake } from '../product/calculate-intake';
 import { type Nutrients, UNKNOWN_NUTRIENTS } from '../product/nutrients';
 import type { NovaGroup, NutriScoreGrade } from '../product/scores';
 
-export const SERVING_UNITS = ['portion', 'pcs', ...KITCHEN_MEASURES, 'g', 'ml'] as const;
+export const SERVING_UNITS = ['portion', 'g', 'ml', 'pcs', ...KITCHEN_MEASURES] as const;
 
 export type ServingUnit = (typeof SERVING_UNITS)[number];
 

@@ -1,0 +1,1 @@
+export { AddFoodScreen as default } from '../../../features/food-log/add-food-screen';

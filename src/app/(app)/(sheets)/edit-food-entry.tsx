@@ -1,0 +1,1 @@
+export { EditEntryScreen as default } from '../../../features/food-log/edit-entry-screen';

@@ -1,0 +1,1 @@
+export { LogCustomFoodScreen as default } from '../../../features/food-log/log-custom-food-screen';

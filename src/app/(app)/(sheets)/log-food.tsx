@@ -1,0 +1,1 @@
+export { LogFoodScreen as default } from '../../../features/food-log/log-food-screen';

@@ -1,0 +1,1 @@
+export { ScanFoodScreen as default } from '../../../features/food-log/scan-food-screen';

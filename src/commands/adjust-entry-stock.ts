@@ -1,0 +1,36 @@
+import type { Food, Serving } from '../domain/health/food';
+import type { FoodLogEntry } from '../domain/health/food-log-entry';
+import { convertServing } from '../domain/health/serving';
+import { findEntryStock } from '../storage/queries/entry-stock';
+import { stockEvents } from '../storage/schema/stock';
+import { deleteRow, updateRow } from '../storage/write-rows';
+import type { CommandContext } from './command';
+
+/**
+ * Moves the stock by the difference between `entry` and its `replacement`, which is `null` for a deletion.
+ * It corrects the original events, newest first, so that the consumption rate is corrected too.
+ */
+export function adjustEntryStock(
+  context: CommandContext,
+  entry: FoodLogEntry,
+  replacement: { food: Food; serving: Serving } | null,
+): void {
+  const stock = findEntryStock(context.transaction, entry);
+  if (!stock) return;
+
+  const { events, unit } = stock;
+  const previousMilli = convertServing(entry, entry, unit) ?? events.reduce((sum, { takenMilli }) => sum + takenMilli, 0);
+  const nextMilli = replacement ? convertServing(replacement.food, replacement.serving, unit) : 0;
+  if (nextMilli === null) {
+    throw new RangeError(`The serving of entry "${entry.id}" cannot be converted to the stock's unit "${unit}"`);
+  }
+
+  let changeMilli = nextMilli - previousMilli;
+  for (const { eventId, takenMilli } of events) {
+    if (changeMilli === 0) return;
+    const amountMilli = Math.max(0, takenMilli + changeMilli);
+    if (amountMilli === 0) deleteRow(context, stockEvents, eventId);
+    else updateRow(context, stockEvents, eventId, { operation: 'subtract', amountMilli });
+    changeMilli -= amountMilli - takenMilli;
+  }
+}

@@ -1,0 +1,56 @@
+import type { Food, Serving } from '../domain/health/food';
+import { createEntryFields, type FoodChoice, type MealSlot } from '../domain/health/food-log-entry';
+import { findProduct } from '../storage/queries/products';
+import { foodLogEntries } from '../storage/schema/food-log';
+import { deleteRow, getRow, insertRow, updateRow } from '../storage/write-rows';
+import { adjustEntryStock } from './adjust-entry-stock';
+import { assertIntegerInRange, type CommandContext } from './command';
+import { correctProduct } from './correct-product';
+import { type StockWithdrawal, takeStock } from './take-stock';
+
+/** With a `withdrawal` whose outcome is `discarded`, the stock is thrown away and the food is not logged. */
+export type FoodLogItem = { food: Food; serving: Serving; withdrawal?: StockWithdrawal };
+
+/** Gives the food's product the piece size that it lacks, so that the user is asked once. */
+function saveMissingPieceSize(context: CommandContext, { productId, unitSizes }: Food): void {
+  if (productId === null || findProduct(context.transaction, productId)?.gramsPerPiece !== null) return;
+  correctProduct(context, { productId, correction: { gramsPerPiece: unitSizes.pcs } });
+}
+
+/** Returns the ids of the new entries. Stock leaves the pantry today, whatever `slot.date` is. */
+export function logFoods(
+  context: CommandContext,
+  { slot, items }: { slot: MealSlot; items: FoodLogItem[] },
+): string[] {
+  const entryIds: string[] = [];
+  for (const { food, serving, withdrawal } of items) {
+    assertIntegerInRange('serving.amountMilli', serving.amountMilli, 1);
+    const action = withdrawal && takeStock(context, withdrawal);
+    if (withdrawal?.outcome === 'discarded') continue;
+
+    saveMissingPieceSize(context, food);
+    const values = { ...createEntryFields(food, serving), ...slot, stockActionId: action?.actionId ?? null };
+    entryIds.push(insertRow(context, foodLogEntries, values));
+  }
+  return entryIds;
+}
+
+export function editFoodLogEntry(
+  context: CommandContext,
+  { entryId, slot, food, serving, changesStock }: FoodChoice & { entryId: string; slot: MealSlot },
+): void {
+  assertIntegerInRange('serving.amountMilli', serving.amountMilli, 1);
+  const entry = getRow(context.transaction, foodLogEntries, entryId);
+  if (changesStock) adjustEntryStock(context, entry, { food, serving });
+  saveMissingPieceSize(context, food);
+  updateRow(context, foodLogEntries, entryId, { ...createEntryFields(food, serving), ...slot });
+}
+
+export function deleteFoodLogEntry(
+  context: CommandContext,
+  { entryId, returnsStock }: { entryId: string; returnsStock: boolean },
+): void {
+  const entry = getRow(context.transaction, foodLogEntries, entryId);
+  if (returnsStock) adjustEntryStock(context, entry, null);
+  deleteRow(context, foodLogEntries, entryId);
+}

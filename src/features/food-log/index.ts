@@ -1,0 +1,1 @@
+export { FoodLogList } from './food-log-list';

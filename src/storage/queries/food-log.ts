@@ -1,0 +1,49 @@
+import { and, between, desc, eq } from 'drizzle-orm';
+import type { LocalDate } from '../../domain/calendar/local-date';
+import type { DateRange } from '../../domain/calendar/local-month';
+import type { FoodLogEntry, Intake } from '../../domain/health/food-log-entry';
+import type { Connection } from '../connection';
+import { foodLogEntries } from '../schema/food-log';
+import { findRow } from '../write-rows';
+import { defineQuery } from './storage-query';
+
+const isNotDeleted = eq(foodLogEntries.isDeleted, false);
+
+export function findFoodLogEntry(connection: Connection, entryId: string): FoodLogEntry | null {
+  const row = findRow(connection, foodLogEntries, entryId);
+  return row && !row.isDeleted ? row : null;
+}
+
+/** In the order in which they were logged. */
+export function listDayEntries(connection: Connection, date: LocalDate): FoodLogEntry[] {
+  return connection
+    .select()
+    .from(foodLogEntries)
+    .where(and(isNotDeleted, eq(foodLogEntries.date, date)))
+    .orderBy(foodLogEntries.id)
+    .all();
+}
+
+/** Newest first. The order is that of the index, so only `entryCount` rows are read. */
+export function listLatestEntries(connection: Connection, entryCount: number): FoodLogEntry[] {
+  return connection
+    .select()
+    .from(foodLogEntries)
+    .where(isNotDeleted)
+    .orderBy(desc(foodLogEntries.date), desc(foodLogEntries.id))
+    .limit(entryCount)
+    .all();
+}
+
+/** Oldest first. */
+export function listIntakes(connection: Connection, { startDate, endDate }: DateRange): Intake[] {
+  const { id, date, foodKey, name, nutrients, nutriScore, novaGroup } = foodLogEntries;
+  return connection
+    .select({ date, foodKey, name, nutrients, nutriScore, novaGroup })
+    .from(foodLogEntries)
+    .where(and(isNotDeleted, between(date, startDate, endDate)))
+    .orderBy(date, id)
+    .all();
+}
+
+export const dayEntriesQuery = defineQuery('dayEntries', [foodLogEntries], listDayEntries);
