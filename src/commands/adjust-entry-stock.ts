@@ -19,10 +19,13 @@ export function adjustEntryStock(
   if (!stock) return;
 
   const { events, unit } = stock;
-  const previousMilli = convertServing(entry, entry, unit) ?? events.reduce((sum, { takenMilli }) => sum + takenMilli, 0);
+  const previousMilli =
+    convertServing(entry, entry, unit) ?? events.reduce((sum, { takenMilli }) => sum + takenMilli, 0);
   const nextMilli = replacement ? convertServing(replacement.food, replacement.serving, unit) : 0;
   if (nextMilli === null) {
-    throw new RangeError(`The serving of entry "${entry.id}" cannot be converted to the stock's unit "${unit}"`);
+    throw new RangeError(
+      `The serving of entry "${entry.id}" cannot be converted to the stock's unit "${unit}"`,
+    );
   }
 
   let changeMilli = nextMilli - previousMilli;

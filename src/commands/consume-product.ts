@@ -26,7 +26,10 @@ export function consumeProduct(context: CommandContext, input: ConsumeProductInp
   if (outcome === 'eaten') {
     const product = getProduct(context.transaction, productId);
     insertRow(context, foodLogEntries, {
-      ...createEntryFields(createProductFood(product), { amountMilli: action.takenMilli, unit: product.unit }),
+      ...createEntryFields(createProductFood(product), {
+        amountMilli: action.takenMilli,
+        unit: product.unit,
+      }),
       date: context.today,
       meal: getDefaultMeal(context.now),
       stockActionId: action.actionId,

@@ -1,4 +1,8 @@
-import { type ConsumptionOutcome, type ConsumptionRequest, planConsumption } from '../domain/stock/consumption';
+import {
+  type ConsumptionOutcome,
+  type ConsumptionRequest,
+  planConsumption,
+} from '../domain/stock/consumption';
 import { listActivePackages } from '../storage/queries/packages';
 import { stockEvents } from '../storage/schema/stock';
 import type { StockKey } from '../storage/stock-key';

@@ -45,7 +45,8 @@ export const foodLogStrings = {
     foods: 'Ürünler ve besinler',
     remaining: (amount: string) => `Kilerde ${amount}`,
     logAgain: (name: string, serving: string) => `${name}: ${serving} ekle`,
-    inMeal: (entryCount: number) => (entryCount === 1 ? 'Bu öğüne eklendi' : `Bu öğüne ${entryCount} kez eklendi`),
+    inMeal: (entryCount: number) =>
+      entryCount === 1 ? 'Bu öğüne eklendi' : `Bu öğüne ${entryCount} kez eklendi`,
     custom: 'Kalorisini yazarak ekle',
     searchHint: 'Yediğinizi arayın. Örnek: mercimek çorbası, simit, elma',
     noResults: 'Bu adla bir şey bulunamadı.',
@@ -69,7 +70,10 @@ export const foodLogStrings = {
     adjustStock: { title: 'Kileri de güncelle', subtitle: 'Miktar değişirse fark kilere yansır.' },
     submit: 'Günlüğe ekle',
     searching: 'Ürün aranıyor…',
-    unknownBarcode: { title: 'Ürün bilgisi bulunamadı', message: 'Adını ve kalorisini yazarak ekleyebilirsiniz.' },
+    unknownBarcode: {
+      title: 'Ürün bilgisi bulunamadı',
+      message: 'Adını ve kalorisini yazarak ekleyebilirsiniz.',
+    },
   },
 
   returnStock: {

@@ -10,7 +10,9 @@ export const trackedNutrientNames: Record<TrackedNutrient, string> = { ...nutrie
 
 /** `hedef 2.759 kcal`, `referans 50 g` */
 export function formatReference(nutrient: TrackedNutrient, value: number | null): string | null {
-  return value === null ? null : `${nutrient === 'kcal' ? 'hedef' : 'referans'} ${formatNutrient(nutrient, value)}`;
+  return value === null
+    ? null
+    : `${nutrient === 'kcal' ? 'hedef' : 'referans'} ${formatNutrient(nutrient, value)}`;
 }
 
 export function formatInsight(insight: Insight): string {
@@ -44,7 +46,8 @@ export const healthStrings = {
   setTarget: 'Kalori hedefinizi belirleyin',
   noEntries: 'kayıt yok',
   atLeast: 'en az',
-  unknownEntries: (entryCount: number) => `${entryCount} kayıtta bazı değerler bilinmiyor; toplamlar eksik olabilir.`,
+  unknownEntries: (entryCount: number) =>
+    `${entryCount} kayıtta bazı değerler bilinmiyor; toplamlar eksik olabilir.`,
 
   lastSevenDays: 'Son 7 gün',
   chartNutrient: 'Grafikteki değer',

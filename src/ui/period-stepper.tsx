@@ -19,7 +19,13 @@ export function PeriodStepper({ title, previousLabel, nextLabel, isLatest, onSte
       <Text variant="strong" role="heading" aria-live="polite" flex={1} textAlign="center">
         {title}
       </Text>
-      <IconButton variant="plain" icon={ChevronRight} label={nextLabel} isDisabled={isLatest} onPress={() => onStep(1)} />
+      <IconButton
+        variant="plain"
+        icon={ChevronRight}
+        label={nextLabel}
+        isDisabled={isLatest}
+        onPress={() => onStep(1)}
+      />
     </Box>
   );
 }

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { foodLogEntries } from '../../src/storage/schema/food-log';
-import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
+import { buildProductRecord, stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
-import { pressButton, typeText } from '../support/user-actions';
+import { pressButton, pressControl, typeText } from '../support/user-actions';
 
 async function consume300MlOfOneLitre() {
   const { services, home } = await createTestApp();
@@ -12,7 +11,6 @@ async function consume300MlOfOneLitre() {
   await pressButton('Diğer');
   await typeText('Miktar', '300');
   await pressButton('Tüket');
-  return home;
 }
 
 test('consuming 300 ml of a 1,000 ml package leaves 700 ml', async () => {
@@ -21,10 +19,12 @@ test('consuming 300 ml of a 1,000 ml package leaves 700 ml', async () => {
   expect(screen.getByRole('button', { name: '1 L paket, kalan 700 ml' })).toBeVisible();
 });
 
-test('consuming 300 ml writes a food log entry', async () => {
-  const home = await consume300MlOfOneLitre();
+test('consuming 300 ml adds an entry to the Food Log, under the meal of that hour', async () => {
+  await consume300MlOfOneLitre();
 
-  expect(listRows(home, foodLogEntries)).toMatchObject([
-    { name: 'Süt', amountMilli: 300_000, nutrients: { kcal: 183 } },
-  ]);
+  await pressButton('Geri');
+  await pressControl('tab', 'Sağlık');
+
+  expect(screen.getByRole('heading', { name: 'Öğle · 183 kcal' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Süt, 300 ml, kilerden, 183 kcal' })).toBeVisible();
 });

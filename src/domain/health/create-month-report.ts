@@ -30,7 +30,9 @@ function listEnergyShares<Key>(keys: readonly Key[], getKcal: (key: Key) => numb
 
 /** An entry that lacks one macronutrient is left out, because it would inflate the other two. */
 function listMacroShares(entries: Intake[]) {
-  const completeEntries = entries.filter(({ nutrients }) => MACROS.every((macro) => nutrients[macro] !== null));
+  const completeEntries = entries.filter(({ nutrients }) =>
+    MACROS.every((macro) => nutrients[macro] !== null),
+  );
   return listEnergyShares(MACROS, (macro) => {
     const grams = sumNutrient(completeEntries, macro).value;
     return grams === null ? null : grams * KCAL_PER_GRAM[macro];

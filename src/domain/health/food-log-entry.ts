@@ -10,7 +10,10 @@ export type FoodLogEntry = Food &
   MealSlot & { id: string; stockActionId: string | null; nutrients: Nutrients };
 
 /** The fields of an entry that totals and reports read. */
-export type Intake = Pick<FoodLogEntry, 'date' | 'foodKey' | 'name' | 'nutrients' | 'nutriScore' | 'novaGroup'>;
+export type Intake = Pick<
+  FoodLogEntry,
+  'date' | 'foodKey' | 'name' | 'nutrients' | 'nutriScore' | 'novaGroup'
+>;
 
 /** A food that is ready to be logged. */
 export type FoodChoice = { food: Food; serving: Serving; changesStock: boolean };

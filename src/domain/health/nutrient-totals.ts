@@ -13,7 +13,11 @@ export type NutrientTotal = { value: number | null; unknownEntryCount: number };
 
 export type NutrientAverage = NutrientTotal & { dayCount: number };
 
-export type DayTotals = { date: LocalDate; entryCount: number; totals: Record<TrackedNutrient, NutrientTotal> };
+export type DayTotals = {
+  date: LocalDate;
+  entryCount: number;
+  totals: Record<TrackedNutrient, NutrientTotal>;
+};
 
 export function mapTrackedNutrients<Value>(getValue: (nutrient: TrackedNutrient) => Value) {
   const entries = TRACKED_NUTRIENTS.map((nutrient) => [nutrient, getValue(nutrient)]);

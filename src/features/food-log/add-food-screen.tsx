@@ -22,9 +22,9 @@ import { TextField } from '../../ui/text-field';
 import { useDoubleTapFilter } from '../consume';
 import { useStorageQuery, useToday } from '../data-access';
 import { FoodOptionRow } from './food-option-row';
-import { useMealSlotParams } from './use-meal-slot-params';
 import { useFoodOptions } from './use-food-options';
 import { useLogFoods } from './use-log-foods';
+import { useMealSlotParams } from './use-meal-slot-params';
 
 const strings = foodLogStrings.picker;
 
@@ -44,7 +44,12 @@ export function AddFoodScreen() {
 
   return (
     <Screen isSheet>
-      <SheetHeader title={joinDetails([foodLogStrings.addFood, slot.date !== today && formatRelativeDate(slot.date, today)])} />
+      <SheetHeader
+        title={joinDetails([
+          foodLogStrings.addFood,
+          slot.date !== today && formatRelativeDate(slot.date, today),
+        ])}
+      />
       <Box paddingHorizontal="l" gap="xs">
         <TextField
           label={strings.search}
@@ -57,7 +62,12 @@ export function AddFoodScreen() {
           returnKeyType="search"
           leading={<Icon icon={Search} color="muted" size={20} />}
           trailing={
-            <IconButton variant="plain" icon={ScanBarcode} label={strings.scan} onPress={() => router.navigate({ pathname: '/scan-food', params: slot })} />
+            <IconButton
+              variant="plain"
+              icon={ScanBarcode}
+              label={strings.scan}
+              onPress={() => router.navigate({ pathname: '/scan-food', params: slot })}
+            />
           }
         />
         <ChoiceChips
@@ -86,7 +96,9 @@ export function AddFoodScreen() {
               variant="text"
               icon={Pencil}
               label={strings.custom}
-              onPress={() => router.navigate({ pathname: '/log-custom-food', params: { ...slot, name: searchText } })}
+              onPress={() =>
+                router.navigate({ pathname: '/log-custom-food', params: { ...slot, name: searchText } })
+              }
             />
           </Box>
         }

@@ -6,8 +6,8 @@ import type { Unit } from '../../domain/quantity/quantity';
 import { commonStrings } from '../../i18n/common';
 import { foodLogStrings } from '../../i18n/food-log';
 import { formatServing } from '../../i18n/format-intake';
-import { findFoodLogEntry } from '../../storage/queries/food-log';
 import { findEntryStock } from '../../storage/queries/entry-stock';
+import { findFoodLogEntry } from '../../storage/queries/food-log';
 import { closeScreen } from '../../ui/close-screen';
 import { useDialogs } from '../../ui/dialog/dialog-context';
 import { NotFoundScreen } from '../../ui/not-found-screen';
@@ -52,7 +52,9 @@ function EditEntrySheet({ entry, stockUnit }: { entry: FoodLogEntry; stockUnit?:
       stockOption={stockUnit ? { unit: stockUnit, ...foodLogStrings.form.adjustStock } : null}
       submitLabel={commonStrings.save}
       saveValues={(values) =>
-        executeCommand(editFoodLogEntry, { entryId, ...values }, () => foodLogStrings.updated(values.food.name)).isSaved
+        executeCommand(editFoodLogEntry, { entryId, ...values }, () =>
+          foodLogStrings.updated(values.food.name),
+        ).isSaved
       }
       onSaved={closeScreen}
       onDelete={deleteEntry}

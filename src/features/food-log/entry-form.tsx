@@ -27,13 +27,29 @@ type EntryFormProps = {
   onDelete?: () => void;
 };
 
-export function EntryForm({ initialValues, stockOption, notice, submitLabel, saveValues, onSaved, onDelete }: EntryFormProps) {
+export function EntryForm({
+  initialValues,
+  stockOption,
+  notice,
+  submitLabel,
+  saveValues,
+  onSaved,
+  onDelete,
+}: EntryFormProps) {
   const { food, serving } = initialValues;
   const today = useToday();
   const stockUnit = stockOption?.unit ?? null;
   const schema = useMemo(() => createEntrySchema(food, stockUnit, today), [food, stockUnit, today]);
-  const { control, submitForm } = useSheetForm({ schema, defaultValues: createEntryInput(initialValues), saveValues, onSaved });
-  const { value: changesStock, onChange: setChangesStock } = useController({ control, name: 'changesStock' }).field;
+  const { control, submitForm } = useSheetForm({
+    schema,
+    defaultValues: createEntryInput(initialValues),
+    saveValues,
+    onSaved,
+  });
+  const { value: changesStock, onChange: setChangesStock } = useController({
+    control,
+    name: 'changesStock',
+  }).field;
   const enteredValues = schema.safeParse(useWatch({ control })).data;
 
   return (
@@ -61,10 +77,21 @@ export function EntryForm({ initialValues, stockOption, notice, submitLabel, sav
       <ServingFields control={control} food={food} initialServing={serving} stockUnit={stockUnit} />
       {stockOption && (
         <RowCard>
-          <SwitchRow title={stockOption.title} subtitle={stockOption.subtitle} isOn={changesStock} onChange={setChangesStock} />
+          <SwitchRow
+            title={stockOption.title}
+            subtitle={stockOption.subtitle}
+            isOn={changesStock}
+            onChange={setChangesStock}
+          />
         </RowCard>
       )}
-      <ChoiceField control={control} name="meal" label={foodLogStrings.meal} options={MEALS} getOptionLabel={(meal) => foodLogStrings.meals[meal]} />
+      <ChoiceField
+        control={control}
+        name="meal"
+        label={foodLogStrings.meal}
+        options={MEALS}
+        getOptionLabel={(meal) => foodLogStrings.meals[meal]}
+      />
       <DateField control={control} name="date" label={foodLogStrings.form.date} direction="past" />
     </SheetScreen>
   );

@@ -69,21 +69,25 @@ export function createEntrySchema(food: Food, stockUnit: Unit | null, today: Loc
       meal: z.enum(MEALS),
       date: createPastDateSchema(today),
     })
-    .transform(({ name, nutrients, amount, unit, pieceSize, changesStock, ...slot }, context): EntryValues => {
-      const reportIssue = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+    .transform(
+      ({ name, nutrients, amount, unit, pieceSize, changesStock, ...slot }, context): EntryValues => {
+        const reportIssue = (field: string, message: string) =>
+          context.addIssue({ code: 'custom', path: [field], message });
 
-      const per100 = { ...food.per100, ...nutrients };
-      const unitSizes = pieceSize === null ? food.unitSizes : { ...food.unitSizes, pcs: pieceSize };
-      const enteredFood = isCustom ? createCustomFood(name, per100) : { ...food, per100, unitSizes };
-      const serving = { amountMilli: Math.round(amount * MILLI_PER_UNIT), unit };
+        const per100 = { ...food.per100, ...nutrients };
+        const unitSizes = pieceSize === null ? food.unitSizes : { ...food.unitSizes, pcs: pieceSize };
+        const enteredFood = isCustom ? createCustomFood(name, per100) : { ...food, per100, unitSizes };
+        const serving = { amountMilli: Math.round(amount * MILLI_PER_UNIT), unit };
 
-      if (serving.amountMilli === 0) reportIssue('amount', formStrings.amountTooSmall);
-      if (!isBaseUnit(unit) && amount > MAX_UNIT_COUNT) reportIssue('amount', strings.tooLarge(MAX_UNIT_COUNT));
-      if (changesStock && stockUnit && convertServing(enteredFood, serving, stockUnit) === null) {
-        reportIssue('pieceSize', strings.pieceSizeRequired);
-      }
-      return { food: enteredFood, serving, changesStock: changesStock && stockUnit !== null, slot };
-    });
+        if (serving.amountMilli === 0) reportIssue('amount', formStrings.amountTooSmall);
+        if (!isBaseUnit(unit) && amount > MAX_UNIT_COUNT)
+          reportIssue('amount', strings.tooLarge(MAX_UNIT_COUNT));
+        if (changesStock && stockUnit && convertServing(enteredFood, serving, stockUnit) === null) {
+          reportIssue('pieceSize', strings.pieceSizeRequired);
+        }
+        return { food: enteredFood, serving, changesStock: changesStock && stockUnit !== null, slot };
+      },
+    );
 }
 
 export type EntryInput = z.input<ReturnType<typeof createEntrySchema>>;

@@ -27,7 +27,10 @@ function createMealGroup(dayEntries: FoodLogEntry[], slot: MealSlot): ListGroup<
   const items = dayEntries.filter(({ meal }) => meal === slot.meal);
   const energy = sumNutrient(items, 'kcal');
   return {
-    title: joinDetails([foodLogStrings.meals[slot.meal], energy.value !== null && formatTotal('kcal', energy)]),
+    title: joinDetails([
+      foodLogStrings.meals[slot.meal],
+      energy.value !== null && formatTotal('kcal', energy),
+    ]),
     action: { label: foodLogStrings.add, onPress: () => openFoodPicker(slot) },
     items,
   };
@@ -47,7 +50,11 @@ export function FoodLogList({ date, entries, header, footer }: FoodLogListProps)
         emptyState={
           <Section title={foodLogStrings.title}>
             <RowCard>
-              <ListRow leading={<IconTile icon={Utensils} />} title={foodLogStrings.emptyTitle} subtitle={foodLogStrings.emptyMessage} />
+              <ListRow
+                leading={<IconTile icon={Utensils} />}
+                title={foodLogStrings.emptyTitle}
+                subtitle={foodLogStrings.emptyMessage}
+              />
             </RowCard>
           </Section>
         }

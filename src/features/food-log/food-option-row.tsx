@@ -33,13 +33,16 @@ type FoodOptionRowProps = {
 
 /** The row opens the amount form. A recent food also has a button that logs its last amount at once. */
 export function FoodOptionRow({ option, slot, loggedCount, onLog }: FoodOptionRowProps) {
-  const foodParams = option.kind === 'recent' ? { entryId: option.choice.entryId } : { foodKey: option.foodKey };
+  const foodParams =
+    option.kind === 'recent' ? { entryId: option.choice.entryId } : { foodKey: option.foodKey };
   const openForm = () => router.navigate({ pathname: '/log-food', params: { ...slot, ...foodParams } });
 
   if (option.kind === 'pantry') {
     const { product, remainingMilli } = option.item;
     const remaining = strings.remaining(formatQuantity({ amountMilli: remainingMilli, unit: product.unit }));
-    return <ListRow title={product.name} subtitle={joinDetails([product.brand, remaining])} onPress={openForm} />;
+    return (
+      <ListRow title={product.name} subtitle={joinDetails([product.brand, remaining])} onPress={openForm} />
+    );
   }
 
   const { choice } = option;
@@ -54,7 +57,12 @@ export function FoodOptionRow({ option, slot, loggedCount, onLog }: FoodOptionRo
       onPress={openForm}
       accessory={
         option.kind === 'recent' && (
-          <IconButton variant="secondary" icon={Plus} label={strings.logAgain(name, formatServing(choice.serving))} onPress={() => onLog(choice)} />
+          <IconButton
+            variant="secondary"
+            icon={Plus}
+            label={strings.logAgain(name, formatServing(choice.serving))}
+            onPress={() => onLog(choice)}
+          />
         )
       }
     >

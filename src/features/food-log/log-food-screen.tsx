@@ -31,10 +31,14 @@ function ScannedFoodSheet({ barcode }: { barcode: string }) {
   const [isCustom, setIsCustom] = useState(false);
   if (!isCustom && status !== 'searching' && status !== 'found') setIsCustom(true);
 
-  if (isCustom) return <CustomEntryForm name="" notice={<Banner {...foodLogStrings.form.unknownBarcode} />} />;
+  if (isCustom)
+    return <CustomEntryForm name="" notice={<Banner {...foodLogStrings.form.unknownBarcode} />} />;
   if (status === 'found' && product) return <KnownFoodSheet key={product.name} foodKey={product.id} />;
   return (
-    <SheetScreen title={foodLogStrings.addFood} footer={<Button variant="secondary" label={foodLogStrings.picker.custom} onPress={skipLookup} />}>
+    <SheetScreen
+      title={foodLogStrings.addFood}
+      footer={<Button variant="secondary" label={foodLogStrings.picker.custom} onPress={skipLookup} />}
+    >
       <LoadingState message={foodLogStrings.form.searching} />
     </SheetScreen>
   );
@@ -42,7 +46,11 @@ function ScannedFoodSheet({ barcode }: { barcode: string }) {
 
 /** Takes a `barcode` to look up, a `foodKey`, or the `entryId` of an entry to log again. */
 export function LogFoodScreen() {
-  const { barcode: barcodeText = '', foodKey, entryId } = useLocalSearchParams<FoodReference & { barcode?: string }>();
+  const {
+    barcode: barcodeText = '',
+    foodKey,
+    entryId,
+  } = useLocalSearchParams<FoodReference & { barcode?: string }>();
   const barcode = normalizeBarcode(barcodeText);
   if (barcode) return <ScannedFoodSheet key={barcode} barcode={barcode} />;
   return <KnownFoodSheet key={foodKey ?? entryId} foodKey={foodKey} entryId={entryId} />;

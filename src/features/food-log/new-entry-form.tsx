@@ -10,8 +10,8 @@ import { formatQuantity } from '../../i18n/format-quantity';
 import type { ProductStock } from '../../storage/queries/product-stock';
 import { useProductStock } from '../data-access';
 import { EntryForm } from './entry-form';
-import { useMealSlotParams } from './use-meal-slot-params';
 import { useLogFoods } from './use-log-foods';
+import { useMealSlotParams } from './use-meal-slot-params';
 
 function createStockOption({ product: { unit }, packages }: ProductStock) {
   if (packages.length === 0) return null;
@@ -37,5 +37,7 @@ export function NewEntryForm({ choice, notice }: { choice: FoodChoice; notice?: 
 
 export function CustomEntryForm({ name, notice }: { name: string; notice?: ReactNode }) {
   const food = createCustomFood(name, UNKNOWN_NUTRIENTS);
-  return <NewEntryForm choice={{ food, serving: getDefaultServing(food), changesStock: false }} notice={notice} />;
+  return (
+    <NewEntryForm choice={{ food, serving: getDefaultServing(food), changesStock: false }} notice={notice} />
+  );
 }

@@ -27,7 +27,10 @@ export function NutrientFields({ control, food }: { control: EntryControl; food:
         keyboardType="decimal-pad"
         autoFocus={isCustom && hasName && food.per100.kcal === null}
       />
-      <Disclosure title={strings.otherNutrients} mustExpand={GRAM_NUTRIENTS.some((nutrient) => errors.nutrients?.[nutrient])}>
+      <Disclosure
+        title={strings.otherNutrients}
+        mustExpand={GRAM_NUTRIENTS.some((nutrient) => errors.nutrients?.[nutrient])}
+      >
         <Box flexDirection="row" flexWrap="wrap" gap="m">
           {GRAM_NUTRIENTS.map((nutrient) => (
             <Box key={nutrient} flexGrow={1} flexBasis="40%">

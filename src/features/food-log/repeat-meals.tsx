@@ -21,7 +21,9 @@ export function RepeatMeals({ date, entries }: { date: LocalDate; entries: FoodL
   const logFoods = useLogFoods();
   const acceptTap = useDoubleTapFilter();
   const previousMeals = groupBy(useStorageQuery(dayEntriesQuery, addDays(date, -1)), ({ meal }) => meal);
-  const meals = MEALS.filter((meal) => previousMeals.has(meal) && !entries.some((entry) => entry.meal === meal));
+  const meals = MEALS.filter(
+    (meal) => previousMeals.has(meal) && !entries.some((entry) => entry.meal === meal),
+  );
   if (meals.length === 0) return null;
 
   function repeatMeal(meal: Meal, previousEntries: FoodLogEntry[]) {

@@ -4,5 +4,9 @@ import { useMealSlotParams } from './use-meal-slot-params';
 
 export function ScanFoodScreen() {
   const slot = useMealSlotParams();
-  return <BarcodeScanner onBarcode={(barcode) => router.navigate({ pathname: '/log-food', params: { ...slot, barcode } })} />;
+  return (
+    <BarcodeScanner
+      onBarcode={(barcode) => router.navigate({ pathname: '/log-food', params: { ...slot, barcode } })}
+    />
+  );
 }

@@ -12,7 +12,12 @@ import { Box, Text } from '../../ui/primitives';
 import { FormTextField } from '../forms';
 import { type EntryControl, needsPieceSize } from './entry-schema';
 
-type ServingFieldsProps = { control: EntryControl; food: Food; initialServing: Serving; stockUnit: Unit | null };
+type ServingFieldsProps = {
+  control: EntryControl;
+  food: Food;
+  initialServing: Serving;
+  stockUnit: Unit | null;
+};
 
 export function ServingFields({ control, food, initialServing, stockUnit }: ServingFieldsProps) {
   const { onChange: setAmount } = useController({ control, name: 'amount' }).field;
@@ -51,9 +56,21 @@ export function ServingFields({ control, food, initialServing, stockUnit }: Serv
           </Text>
         }
       />
-      <ChoiceChips label={formStrings.unit} options={listServingUnits(food)} getOptionLabel={(option) => servingUnitNames[option]} value={unit} onChange={changeUnit} />
+      <ChoiceChips
+        label={formStrings.unit}
+        options={listServingUnits(food)}
+        getOptionLabel={(option) => servingUnitNames[option]}
+        value={unit}
+        onChange={changeUnit}
+      />
       {needsPieceSize(food, unit, stockUnit) && (
-        <FormTextField control={control} name="pieceSize" label={formStrings.pieceSize(getBaseUnit(food))} hint={foodLogStrings.form.pieceSizeHint} keyboardType="decimal-pad" />
+        <FormTextField
+          control={control}
+          name="pieceSize"
+          label={formStrings.pieceSize(getBaseUnit(food))}
+          hint={foodLogStrings.form.pieceSizeHint}
+          keyboardType="decimal-pad"
+        />
       )}
     </Box>
   );

@@ -28,7 +28,9 @@ export function ServingSummary({ choice, isEstimate }: { choice?: FoodChoice; is
   return (
     <Card accessible gap="s">
       <Box flexDirection="row" flexWrap="wrap" alignItems="baseline" justifyContent="space-between">
-        <Text variant="heading">{nutrients.kcal === null ? `${UNKNOWN_VALUE} kcal` : formatValue('kcal')}</Text>
+        <Text variant="heading">
+          {nutrients.kcal === null ? `${UNKNOWN_VALUE} kcal` : formatValue('kcal')}
+        </Text>
         <Text variant="caption">{choice && formatWeight(choice)}</Text>
       </Box>
       <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between" gap="s">

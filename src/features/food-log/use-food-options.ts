@@ -26,7 +26,10 @@ export type FoodOption = { foodKey: string } & (
 );
 
 function createResultGroup(title: string, choices: FoodChoice[]): ListGroup<FoodOption> {
-  return { title, items: choices.map((choice) => ({ kind: 'searchResult', foodKey: choice.food.foodKey, choice })) };
+  return {
+    title,
+    items: choices.map((choice) => ({ kind: 'searchResult', foodKey: choice.food.foodKey, choice })),
+  };
 }
 
 /** Returns the recent foods and the pantry that match `searchText`, followed by matching dishes and other foods. */
@@ -37,7 +40,10 @@ export function useFoodOptions(searchText: string, meal: Meal): ListGroup<FoodOp
   const householdProducts = useStorageQuery(householdProductsQuery, homeId);
   const suggestProducts = useMemo(() => createProductSuggester(householdProducts), [householdProducts]);
   // Not a subscription: logging a food would reorder the rows under the user's finger.
-  const recentChoices = useMemo(() => listRecentChoices(connection, homeId, meal), [connection, homeId, meal]);
+  const recentChoices = useMemo(
+    () => listRecentChoices(connection, homeId, meal),
+    [connection, homeId, meal],
+  );
 
   const titles = foodLogStrings.picker;
   const isMatch = createSearchMatcher(searchText);
@@ -45,7 +51,9 @@ export function useFoodOptions(searchText: string, meal: Meal): ListGroup<FoodOp
     .filter(({ food }) => isMatch(food.name))
     .map((choice): FoodOption => ({ kind: 'recent', foodKey: choice.food.foodKey, choice }));
   const pantryOptions = pantryItems
-    .filter(({ product }) => isFoodCategory(product.category) && isMatch(`${product.brand ?? ''} ${product.name}`))
+    .filter(
+      ({ product }) => isFoodCategory(product.category) && isMatch(`${product.brand ?? ''} ${product.name}`),
+    )
     .map((item): FoodOption => ({ kind: 'pantry', foodKey: item.product.id, item }));
 
   const dishes = searchDishes(searchText, DISH_COUNT).map(createDishFood);
@@ -62,7 +70,9 @@ export function useFoodOptions(searchText: string, meal: Meal): ListGroup<FoodOp
       .flatMap((foodKey) => findFoodChoice(connection, homeId, foodKey) ?? []),
   );
   // Someone who types "kuru fasulye" has eaten the dish and not the dried beans.
-  const isDishName = dishes.some(({ name }) => normalizeSearchText(name).startsWith(normalizeSearchText(searchText)));
+  const isDishName = dishes.some(({ name }) =>
+    normalizeSearchText(name).startsWith(normalizeSearchText(searchText)),
+  );
 
   return [
     { title: titles.recent, items: recentOptions },

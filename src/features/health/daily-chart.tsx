@@ -38,13 +38,20 @@ function createOption({ period, days, nutrient, reference }: DailyChartProps, th
       axisTick: { show: false },
       axisLabel: { color: colors.muted, fontSize: 11, lineHeight: 15, interval: isWeek ? 0 : 4 },
     },
-    yAxis: { type: 'value', show: false, max: Math.max(1, ...[reference, ...values].filter((value) => value !== null)) },
+    yAxis: {
+      type: 'value',
+      show: false,
+      max: Math.max(1, ...[reference, ...values].filter((value) => value !== null)),
+    },
     series: {
       type: 'bar',
       barWidth: '62%',
       itemStyle: { color: getNutrientColor(theme, nutrient), borderRadius: isWeek ? 6 : 2 },
       // A `null` value draws no bar.
-      data: values.map((value, index) => ({ value, itemStyle: { opacity: isWeek && index < values.length - 1 ? 0.65 : 1 } })),
+      data: values.map((value, index) => ({
+        value,
+        itemStyle: { opacity: isWeek && index < values.length - 1 ? 0.65 : 1 },
+      })),
       markLine: {
         symbol: 'none',
         label: { show: false },
@@ -58,7 +65,10 @@ function createOption({ period, days, nutrient, reference }: DailyChartProps, th
 /** One bar for each day, under a dashed line at `reference`. */
 export function DailyChart({ period, days, nutrient, reference }: DailyChartProps) {
   const theme = useAppTheme();
-  const option = useMemo(() => createOption({ period, days, nutrient, reference }, theme), [period, days, nutrient, reference, theme]);
+  const option = useMemo(
+    () => createOption({ period, days, nutrient, reference }, theme),
+    [period, days, nutrient, reference, theme],
+  );
   const referenceText = formatReference(nutrient, reference);
   const dayDescriptions = days
     .filter(({ entryCount }) => period === 'week' || entryCount > 0)
@@ -74,7 +84,11 @@ export function DailyChart({ period, days, nutrient, reference }: DailyChartProp
           - - {referenceText}
         </Text>
       ) : null}
-      <Chart option={option} height={124} textAlternative={joinSpokenParts([trackedNutrientNames[nutrient], referenceText, ...dayDescriptions])} />
+      <Chart
+        option={option}
+        height={124}
+        textAlternative={joinSpokenParts([trackedNutrientNames[nutrient], referenceText, ...dayDescriptions])}
+      />
     </Box>
   );
 }

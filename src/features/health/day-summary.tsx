@@ -1,5 +1,10 @@
 import type { FoodLogEntry } from '../../domain/health/food-log-entry';
-import { GRAM_NUTRIENTS, sumNutrient, TRACKED_NUTRIENTS, type TrackedNutrient } from '../../domain/health/nutrient-totals';
+import {
+  GRAM_NUTRIENTS,
+  sumNutrient,
+  TRACKED_NUTRIENTS,
+  type TrackedNutrient,
+} from '../../domain/health/nutrient-totals';
 import type { ReferenceIntakes } from '../../domain/health/reference-intakes';
 import { formatTotal } from '../../i18n/format-intake';
 import { formatReference, healthStrings, trackedNutrientNames } from '../../i18n/health';
@@ -13,7 +18,9 @@ import { getNutrientColor } from './nutrient-color';
 type DayProps = { entries: FoodLogEntry[]; references: ReferenceIntakes };
 
 function formatDayTotal(entries: FoodLogEntry[], nutrient: TrackedNutrient): string {
-  return entries.length === 0 ? healthStrings.noEntries : formatTotal(nutrient, sumNutrient(entries, nutrient));
+  return entries.length === 0
+    ? healthStrings.noEntries
+    : formatTotal(nutrient, sumNutrient(entries, nutrient));
 }
 
 function describeNutrient({ entries, references }: DayProps, nutrient: TrackedNutrient): string {
@@ -38,7 +45,10 @@ function NutrientBar({ nutrient, ...day }: DayProps & { nutrient: (typeof GRAM_N
           {grams !== null && <Text variant="badge"> / {formatNutrient(nutrient, referenceGrams)}</Text>}
         </Text>
       </Box>
-      <ProgressBar fraction={grams === null ? 0 : grams / referenceGrams} color={getNutrientColor(useAppTheme(), nutrient)} />
+      <ProgressBar
+        fraction={grams === null ? 0 : grams / referenceGrams}
+        color={getNutrientColor(useAppTheme(), nutrient)}
+      />
     </Box>
   );
 }
@@ -52,14 +62,20 @@ export function DayDashboard(day: DayProps) {
   return (
     <Box gap="s">
       <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="center" gap="l">
-        <CalorieRing energy={sumNutrient(entries, 'kcal')} targetKcal={references.kcal} textAlternative={describeNutrient(day, 'kcal')} />
+        <CalorieRing
+          energy={sumNutrient(entries, 'kcal')}
+          targetKcal={references.kcal}
+          textAlternative={describeNutrient(day, 'kcal')}
+        />
         <Box flexGrow={1} flexBasis={140} gap="s">
           {GRAM_NUTRIENTS.map((nutrient) => (
             <NutrientBar key={nutrient} nutrient={nutrient} {...day} />
           ))}
         </Box>
       </Box>
-      {incompleteEntryCount > 0 && <Text variant="caption">{healthStrings.unknownEntries(incompleteEntryCount)}</Text>}
+      {incompleteEntryCount > 0 && (
+        <Text variant="caption">{healthStrings.unknownEntries(incompleteEntryCount)}</Text>
+      )}
     </Box>
   );
 }
@@ -69,7 +85,9 @@ export function DayEnergy(day: DayProps) {
   return (
     <Box accessible role="group" aria-label={describeNutrient(day, 'kcal')} alignItems="center">
       <Text variant="heading">{formatDayTotal(day.entries, 'kcal')}</Text>
-      {day.references.kcal !== null && <Text variant="caption">{formatReference('kcal', day.references.kcal)}</Text>}
+      {day.references.kcal !== null && (
+        <Text variant="caption">{formatReference('kcal', day.references.kcal)}</Text>
+      )}
     </Box>
   );
 }

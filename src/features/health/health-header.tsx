@@ -10,7 +10,13 @@ import { useAppTheme } from '../../ui/primitives';
 import { TabHeader } from '../../ui/tab-header';
 import { useToday } from '../data-access';
 
-export function HealthHeader({ date, onDateChange }: { date: LocalDate; onDateChange: (date: LocalDate) => void }) {
+export function HealthHeader({
+  date,
+  onDateChange,
+}: {
+  date: LocalDate;
+  onDateChange: (date: LocalDate) => void;
+}) {
   const { datePicker } = useServices();
   const { colors, options } = useAppTheme();
   const today = useToday();
@@ -24,11 +30,21 @@ export function HealthHeader({ date, onDateChange }: { date: LocalDate; onDateCh
   return (
     <>
       <TabHeader overline={healthStrings.daysAgo(countDaysBetween(date, today))} title={healthStrings.title}>
-        <IconButton icon={CalendarDays} label={healthStrings.pickDay} onPress={() => setIsCalendarOpen(!isCalendarOpen)} />
+        <IconButton
+          icon={CalendarDays}
+          label={healthStrings.pickDay}
+          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+        />
         <IconButton icon={User} label={healthStrings.profile} onPress={() => router.navigate('/profile')} />
       </TabHeader>
       {isCalendarOpen && (
-        <datePicker.Calendar initialDate={date} isDark={options.colorScheme === 'dark'} accentColor={colors.primary} onSelect={selectDate} onDismiss={() => setIsCalendarOpen(false)} />
+        <datePicker.Calendar
+          initialDate={date}
+          isDark={options.colorScheme === 'dark'}
+          accentColor={colors.primary}
+          onSelect={selectDate}
+          onDismiss={() => setIsCalendarOpen(false)}
+        />
       )}
     </>
   );

@@ -53,11 +53,17 @@ export function HealthScreen() {
               <Box paddingHorizontal="l" paddingBottom="l" gap="m">
                 <DaySummary entries={entries} references={references} />
                 {references.kcal === null && (
-                  <Button variant="secondary" label={healthStrings.setTarget} onPress={() => router.navigate('/profile')} />
+                  <Button
+                    variant="secondary"
+                    label={healthStrings.setTarget}
+                    onPress={() => router.navigate('/profile')}
+                  />
                 )}
               </Box>
             </Card>
-            {date !== today && <Button variant="text" label={healthStrings.returnToToday} onPress={() => selectDate(today)} />}
+            {date !== today && (
+              <Button variant="text" label={healthStrings.returnToToday} onPress={() => selectDate(today)} />
+            )}
             {isPremium && <WeekSection endDate={date} references={references} />}
           </>
         }

@@ -42,7 +42,12 @@ export function ReportAverages({ report, previousReport }: ReportComparison) {
             const previousAverage = previousReport?.averages[nutrient];
             const comparison =
               previousAverage &&
-              strings.previousValue(joinDetails([formatTotal(nutrient, previousAverage), strings.dayCount(previousAverage.dayCount)]));
+              strings.previousValue(
+                joinDetails([
+                  formatTotal(nutrient, previousAverage),
+                  strings.dayCount(previousAverage.dayCount),
+                ]),
+              );
             return (
               <ListRow
                 key={nutrient}

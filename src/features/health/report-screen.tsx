@@ -32,7 +32,13 @@ function Report() {
   return (
     <>
       <Card padding="none">
-        <PeriodStepper title={formatMonth(month)} previousLabel={strings.previousMonth} nextLabel={strings.nextMonth} isLatest={month >= getLocalMonth(today)} onStep={(monthCount) => setMonth(addMonths(month, monthCount))} />
+        <PeriodStepper
+          title={formatMonth(month)}
+          previousLabel={strings.previousMonth}
+          nextLabel={strings.nextMonth}
+          isLatest={month >= getLocalMonth(today)}
+          onStep={(monthCount) => setMonth(addMonths(month, monthCount))}
+        />
         {report ? (
           <Box paddingHorizontal="l" paddingBottom="m">
             <DailyChart period="month" days={report.days} nutrient="kcal" reference={targetKcal} />
@@ -41,7 +47,13 @@ function Report() {
           <EmptyState icon={CalendarRange} title={strings.emptyTitle} message={strings.emptyMessage} />
         )}
       </Card>
-      {targetKcal === null && <Button variant="secondary" label={healthStrings.setTarget} onPress={() => router.navigate('/profile')} />}
+      {targetKcal === null && (
+        <Button
+          variant="secondary"
+          label={healthStrings.setTarget}
+          onPress={() => router.navigate('/profile')}
+        />
+      )}
       {report && (
         <>
           <ReportAverages report={report} previousReport={previousReport} />

@@ -1,6 +1,5 @@
 import { formatTotal } from '../../i18n/format-intake';
 import { healthStrings } from '../../i18n/health';
-import { formatNovaGroup } from '../../i18n/scores';
 import { formatNutriScore, nutrientNames } from '../../i18n/vocabulary';
 import { Card } from '../../ui/card';
 import { useAppTheme } from '../../ui/primitives';
@@ -18,12 +17,23 @@ export function ReportShares({ report, previousReport }: ReportComparison) {
   const { colors } = theme;
   return (
     <>
-      <ShareSection title={strings.macroShares} shares={report.macroShares} previousShares={previousReport?.macroShares} getLabel={(macro) => nutrientNames[macro]} getColor={(macro) => getNutrientColor(theme, macro)} />
+      <ShareSection
+        title={strings.macroShares}
+        shares={report.macroShares}
+        previousShares={previousReport?.macroShares}
+        getLabel={(macro) => nutrientNames[macro]}
+        getColor={(macro) => getNutrientColor(theme, macro)}
+      />
       {report.topFoods.length > 0 && (
         <Section title={strings.topFoods}>
           <Card gap="m">
             {report.topFoods.map((food) => (
-              <ValueRow key={food.foodKey} label={food.name} value={formatTotal('kcal', food)} note={strings.entryCount(food.entryCount)} />
+              <ValueRow
+                key={food.foodKey}
+                label={food.name}
+                value={formatTotal('kcal', food)}
+                note={strings.entryCount(food.entryCount)}
+              />
             ))}
           </Card>
         </Section>
@@ -39,7 +49,7 @@ export function ReportShares({ report, previousReport }: ReportComparison) {
         title={strings.novaShares}
         shares={report.novaShares}
         previousShares={previousReport?.novaShares}
-        getLabel={(group) => (group ? formatNovaGroup(group) : strings.unknownScore)}
+        getLabel={(group) => (group ? `NOVA ${group}` : strings.unknownScore)}
         getColor={(group) => (group ? colors.primary : colors.outline)}
       />
     </>

@@ -14,7 +14,13 @@ type ShareSectionProps<Key> = {
   getColor: (key: Key) => string | undefined;
 };
 
-export function ShareSection<Key>({ title, shares, previousShares, getLabel, getColor }: ShareSectionProps<Key>) {
+export function ShareSection<Key>({
+  title,
+  shares,
+  previousShares,
+  getLabel,
+  getColor,
+}: ShareSectionProps<Key>) {
   if (shares.length === 0) return null;
   return (
     <Section title={title}>
@@ -27,7 +33,9 @@ export function ShareSection<Key>({ title, shares, previousShares, getLabel, get
               key={getLabel(key)}
               label={getLabel(key)}
               value={formatPercent(fraction)}
-              note={previousShare && healthStrings.report.previousShare(formatPercent(previousShare.fraction))}
+              note={
+                previousShare && healthStrings.report.previousShare(formatPercent(previousShare.fraction))
+              }
             >
               <ProgressBar fraction={fraction} color={getColor(key)} />
             </ValueRow>

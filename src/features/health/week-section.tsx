@@ -38,7 +38,9 @@ export function WeekSection({ endDate, references }: { endDate: LocalDate; refer
   const [nutrient, setNutrient] = useState<TrackedNutrient>('kcal');
   const average = averages[nutrient];
   const [firstInsight, ...otherInsights] = insights.map(formatInsight);
-  const rangeTitle = [addDays(endDate, 1 - days.length), endDate].map((date) => formatShortDate(date, today)).join(' – ');
+  const rangeTitle = [addDays(endDate, 1 - days.length), endDate]
+    .map((date) => formatShortDate(date, today))
+    .join(' – ');
 
   return (
     <Section
@@ -46,17 +48,28 @@ export function WeekSection({ endDate, references }: { endDate: LocalDate; refer
       action={{ label: healthStrings.report.title, onPress: () => router.navigate('/nutrition-report') }}
     >
       <Card paddingTop="s" paddingBottom="xs" overflow="hidden">
-        <ChoiceChips label={healthStrings.chartNutrient} options={TRACKED_NUTRIENTS} getOptionLabel={(option) => trackedNutrientNames[option]} value={nutrient} onChange={setNutrient} isFilter />
+        <ChoiceChips
+          label={healthStrings.chartNutrient}
+          options={TRACKED_NUTRIENTS}
+          getOptionLabel={(option) => trackedNutrientNames[option]}
+          value={nutrient}
+          onChange={setNutrient}
+          isFilter
+        />
         <DailyChart period="week" days={days} nutrient={nutrient} reference={references[nutrient]} />
         <Box flexDirection="row" alignItems="center">
           <Text variant="caption" flex={1}>
-            {average.dayCount === 0 ? healthStrings.noAverage : healthStrings.weekAverage(formatTotal(nutrient, average), average.dayCount)}
+            {average.dayCount === 0
+              ? healthStrings.noAverage
+              : healthStrings.weekAverage(formatTotal(nutrient, average), average.dayCount)}
           </Text>
           <IconButton
             variant="plain"
             icon={Info}
             label={healthStrings.explainFigures}
-            onPress={() => showMessage({ title: healthStrings.explainFigures, message: healthStrings.figuresExplanation })}
+            onPress={() =>
+              showMessage({ title: healthStrings.explainFigures, message: healthStrings.figuresExplanation })
+            }
           />
         </Box>
         {firstInsight ? (

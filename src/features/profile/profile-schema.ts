@@ -20,13 +20,18 @@ function createMeasurementSchema(
       context.addIssue(formatMessage);
       return z.NEVER;
     }
-    if (result.value < minimum || result.value > maximum) context.addIssue(errors.outOfRange(minimum, maximum));
+    if (result.value < minimum || result.value > maximum)
+      context.addIssue(errors.outOfRange(minimum, maximum));
     return result.value;
   });
 }
 
 export const profileSchema = z.object({
-  heightCm: createMeasurementSchema(PROFILE_RANGES.heightCm, errors.height, (value) => value > MAX_HEIGHT_METRES),
+  heightCm: createMeasurementSchema(
+    PROFILE_RANGES.heightCm,
+    errors.height,
+    (value) => value > MAX_HEIGHT_METRES,
+  ),
   weightKg: createMeasurementSchema(PROFILE_RANGES.weightKg, errors.weight),
   age: createMeasurementSchema(PROFILE_RANGES.age, errors.age, Number.isInteger),
   sex: z.enum(SEXES).nullable().pipe(z.enum(SEXES, errors.sex)),
@@ -35,7 +40,8 @@ export const profileSchema = z.object({
 });
 
 export function createProfileInput(profile: Profile | null): z.input<typeof profileSchema> {
-  if (!profile) return { heightCm: '', weightKg: '', age: '', sex: null, goal: 'maintain', activity: 'moderate' };
+  if (!profile)
+    return { heightCm: '', weightKg: '', age: '', sex: null, goal: 'maintain', activity: 'moderate' };
   return {
     heightCm: formatNumberInput(profile.heightCm),
     weightKg: formatNumberInput(profile.weightKg),

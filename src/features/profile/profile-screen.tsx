@@ -29,7 +29,14 @@ function formatTarget(profile: Profile): string {
 function LiveTarget({ profile }: { profile?: Profile }) {
   if (!profile) return <Text variant="caption">{profileStrings.targetPending}</Text>;
   return (
-    <Box accessible aria-live="polite" flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between">
+    <Box
+      accessible
+      aria-live="polite"
+      flexDirection="row"
+      flexWrap="wrap"
+      alignItems="center"
+      justifyContent="space-between"
+    >
       <Text variant="label">{profileStrings.target}</Text>
       <Text variant="heading" maxFontSizeMultiplier={1.4}>
         {formatTarget(profile)}
@@ -67,7 +74,13 @@ export function ProfileScreen() {
             </Box>
           ))}
         </Box>
-        <ChoiceField control={control} name="sex" label={profileStrings.sex} options={SEXES} getOptionLabel={(option) => profileStrings.sexes[option]} />
+        <ChoiceField
+          control={control}
+          name="sex"
+          label={profileStrings.sex}
+          options={SEXES}
+          getOptionLabel={(option) => profileStrings.sexes[option]}
+        />
         <ChoiceField
           control={control}
           name="activity"
@@ -76,7 +89,13 @@ export function ProfileScreen() {
           options={ACTIVITY_LEVELS}
           getOptionLabel={(option) => profileStrings.activityLevels[option].label}
         />
-        <ChoiceField control={control} name="goal" label={profileStrings.goal} options={GOALS} getOptionLabel={(option) => profileStrings.goals[option]} />
+        <ChoiceField
+          control={control}
+          name="goal"
+          label={profileStrings.goal}
+          options={GOALS}
+          getOptionLabel={(option) => profileStrings.goals[option]}
+        />
         {profile && <TargetExplanation profile={profile} />}
         <Text variant="caption">{profileStrings.disclaimer}</Text>
       </ScreenBody>

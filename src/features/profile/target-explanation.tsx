@@ -14,9 +14,14 @@ export function TargetExplanation({ profile }: { profile: Profile }) {
   return (
     <>
       {deficitRestriction && (
-        <Banner title={profileStrings.noDeficit} message={profileStrings.deficitRestrictions[deficitRestriction]} />
+        <Banner
+          title={profileStrings.noDeficit}
+          message={profileStrings.deficitRestrictions[deficitRestriction]}
+        />
       )}
-      {isRaisedToMinimum && <Banner title={profileStrings.raisedToMinimum(formatNutrient('kcal', targetKcal))} />}
+      {isRaisedToMinimum && (
+        <Banner title={profileStrings.raisedToMinimum(formatNutrient('kcal', targetKcal))} />
+      )}
       <Section title={profileStrings.explanation}>
         <Card gap="s">
           <ValueRow label={profileStrings.restingEnergy} value={formatNutrient('kcal', restingKcal)} />

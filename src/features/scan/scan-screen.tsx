@@ -2,5 +2,9 @@ import { router } from 'expo-router';
 import { BarcodeScanner } from './barcode-scanner';
 
 export function ScanScreen() {
-  return <BarcodeScanner onBarcode={(barcode) => router.navigate({ pathname: '/add-package', params: { barcode } })} />;
+  return (
+    <BarcodeScanner
+      onBarcode={(barcode) => router.navigate({ pathname: '/add-package', params: { barcode } })}
+    />
+  );
 }

@@ -9,7 +9,10 @@ import { listIntakes } from './food-log';
 import { findCalorieTarget } from './profile';
 import { defineQuery } from './storage-query';
 
-function getWeekSummary(connection: Connection, { endDate, today }: { endDate: LocalDate; today: LocalDate }) {
+function getWeekSummary(
+  connection: Connection,
+  { endDate, today }: { endDate: LocalDate; today: LocalDate },
+) {
   return summarizeWeek(listIntakes(connection, getFortnightRange(endDate)), endDate, today);
 }
 
@@ -20,4 +23,8 @@ function findMonthReport(connection: Connection, scope: { month: LocalMonth; tod
 
 export const nutritionWeekQuery = defineQuery('nutritionWeek', [foodLogEntries], getWeekSummary);
 
-export const nutritionReportQuery = defineQuery('nutritionReport', [foodLogEntries, profiles], findMonthReport);
+export const nutritionReportQuery = defineQuery(
+  'nutritionReport',
+  [foodLogEntries, profiles],
+  findMonthReport,
+);
