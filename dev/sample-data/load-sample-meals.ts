@@ -1,5 +1,6 @@
 import type { CommandContext } from '../../src/commands/command';
 import { logFoods } from '../../src/commands/food-log';
+import { savePieceSize } from '../../src/commands/save-piece-size';
 import { saveProfile } from '../../src/commands/save-profile';
 import { addDays, type LocalDate } from '../../src/domain/calendar/local-date';
 import { findBundledFood } from '../../src/domain/health/create-food';
@@ -13,6 +14,7 @@ import { foodLogEntries } from '../../src/storage/schema/food-log';
 import { updateRow } from '../../src/storage/write-rows';
 
 const DAY_COUNT = 56;
+const GRAMS_PER_EGG = 50;
 
 /** Each meal's menus, as food keys. They rotate from day to day. */
 const MENUS: Record<Meal, string[][]> = {
@@ -48,7 +50,9 @@ function distributePantryEntries(context: CommandContext, date: LocalDate): Meal
   const meals: Meal[] = [];
   for (const { id, productId } of listDayEntries(context.transaction, date)) {
     if (productId === null) continue;
-    const meal = MEALS_BY_CATEGORY[getProduct(context.transaction, productId).category] ?? 'snack';
+    const { category, genericFoodId } = getProduct(context.transaction, productId);
+    if (genericFoodId === 'yumurta') savePieceSize(context, { productId, gramsPerPiece: GRAMS_PER_EGG });
+    const meal = MEALS_BY_CATEGORY[category] ?? 'snack';
     updateRow(context, foodLogEntries, id, { meal });
     meals.push(meal);
   }

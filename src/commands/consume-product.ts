@@ -6,7 +6,7 @@ import { foodLogEntries } from '../storage/schema/food-log';
 import { products } from '../storage/schema/products';
 import { insertRow, updateRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
-import { correctProduct } from './correct-product';
+import { savePieceSize } from './save-piece-size';
 import { type StockWithdrawal, takeStock } from './take-stock';
 
 export type ConsumeProductInput = StockWithdrawal & {
@@ -20,7 +20,7 @@ export function consumeProduct(context: CommandContext, input: ConsumeProductInp
   const action = takeStock(context, input);
   if (!action) throw new Error(`Product "${productId}" has no active package to consume`);
 
-  correctProduct(context, { productId, correction: { gramsPerPiece } });
+  savePieceSize(context, { productId, gramsPerPiece });
   if (outcome !== 'discarded') updateRow(context, products, productId, { usualOutcome: outcome });
 
   if (outcome === 'eaten') {

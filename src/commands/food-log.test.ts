@@ -117,6 +117,14 @@ describe('logFoods', () => {
     expect(getProduct(home.connection, productId).gramsPerPiece).toBe(180);
   });
 
+  test('a piece size completes the earlier entries that lacked it', () => {
+    logGlass({ serving: { amountMilli: 2000, unit: 'pcs' } });
+
+    logGlass({ food: createProductFood({ ...getProduct(home.connection, productId), gramsPerPiece: 250 }) });
+
+    expect(listEntries()[0]?.nutrients.kcal).toBe(300);
+  });
+
   test.each([0, -1, 0.5, NaN])('the amount %d is refused', (amountMilli) => {
     expect(() => logGlass({ serving: { amountMilli, unit: 'ml' } })).toThrow(RangeError);
   });

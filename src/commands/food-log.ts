@@ -5,17 +5,11 @@ import { foodLogEntries } from '../storage/schema/food-log';
 import { deleteRow, getRow, insertRow, updateRow } from '../storage/write-rows';
 import { adjustEntryStock } from './adjust-entry-stock';
 import { assertIntegerInRange, type CommandContext } from './command';
-import { correctProduct } from './correct-product';
+import { savePieceSize } from './save-piece-size';
 import { type StockWithdrawal, takeStock } from './take-stock';
 
 /** With a `withdrawal` whose outcome is `discarded`, the stock is thrown away and the food is not logged. */
 export type FoodLogItem = { food: Food; serving: Serving; withdrawal?: StockWithdrawal };
-
-/** Gives the food's product the piece size that it lacks, so that the user is asked once. */
-function saveMissingPieceSize(context: CommandContext, { productId, unitSizes }: Food): void {
-  if (productId === null || findProduct(context.transaction, productId)?.gramsPerPiece !== null) return;
-  correctProduct(context, { productId, correction: { gramsPerPiece: unitSizes.pcs } });
-}
 
 /** Returns the ids of the new entries. Stock leaves the pantry today, whatever `slot.date` is. */
 export function logFoods(
@@ -28,7 +22,10 @@ export function logFoods(
     const action = withdrawal && takeStock(context, withdrawal);
     if (withdrawal?.outcome === 'discarded') continue;
 
-    saveMissingPieceSize(context, food);
+    const product = food.productId === null ? null : findProduct(context.transaction, food.productId);
+    if (product?.gramsPerPiece === null) {
+      savePieceSize(context, { productId: product.id, gramsPerPiece: food.unitSizes.pcs });
+    }
     const values = { ...createEntryFields(food, serving), ...slot, stockActionId: action?.actionId ?? null };
     entryIds.push(insertRow(context, foodLogEntries, values));
   }
@@ -42,7 +39,9 @@ export function editFoodLogEntry(
   assertIntegerInRange('serving.amountMilli', serving.amountMilli, 1);
   const entry = getRow(context.transaction, foodLogEntries, entryId);
   if (changesStock) adjustEntryStock(context, entry, { food, serving });
-  saveMissingPieceSize(context, food);
+  if (entry.unitSizes.pcs === undefined) {
+    savePieceSize(context, { productId: entry.productId, gramsPerPiece: food.unitSizes.pcs });
+  }
   updateRow(context, foodLogEntries, entryId, { ...createEntryFields(food, serving), ...slot });
 }
 

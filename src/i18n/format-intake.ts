@@ -28,6 +28,11 @@ export function formatTotal(nutrient: TrackedNutrient, { value, unknownEntryCoun
   return `${unknownEntryCount > 0 ? 'en az ' : ''}${formatNutrient(nutrient, Math.round(value))}`;
 }
 
+/** `84`, `84+` or `–`: `formatTotal` for a narrow space. */
+export function formatCompactTotal({ value, unknownEntryCount }: NutrientTotal): string {
+  return value === null ? '–' : `${formatNumber(value)}${unknownEntryCount > 0 ? '+' : ''}`;
+}
+
 export function formatEnergy(kcal: number | null): string {
   return kcal === null ? 'kalorisi bilinmiyor' : formatNutrient('kcal', kcal);
 }

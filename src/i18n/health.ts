@@ -86,8 +86,8 @@ export const healthStrings = {
     macroShares: 'Kalorinin dağılımı',
     nutriScoreShares: 'Nutri-Score’a göre kalori payı',
     novaShares: 'İşlenme düzeyine göre kalori payı',
-    unknownScore: 'Bilinmiyor',
+    unknown: 'Bilinmiyor',
     topFoods: 'En çok kalori alınan yiyecekler',
-    entryCount: (entryCount: number) => `(${entryCount} kez)`,
+    entryCount: (entryCount: number) => `${entryCount} kez`,
   },
 };

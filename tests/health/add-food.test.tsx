@@ -139,6 +139,15 @@ test('a scanned product is logged', async () => {
   expect(screen.getByRole('button', { name: 'Süt, 1 su bardağı, 122 kcal' })).toBeVisible();
 });
 
+test("a scanned product's allergens are shown before it is logged", async () => {
+  const record = buildProductRecord({ allergens: ['sesame'] });
+  services.productDatabase.addRecord(record);
+
+  await launchApp(services, `/log-food?barcode=${record.barcode}`);
+
+  expect(screen.getByText(/^Susam/)).toBeVisible();
+});
+
 test('an unknown barcode asks for a name and calories', async () => {
   await openPicker();
 

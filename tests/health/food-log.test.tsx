@@ -147,6 +147,6 @@ test.each(['/edit-food-entry?entryId=missing', '/log-food?foodKey=missing'])(
   async (url) => {
     await launchApp(services, url);
 
-    expect(screen.getByRole('heading', { name: /bulunamadı/ })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Bulunamadı' })).toBeVisible();
   },
 );

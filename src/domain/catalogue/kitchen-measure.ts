@@ -1,15 +1,15 @@
 import { MILLI_PER_UNIT, type Quantity } from '../quantity/quantity';
 import type { GenericFood } from './generic-food';
 
-/** Dilim, su bardağı, çay bardağı, yemek kaşığı, tatlı kaşığı, çay kaşığı and kase. */
+/** Dilim, kase, su bardağı, çay bardağı, yemek kaşığı, tatlı kaşığı and çay kaşığı. */
 export const KITCHEN_MEASURES = [
   'slice',
+  'bowl',
   'waterGlass',
   'teaGlass',
   'tablespoon',
   'dessertSpoon',
   'teaspoon',
-  'bowl',
 ] as const;
 
 export type KitchenMeasure = (typeof KITCHEN_MEASURES)[number];

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar/local-date';
 import { getMonthRange, type LocalMonth } from '../calendar/local-month';
+import { KCAL_PER_GRAM } from '../product/conversion-factors';
 import { NUTRI_SCORE_GRADES } from '../product/scores';
 import type { Intake } from './food-log-entry';
 import {
@@ -16,7 +17,6 @@ export const TARGET_TOLERANCE = 0.1;
 
 const TOP_FOOD_COUNT = 5;
 const MACROS = ['protein', 'carbs', 'fat'] as const;
-const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 const NOVA_GROUPS = [1, 2, 3, 4] as const;
 
 export type Share<Key> = { key: Key; fraction: number };

@@ -27,8 +27,9 @@ export function getFortnightRange(endDate: LocalDate): DateRange {
 }
 
 function findHighSugarDays(days: DayTotals[]): Insight | null {
+  // Rounded as in the chart, where a day shown as 50 g is not above 50 g.
   const dayCount = days.filter(
-    ({ totals: { sugar } }) => sugar.value !== null && sugar.value > SUGAR_REFERENCE_GRAMS,
+    ({ totals: { sugar } }) => sugar.value !== null && Math.round(sugar.value) > SUGAR_REFERENCE_GRAMS,
   ).length;
   return dayCount > 0 ? { kind: 'highSugarDays', dayCount } : null;
 }
@@ -68,5 +69,3 @@ export function summarizeWeek(entries: Intake[], endDate: LocalDate, today: Loca
   ].filter((insight) => insight !== null);
   return { days, averages, insights };
 }
-
-export type WeekSummary = ReturnType<typeof summarizeWeek>;

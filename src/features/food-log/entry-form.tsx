@@ -37,6 +37,7 @@ export function EntryForm({
   onDelete,
 }: EntryFormProps) {
   const { food, serving } = initialValues;
+  const isNewFood = food.nutrientSource === 'custom' && food.per100.kcal === null;
   const today = useToday();
   const stockUnit = stockOption?.unit ?? null;
   const schema = useMemo(() => createEntrySchema(food, stockUnit, today), [food, stockUnit, today]);
@@ -54,7 +55,7 @@ export function EntryForm({
 
   return (
     <SheetScreen
-      title={food.name || foodLogStrings.form.customTitle}
+      title={isNewFood ? foodLogStrings.form.customTitle : food.name}
       footer={
         <Box flexDirection="row" gap="s">
           {onDelete && (
@@ -72,7 +73,7 @@ export function EntryForm({
       {hasEditableNutrients(food) ? (
         <NutrientFields control={control} food={food} />
       ) : (
-        <ServingSummary choice={enteredValues} isEstimate={food.nutrientSource === 'estimate'} />
+        <ServingSummary food={food} choice={enteredValues} />
       )}
       <ServingFields control={control} food={food} initialServing={serving} stockUnit={stockUnit} />
       {stockOption && (

@@ -33,8 +33,10 @@ type FoodOptionRowProps = {
 
 /** The row opens the amount form. A recent food also has a button that logs its last amount at once. */
 export function FoodOptionRow({ option, slot, loggedCount, onLog }: FoodOptionRowProps) {
-  const foodParams =
-    option.kind === 'recent' ? { entryId: option.choice.entryId } : { foodKey: option.foodKey };
+  const foodParams = {
+    foodKey: option.foodKey,
+    ...(option.kind === 'recent' && { entryId: option.entryId }),
+  };
   const openForm = () => router.navigate({ pathname: '/log-food', params: { ...slot, ...foodParams } });
 
   if (option.kind === 'pantry') {

@@ -53,5 +53,5 @@ export function LogFoodScreen() {
   } = useLocalSearchParams<FoodReference & { barcode?: string }>();
   const barcode = normalizeBarcode(barcodeText);
   if (barcode) return <ScannedFoodSheet key={barcode} barcode={barcode} />;
-  return <KnownFoodSheet key={foodKey ?? entryId} foodKey={foodKey} entryId={entryId} />;
+  return <KnownFoodSheet key={entryId ?? foodKey} foodKey={foodKey} entryId={entryId} />;
 }

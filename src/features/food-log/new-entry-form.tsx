@@ -9,6 +9,7 @@ import { foodLogStrings } from '../../i18n/food-log';
 import { formatQuantity } from '../../i18n/format-quantity';
 import type { ProductStock } from '../../storage/queries/product-stock';
 import { useProductStock } from '../data-access';
+import { AllergenChips, DietBanner } from '../diet';
 import { EntryForm } from './entry-form';
 import { useLogFoods } from './use-log-foods';
 import { useMealSlotParams } from './use-meal-slot-params';
@@ -27,7 +28,16 @@ export function NewEntryForm({ choice, notice }: { choice: FoodChoice; notice?: 
     <EntryForm
       initialValues={initialValues}
       stockOption={stock && createStockOption(stock)}
-      notice={notice}
+      notice={
+        stock ? (
+          <>
+            <DietBanner productId={stock.product.id} />
+            <AllergenChips product={stock.product} />
+          </>
+        ) : (
+          notice
+        )
+      }
       submitLabel={foodLogStrings.form.submit}
       saveValues={({ slot, ...enteredChoice }) => logFoods(slot, [enteredChoice])}
       onSaved={() => router.dismissAll()}

@@ -24,6 +24,7 @@ export function ServingFields({ control, food, initialServing, stockUnit }: Serv
   const { onChange: setPieceSize } = useController({ control, name: 'pieceSize' }).field;
   const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
   const [isAmountTyped, setIsAmountTyped] = useState(false);
+  const units = listServingUnits(food);
 
   function typeAmount(text: string) {
     setIsAmountTyped(true);
@@ -56,13 +57,15 @@ export function ServingFields({ control, food, initialServing, stockUnit }: Serv
           </Text>
         }
       />
-      <ChoiceChips
-        label={formStrings.unit}
-        options={listServingUnits(food)}
-        getOptionLabel={(option) => servingUnitNames[option]}
-        value={unit}
-        onChange={changeUnit}
-      />
+      {units.length > 1 && (
+        <ChoiceChips
+          label={formStrings.unit}
+          options={units}
+          getOptionLabel={(option) => servingUnitNames[option]}
+          value={unit}
+          onChange={changeUnit}
+        />
+      )}
       {needsPieceSize(food, unit, stockUnit) && (
         <FormTextField
           control={control}

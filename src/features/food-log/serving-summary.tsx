@@ -1,4 +1,4 @@
-import { calculateServingNutrients } from '../../domain/health/food';
+import { calculateServingNutrients, type Food } from '../../domain/health/food';
 import type { FoodChoice } from '../../domain/health/food-log-entry';
 import { GRAM_NUTRIENTS } from '../../domain/health/nutrient-totals';
 import { convertServing, getBaseUnit } from '../../domain/health/serving';
@@ -18,7 +18,7 @@ function formatWeight({ food, serving }: FoodChoice): string | null {
 }
 
 /** The nutrients of the entered amount. `choice` is absent while the form is invalid. */
-export function ServingSummary({ choice, isEstimate }: { choice?: FoodChoice; isEstimate: boolean }) {
+export function ServingSummary({ food, choice }: { food: Food; choice?: FoodChoice }) {
   const nutrients = choice ? calculateServingNutrients(choice.food, choice.serving) : UNKNOWN_NUTRIENTS;
   const formatValue = (nutrient: keyof typeof nutrients) => {
     const value = nutrients[nutrient];
@@ -43,7 +43,11 @@ export function ServingSummary({ choice, isEstimate }: { choice?: FoodChoice; is
           </Box>
         ))}
       </Box>
-      {isEstimate && <Text variant="caption">{foodLogStrings.form.estimateNote}</Text>}
+      {food.nutrientSource === 'estimate' && (
+        <Text variant="caption">
+          {foodLogStrings.form[food.unitSizes.portion ? 'dishEstimate' : 'foodEstimate']}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -10,17 +10,18 @@ import { createProductSuggester } from '../../domain/product/suggest-products';
 import { createSearchMatcher } from '../../domain/text/create-search-matcher';
 import { normalizeSearchText } from '../../domain/text/normalize-search-text';
 import { foodLogStrings } from '../../i18n/food-log';
-import { findFoodChoice, listRecentChoices, type RecentChoice } from '../../storage/queries/food-choices';
+import { findFoodChoice, getRepeatedChoice, listRecentEntries } from '../../storage/queries/food-choices';
 import { householdProductsQuery } from '../../storage/queries/household-products';
 import { type PantryItem, pantryQuery } from '../../storage/queries/pantry';
 import type { ListGroup } from '../../ui/grouped-list';
 import { useActiveHome, useConnection, useStorageQuery, useToday } from '../data-access';
 
+const RECENT_FOOD_COUNT = 12;
 const DISH_COUNT = 5;
 const SUGGESTION_COUNT = 10;
 
 export type FoodOption = { foodKey: string } & (
-  | { kind: 'recent'; choice: RecentChoice }
+  | { kind: 'recent'; choice: FoodChoice; entryId: string }
   | { kind: 'searchResult'; choice: FoodChoice }
   | { kind: 'pantry'; item: PantryItem }
 );
@@ -40,23 +41,29 @@ export function useFoodOptions(searchText: string, meal: Meal): ListGroup<FoodOp
   const householdProducts = useStorageQuery(householdProductsQuery, homeId);
   const suggestProducts = useMemo(() => createProductSuggester(householdProducts), [householdProducts]);
   // Not a subscription: logging a food would reorder the rows under the user's finger.
-  const recentChoices = useMemo(
-    () => listRecentChoices(connection, homeId, meal),
-    [connection, homeId, meal],
-  );
+  const recentEntries = useMemo(() => listRecentEntries(connection, meal), [connection, meal]);
 
   const titles = foodLogStrings.picker;
   const isMatch = createSearchMatcher(searchText);
-  const recentOptions = recentChoices
-    .filter(({ food }) => isMatch(food.name))
-    .map((choice): FoodOption => ({ kind: 'recent', foodKey: choice.food.foodKey, choice }));
+  const recentOptions = recentEntries
+    .filter(({ name }) => isMatch(name))
+    .slice(0, RECENT_FOOD_COUNT)
+    .map((entry): FoodOption => ({
+      kind: 'recent',
+      foodKey: entry.foodKey,
+      entryId: entry.id,
+      choice: getRepeatedChoice(connection, homeId, entry),
+    }));
   const pantryOptions = pantryItems
     .filter(
       ({ product }) => isFoodCategory(product.category) && isMatch(`${product.brand ?? ''} ${product.name}`),
     )
     .map((item): FoodOption => ({ kind: 'pantry', foodKey: item.product.id, item }));
 
-  const dishes = searchDishes(searchText, DISH_COUNT).map(createDishFood);
+  const listedKeys = new Set([...recentOptions, ...pantryOptions].map(({ foodKey }) => foodKey));
+  const dishes = searchDishes(searchText, DISH_COUNT)
+    .map(createDishFood)
+    .filter(({ foodKey }) => !listedKeys.has(foodKey));
   const dishGroup = createResultGroup(
     titles.dishes,
     dishes.map((food) => ({ food, serving: getDefaultServing(food), changesStock: false })),
@@ -66,7 +73,7 @@ export function useFoodOptions(searchText: string, meal: Meal): ListGroup<FoodOp
     suggestProducts(searchText, SUGGESTION_COUNT)
       .filter(({ category }) => isFoodCategory(category))
       .map(({ productId, name }) => productId ?? describeNamedProduct(name).id)
-      .filter((foodKey) => !pantryOptions.some((option) => option.foodKey === foodKey))
+      .filter((foodKey) => !listedKeys.has(foodKey))
       .flatMap((foodKey) => findFoodChoice(connection, homeId, foodKey) ?? []),
   );
   // Someone who types "kuru fasulye" has eaten the dish and not the dried beans.

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import type { DayTotals, TrackedNutrient } from '../../domain/health/nutrient-totals';
 import { formatDate } from '../../i18n/format-date';
-import { formatTotal } from '../../i18n/format-intake';
-import { formatNumber } from '../../i18n/format-number';
+import { formatCompactTotal, formatTotal } from '../../i18n/format-intake';
 import { formatReference, healthStrings, trackedNutrientNames } from '../../i18n/health';
 import { joinSpokenParts } from '../../i18n/join-text';
 import type { ChartOption } from '../../services/chart-surface';
@@ -18,11 +17,8 @@ type DailyChartProps = {
   reference: number | null;
 };
 
-/** The weekday over its total, which has a plus sign when it is a lower bound. */
 function formatWeekdayLabel({ date, totals }: DayTotals, nutrient: TrackedNutrient): string {
-  const { value, unknownEntryCount } = totals[nutrient];
-  const total = value === null ? '–' : `${formatNumber(value)}${unknownEntryCount > 0 ? '+' : ''}`;
-  return `${formatDate(date, 'EEE')}\n${total}`;
+  return `${formatDate(date, 'EEE')}\n${formatCompactTotal(totals[nutrient])}`;
 }
 
 function createOption({ period, days, nutrient, reference }: DailyChartProps, theme: Theme): ChartOption {

@@ -6,7 +6,7 @@ import {
   type TrackedNutrient,
 } from '../../domain/health/nutrient-totals';
 import type { ReferenceIntakes } from '../../domain/health/reference-intakes';
-import { formatTotal } from '../../i18n/format-intake';
+import { formatCompactTotal, formatTotal } from '../../i18n/format-intake';
 import { formatReference, healthStrings, trackedNutrientNames } from '../../i18n/health';
 import { joinSpokenParts } from '../../i18n/join-text';
 import { formatNutrient } from '../../i18n/vocabulary';
@@ -32,7 +32,7 @@ function describeNutrient({ entries, references }: DayProps, nutrient: TrackedNu
 }
 
 function NutrientBar({ nutrient, ...day }: DayProps & { nutrient: (typeof GRAM_NUTRIENTS)[number] }) {
-  const grams = sumNutrient(day.entries, nutrient).value;
+  const total = sumNutrient(day.entries, nutrient);
   const referenceGrams = day.references[nutrient];
   return (
     <Box accessible role="group" aria-label={describeNutrient(day, nutrient)} gap="xxs">
@@ -40,13 +40,13 @@ function NutrientBar({ nutrient, ...day }: DayProps & { nutrient: (typeof GRAM_N
         <Text variant="badge" color="text">
           {trackedNutrientNames[nutrient]}
         </Text>
-        <Text variant="badge" color={grams === null ? 'muted' : 'text'}>
-          {formatDayTotal(day.entries, nutrient)}
-          {grams !== null && <Text variant="badge"> / {formatNutrient(nutrient, referenceGrams)}</Text>}
+        <Text variant="badge" color="text">
+          {formatCompactTotal(total)}
+          <Text variant="badge"> / {formatNutrient(nutrient, referenceGrams)}</Text>
         </Text>
       </Box>
       <ProgressBar
-        fraction={grams === null ? 0 : grams / referenceGrams}
+        fraction={total.value === null ? 0 : total.value / referenceGrams}
         color={getNutrientColor(useAppTheme(), nutrient)}
       />
     </Box>

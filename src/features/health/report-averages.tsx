@@ -15,7 +15,8 @@ export type ReportComparison = { report: MonthReport; previousReport: MonthRepor
 const strings = healthStrings.report;
 
 function formatTargetDays(report: MonthReport | null): string | null {
-  if (!report?.targetDays?.assessedDayCount) return null;
+  if (!report?.targetDays) return null;
+  if (report.targetDays.assessedDayCount === 0) return strings.unknown;
   return `${report.targetDays.onTargetDayCount} / ${strings.dayCount(report.targetDays.assessedDayCount)}`;
 }
 

@@ -1,10 +1,12 @@
 import { formatTotal } from '../../i18n/format-intake';
 import { healthStrings } from '../../i18n/health';
+import { joinDetails } from '../../i18n/join-text';
+import { formatNovaGroup } from '../../i18n/scores';
 import { formatNutriScore, nutrientNames } from '../../i18n/vocabulary';
-import { Card } from '../../ui/card';
+import { RowCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { useAppTheme } from '../../ui/primitives';
 import { Section } from '../../ui/section';
-import { ValueRow } from '../../ui/value-row';
 import { getNutrientColor } from './nutrient-color';
 import type { ReportComparison } from './report-averages';
 import { ShareSection } from './share-section';
@@ -26,30 +28,29 @@ export function ReportShares({ report, previousReport }: ReportComparison) {
       />
       {report.topFoods.length > 0 && (
         <Section title={strings.topFoods}>
-          <Card gap="m">
+          <RowCard>
             {report.topFoods.map((food) => (
-              <ValueRow
+              <ListRow
                 key={food.foodKey}
-                label={food.name}
-                value={formatTotal('kcal', food)}
-                note={strings.entryCount(food.entryCount)}
+                title={food.name}
+                subtitle={joinDetails([formatTotal('kcal', food), strings.entryCount(food.entryCount)])}
               />
             ))}
-          </Card>
+          </RowCard>
         </Section>
       )}
       <ShareSection
         title={strings.nutriScoreShares}
         shares={report.nutriScoreShares}
         previousShares={previousReport?.nutriScoreShares}
-        getLabel={(grade) => (grade ? formatNutriScore(grade) : strings.unknownScore)}
+        getLabel={(grade) => (grade ? formatNutriScore(grade) : strings.unknown)}
         getColor={(grade) => (grade ? colors[`score${grade}`] : colors.outline)}
       />
       <ShareSection
         title={strings.novaShares}
         shares={report.novaShares}
         previousShares={previousReport?.novaShares}
-        getLabel={(group) => (group ? `NOVA ${group}` : strings.unknownScore)}
+        getLabel={(group) => (group ? formatNovaGroup(group) : strings.unknown)}
         getColor={(group) => (group ? colors.primary : colors.outline)}
       />
     </>

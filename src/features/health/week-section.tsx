@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { addDays, type LocalDate } from '../../domain/calendar/local-date';
-import { TRACKED_NUTRIENTS, type TrackedNutrient } from '../../domain/health/nutrient-totals';
+import type { TrackedNutrient } from '../../domain/health/nutrient-totals';
 import type { ReferenceIntakes } from '../../domain/health/reference-intakes';
 import { formatShortDate } from '../../i18n/format-date';
 import { formatTotal } from '../../i18n/format-intake';
@@ -19,6 +19,9 @@ import { Box, Text } from '../../ui/primitives';
 import { Section } from '../../ui/section';
 import { useStorageQuery, useToday } from '../data-access';
 import { DailyChart } from './daily-chart';
+
+// Sugar is the subject of the insights, so its chip is in view without scrolling.
+const CHART_NUTRIENTS: TrackedNutrient[] = ['kcal', 'sugar', 'protein', 'carbs', 'fat'];
 
 function InsightLine({ text }: { text: string }) {
   return (
@@ -50,7 +53,7 @@ export function WeekSection({ endDate, references }: { endDate: LocalDate; refer
       <Card paddingTop="s" paddingBottom="xs" overflow="hidden">
         <ChoiceChips
           label={healthStrings.chartNutrient}
-          options={TRACKED_NUTRIENTS}
+          options={CHART_NUTRIENTS}
           getOptionLabel={(option) => trackedNutrientNames[option]}
           value={nutrient}
           onChange={setNutrient}

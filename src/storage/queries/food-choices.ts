@@ -11,9 +11,6 @@ import { findProduct } from './products';
 
 /** About two weeks of a complete log. */
 const RANKED_ENTRY_COUNT = 150;
-const RECENT_FOOD_COUNT = 12;
-
-export type RecentChoice = FoodChoice & { entryId: string };
 
 function isInStock(connection: Connection, key: StockKey): boolean {
   return listActivePackages(connection, key).length > 0;
@@ -50,8 +47,6 @@ export function getRepeatedChoice(connection: Connection, homeId: string, entry:
   };
 }
 
-export function listRecentChoices(connection: Connection, homeId: string, meal: Meal): RecentChoice[] {
-  return rankRecentEntries(listLatestEntries(connection, RANKED_ENTRY_COUNT), meal)
-    .slice(0, RECENT_FOOD_COUNT)
-    .map((entry) => ({ ...getRepeatedChoice(connection, homeId, entry), entryId: entry.id }));
+export function listRecentEntries(connection: Connection, meal: Meal): FoodLogEntry[] {
+  return rankRecentEntries(listLatestEntries(connection, RANKED_ENTRY_COUNT), meal);
 }

@@ -35,6 +35,16 @@ export function listLatestEntries(connection: Connection, entryCount: number): F
     .all();
 }
 
+/** This reads the whole log, so it runs only when the user supplies a product's piece size. */
+export function listEntriesWithoutPieceSize(connection: Connection, productId: string): FoodLogEntry[] {
+  return connection
+    .select()
+    .from(foodLogEntries)
+    .where(and(isNotDeleted, eq(foodLogEntries.productId, productId)))
+    .all()
+    .filter(({ unitSizes }) => unitSizes.pcs === undefined);
+}
+
 /** Oldest first. */
 export function listIntakes(connection: Connection, { startDate, endDate }: DateRange): Intake[] {
   const { id, date, foodKey, name, nutrients, nutriScore, novaGroup } = foodLogEntries;
