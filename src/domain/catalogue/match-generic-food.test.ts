@@ -39,6 +39,41 @@ test.each([
   expect(matchGenericFood(name)).toBeNull();
 });
 
+test.each([
+  'yoğurtlu makarna',
+  'dünden kalan makarna',
+  'pişirilmiş pirinç',
+  'pastırmalı kuru fasulye',
+  'fırın patates',
+  'rafadan yumurta',
+  'sucuklu yumurta',
+  'sıvı yumurta',
+  'ev yapımı mayonez',
+  'ev mayonezi',
+  'açılmış ton balığı',
+  'çözdürülmüş milföy',
+  'açık salam',
+])('the prepared food %j does not get the shelf life of the raw or sealed one', (name) => {
+  expect(matchGenericFood(name)).toBeNull();
+});
+
+test.each([
+  ['Kavrulmuş Fındık', 'findik'],
+  ['Olgunlaştırılmış Beyaz Peynir', 'beyaz-peynir'],
+  ['Temizlenmiş Çipura', 'cipura'],
+  ['Izgara Köfte', 'kofte'],
+  ['Peynirli Kraker', 'kraker'],
+])('%j is %s, because its processing does not shorten the shelf life', (name, expectedId) => {
+  expect(matchGenericFood(name)?.id).toBe(expectedId);
+});
+
+test.each(['pizza', 'lahmacun', 'içli köfte', 'künefe'])(
+  '%j is not assumed to be frozen, because it is also sold cooked',
+  (name) => {
+    expect(matchGenericFood(name)?.storageLocation).toBe('fridge');
+  },
+);
+
 test('every catalogue name and synonym matches its own entry', () => {
   const mismatchedNames = listGenericFoods().flatMap((food) =>
     [food.name, ...food.synonyms].filter((name) => matchGenericFood(name) !== food),

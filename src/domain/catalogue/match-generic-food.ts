@@ -3,13 +3,23 @@ import type { GenericFood } from './generic-food';
 import { analyzeName, isNumber, type NameAnalysis, type TermMatch } from './lexicon/analyze-name';
 import { findHeadMatch } from './lexicon/find-head-match';
 import { findTerm, isNoun } from './lexicon/lexicon';
-import { isDerivedProductHead, isDistinguishingWord, isVariantWord } from './lexicon/modifier-words';
+import {
+  isDerivedProductHead,
+  isDishAdjective,
+  isDistinguishingWord,
+  isPreparationWord,
+  isVariantWord,
+} from './lexicon/modifier-words';
 import { splitWords } from './lexicon/split-words';
 import { hasAdjectiveSuffix } from './lexicon/suffixes';
 
-/** `taze makarna` does not keep like the dry food of the same name. */
-const FRESHNESS_WORDS = ['taze', 'gunluk'];
+/** `taze makarna` and `ev mayonezi` do not keep like the dry or preserved food of the same name. */
+const FRESHNESS_WORDS = ['taze', 'gunluk', 'ev', 'fileto'];
 const MAX_FRESH_SHELF_LIFE_DAYS = 30;
+const MAX_PREPARED_SHELF_LIFE_DAYS = 3;
+
+/** The shelf life of an egg holds only in its shell. */
+const SHELLED_EGG_WORDS = ['sivi', 'kirik'];
 
 function findHeadNoun({ words, matches }: NameAnalysis): TermMatch | null {
   const category = findHeadMatch({ words, matches })?.term.category;
@@ -32,10 +42,17 @@ function findMostSpecificFood(head: TermMatch, headPhrase: string, otherWords: s
   return isDerivedProductHead(headPhrase) ? null : head.term.food;
 }
 
+function indicatesPreparedFood(word: string, { id, category }: GenericFood): boolean {
+  if (isPreparationWord(word)) return true;
+  if (id === 'yumurta') return isDishAdjective(word) || SHELLED_EGG_WORDS.includes(word);
+  return (category === 'staples' || category === 'produce') && isDishAdjective(word);
+}
+
 function contradictsFood(word: string, food: GenericFood): boolean {
   const shelfLifeDays = food.shelfLifeDays[food.storageLocation] ?? 0;
   return (
     isDistinguishingWord(word) ||
+    (indicatesPreparedFood(word, food) && shelfLifeDays > MAX_PREPARED_SHELF_LIFE_DAYS) ||
     (FRESHNESS_WORDS.includes(word) && shelfLifeDays > MAX_FRESH_SHELF_LIFE_DAYS)
   );
 }

@@ -30,3 +30,20 @@ export const isDescribingWord = createWordMatcher(`
 export const isDerivedProductHead = createWordMatcher(`
   suyu sütü unu eti şekeri tuzu kreması çekirdeği yumurtası köftesi ciğeri kahvesi çayı maması salçası
   kalemi pedi süngeri eldiveni paspası kesesi`);
+
+const isKitchenWord = createWordMatcher(`
+  yapımı haşlama kızartma rafadan sahanda tavada fırında fırın ızgara sac kalan artan dünden açık`);
+
+const isFactoryParticiple = createWordMatcher(`
+  kavrulmuş öğütülmüş çekilmiş seçilmiş elenmiş olgunlaştırılmış dinlendirilmiş
+  zenginleştirilmiş azaltılmış`);
+
+/** Cooked, cut, opened or home-made: `rafadan`, or a passive participle such as `çözdürülmüş`. */
+export function isPreparationWord(word: string): boolean {
+  return isKitchenWord(word) || (/[ln]m[iu]s$/.test(word) && !isFactoryParticiple(word));
+}
+
+/** An ingredient that makes a dish of a raw food: `yoğurtlu makarna`, `sucuklu yumurta`. */
+export const isDishAdjective = createWordMatcher(`
+  soslu salçalı domatesli sebzeli mantarlı ıspanaklı patatesli nohutlu sarımsaklı
+  sütlü yoğurtlu peynirli kaşarlı kremalı tereyağlı sucuklu pastırmalı sosisli kavurmalı balıklı`);
