@@ -28,9 +28,22 @@ const UNIT_LABELS_BY_WORD = new Map([
   ['pkt', 'paket'],
 ]);
 
+const DIGIT_WORDS = ['bir', 'iki', 'uc', 'dort', 'bes', 'alti', 'yedi', 'sekiz', 'dokuz'];
+
+/** Two consecutive numbers are an estimate, of which the larger is kept: `2-3 tane`, `üç dört kilo`. */
+function removeLowerBound(amountText: string): string {
+  const [lowerBound = '', upperBound = ''] = amountText.split(/[ -]/);
+  const wordIndex = DIGIT_WORDS.indexOf(lowerBound);
+  const isRange =
+    wordIndex === -1
+      ? amountText[lowerBound.length] === '-' && Number(upperBound) === Number.parseInt(lowerBound) + 1
+      : upperBound === DIGIT_WORDS[wordIndex + 1];
+  return isRange ? amountText.slice(lowerBound.length + 1) : amountText;
+}
+
 /** Reads `yarım kilo`, `2 demet`, `3` or `x3`. Returns `null` unless all of `text` is one amount. */
 export function parseShoppingAmount(text: string): ShoppingAmount | null {
-  const amountText = normalizeSearchText(text).replace(/^[x×] ?| ?[x×]$|[.!]$/g, '');
+  const amountText = removeLowerBound(normalizeSearchText(text).replace(/^[x×] ?| ?[x×]$|[.!]$/g, ''));
   const lastWord = amountText.split(/[^a-z]/).at(-1) ?? '';
   const unitLabel = UNIT_LABELS_BY_WORD.get(lastWord) ?? null;
   const result = parseQuantityInput(

@@ -51,6 +51,16 @@ describe('names', () => {
   });
 
   test.each([
+    'evde süt kalmamış',
+    'eve gelirken süt alır mısın',
+    'marketten süt almam lazım',
+    'alışveriş listesine süt ekler misin',
+    'şey birkaç tane süt almayı unutma',
+  ])('the request %j names only its item', (text) => {
+    expect(parseNames(text)).toEqual(['süt']);
+  });
+
+  test.each([
     'domates salçası',
     'tam yağlı süt',
     'Pınar süt',
@@ -92,6 +102,11 @@ describe('amounts', () => {
     ],
     ['1,5 kg elma,2 ekmek', { elma: '1500 g', ekmek: '2 pcs' }],
     ['iki yüz elli gram kıyma on beş yumurta', { kıyma: '250 g', yumurta: '15 pcs' }],
+    ['yarım kilo da çilek iki tane de ekmek', { çilek: '500 g', ekmek: '2 pcs' }],
+    ['yaklaşık bir kilo kadar elma', { elma: '1000 g' }],
+    ['2-3 tane kabak bir iki kilo elma', { kabak: '3 pcs', elma: '2000 g' }],
+    ['9-14 kg bebek bezi', { '9-14 kg bebek bezi': null }],
+    ['100 liralık kıyma', { '100 liralık kıyma': null }],
     ['2 poşet çay', { 'poşet çay': '2 pcs' }],
     ['2 ekmek 3 süt 1 litre', { ekmek: '2 pcs', süt: '3 pcs' }],
   ])('are read before the name in %j', (text, expectedAmounts) => {

@@ -10,6 +10,7 @@ import {
   type Token,
   tokenizeLine,
 } from './parse-shopping-tokens';
+import { SEPARATOR_WORDS } from './separator-words';
 
 /** A `noun` can end an item's name. A `word` is a brand, an adjective or unknown. */
 type PhraseContent =
@@ -26,11 +27,6 @@ const MAX_AMOUNT_TOKEN_COUNT = 6;
 /** Enough for the longest term or amount, and for a term that starts at its last token. */
 const LOOKAHEAD_TOKEN_COUNT = MAX_AMOUNT_TOKEN_COUNT + MAX_TERM_WORD_COUNT;
 
-const CONJUNCTIONS = [',', ';', '+', 've', 'ile', 'de', 'da', 'bir de', 'birde', 'ayrica', 'sonra'];
-const REQUEST_VERBS = ['al', 'alalim', 'alinacak', 'alir misin', 'almayi unutma', 'lazim', 'bitti', 'ekle'];
-const FILLER_WORDS = ['listeye', 'lutfen', 'biraz', 'birkac', 'bir kac'];
-const SEPARATORS = new Set([...CONJUNCTIONS, ...REQUEST_VERBS, ...FILLER_WORDS]);
-
 /** A number before one of these is part of the name: `4 numara bebek bezi`, `yarım yağlı peynir`. */
 const NUMBER_QUALIFIERS = new Set([
   'numara',
@@ -43,7 +39,11 @@ const NUMBER_QUALIFIERS = new Set([
   'faktor',
   'cm',
   'watt',
+  'liralik',
 ]);
+
+/** After an amount, these add nothing to it: `yarım kilo da çilek`, `bir kilo kadar elma`. */
+const AMOUNT_PARTICLES = ['de', 'da', 'kadar', 'daha'];
 
 /** These keep `süt veya ayran` and `süt ya da ayran` one item. */
 const ALTERNATIVE_WORDS = ['veya', 'ya'];
@@ -52,7 +52,7 @@ function readSeparator(tokens: Token[]): Reading | null {
   for (const candidate of [tokens.slice(0, 2), tokens.slice(0, 1)]) {
     const key = joinKeys(candidate);
     if (key === 'ya da') return { content: { kind: 'word', key, term: null }, tokenCount: candidate.length };
-    if (SEPARATORS.has(key)) return { content: { kind: 'separator' }, tokenCount: candidate.length };
+    if (SEPARATOR_WORDS.has(key)) return { content: { kind: 'separator' }, tokenCount: candidate.length };
   }
   return null;
 }
@@ -94,10 +94,11 @@ function readAmount(tokens: Token[]): Reading | null {
     const amount = parseShoppingAmount(amountTokens.map((token) => token.text).join(' '));
     // `poşet` in `2 poşet çay` belongs to the name.
     if (!amount || startsCompound(tokens.slice(tokenCount - 1))) continue;
+    const nextKey = tokens[tokenCount]?.key ?? '';
     // `yüz` without a unit means face.
-    const isNamePart =
-      NUMBER_QUALIFIERS.has(tokens[tokenCount]?.key ?? '') || joinKeys(amountTokens) === 'yuz';
-    return isNamePart ? null : { content: { kind: 'amount', amount }, tokenCount };
+    if (NUMBER_QUALIFIERS.has(nextKey) || joinKeys(amountTokens) === 'yuz') return null;
+    const particleCount = AMOUNT_PARTICLES.includes(nextKey) ? 1 : 0;
+    return { content: { kind: 'amount', amount }, tokenCount: tokenCount + particleCount };
   }
   return null;
 }
