@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { getInstant } from '../domain/calendar/local-date';
 import { createNotificationScheduler } from './notification-scheduler';
 
 jest.mock('expo-notifications', () => ({
@@ -7,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -27,8 +29,19 @@ function buildNotification(id: string, delayMs = 60_000) {
   };
 }
 
+function setPendingAlarm(time: Date): void {
+  const content = { title: 'Süt', body: 'Bugün', data: { homeId: 'home' } };
+  library.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'delayed', content, trigger: { type: 'date', value: time.getTime() } } as never,
+  ]);
+}
+
+afterEach(() => jest.useRealTimers());
+
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers({ now: getInstant('2027-01-08', 9, 20) });
+  library.getAllScheduledNotificationsAsync.mockResolvedValue([]);
   pendingIds = ['stale'];
   library.cancelAllScheduledNotificationsAsync.mockImplementation(async () => {
     pendingIds = [];
@@ -49,12 +62,30 @@ test('a notification is scheduled with its time and data', async () => {
   });
 });
 
-test('a notification that is already due is skipped', async () => {
-  await createNotificationScheduler().replaceNotifications([
-    buildNotification('a', -1),
-    buildNotification('b'),
+test('a notification that is due within 5 seconds is postponed to 5 seconds', async () => {
+  await createNotificationScheduler().replaceNotifications([buildNotification('a', 1000)]);
+  expect(library.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ trigger: { date: new Date(Date.now() + 5000) } }],
   ]);
-  expect(pendingIds).toEqual(['b']);
+});
+
+test('a notification that Android has delayed today is presented at once', async () => {
+  setPendingAlarm(getInstant('2027-01-08', 9));
+  await createNotificationScheduler().replaceNotifications([]);
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'delayed',
+    content: { title: 'Süt', body: 'Bugün', data: { homeId: 'home' } },
+    trigger: { channelId: 'expiry' },
+  });
+});
+
+test.each([
+  ['was due yesterday', getInstant('2027-01-07', 20)],
+  ['is due later today', getInstant('2027-01-08', 18)],
+])('a pending notification that %s is not presented', async (_description, time) => {
+  setPendingAlarm(time);
+  await createNotificationScheduler().replaceNotifications([]);
+  expect(library.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
 test('the last of two overlapping replacements wins', async () => {

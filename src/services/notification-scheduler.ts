@@ -12,7 +12,8 @@ export type ScheduledNotification = {
 
 export interface NotificationScheduler extends PermissionRequester {
   /**
-   * Cancels every pending notification and schedules `notifications`, except those that are already due.
+   * Cancels every pending notification and schedules `notifications`, whose times must be in the future.
+   * A pending one that was due earlier today, and that the system has delayed, is presented at once.
    * Calls run in order. iOS keeps at most 64 pending notifications.
    */
   replaceNotifications(notifications: ScheduledNotification[]): Promise<void>;

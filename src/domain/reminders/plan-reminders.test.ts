@@ -29,6 +29,8 @@ test.each([
   ['2027-01-10', 'bestBefore', ['2027-01-09']],
   ['2027-01-09', 'useBy', ['2027-01-09']],
   ['2027-01-08', 'useBy', ['2027-01-09']],
+  ['2027-01-02', 'useBy', ['2027-01-09']],
+  ['2027-01-01', 'useBy', []],
   ['2026-11-09', 'useBy', []],
 ])('a package dated %s (%s) and added on 8 January is announced on %j', (date, kind, expectedDates) => {
   expect(listDates(planDigests([buildPackage(date, kind)]))).toEqual(expectedDates);
@@ -87,4 +89,11 @@ describe('after the digest of 9 January', () => {
 test('a record is not delivered before its time', () => {
   const records = planDigests([buildPackage('2027-01-12')]).map(createDigestRecord);
   expect(listDeliveredRecords(records, getInstant('2027-01-09', 8, 59))).toEqual([]);
+});
+
+test('a package that was announced 14 days ahead is not announced again when overdue', () => {
+  const packages = [buildPackage('2027-01-23')];
+  const records = planDigests(packages, { reminderDays: 14 }).map(createDigestRecord);
+  const now = getInstant('2027-01-30', 8);
+  expect(planDigests(packages, { now, deliveredRecords: listDeliveredRecords(records, now) })).toEqual([]);
 });

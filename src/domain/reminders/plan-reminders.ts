@@ -6,7 +6,10 @@ import { compareCodeUnits } from '../text/compare-text';
 /** iOS keeps no more pending notifications than this. */
 const MAX_DIGEST_COUNT = 64;
 
-/** Longer than the largest `reminderDays`, so that a package has expired before its record is dropped. */
+/** A package that was never announced, such as one from a merge, still is until this long after its date. */
+const MAX_OVERDUE_DAYS = 7;
+
+/** Longer than the largest `reminderDays` plus `MAX_OVERDUE_DAYS`, so that dropping a record repeats nothing. */
 const RECORD_RETENTION_DAYS = 31;
 
 type DatedPackage = { id: string; expiry: Expiry };
@@ -68,8 +71,7 @@ export function planReminders<Package extends DatedPackage>(
   input: ReminderInput<Package>,
 ): Digest<Package>[] {
   const nextDigestDate = getNextDigestDate(input);
-  // A package added on its last day, after that day's digest, is still announced the day after.
-  const earliestExpiryDate = addDays(nextDigestDate, -1);
+  const earliestExpiryDate = addDays(nextDigestDate, -MAX_OVERDUE_DAYS);
   const announcedKeys = new Set(input.deliveredRecords.flatMap((record) => record.packageKeys));
 
   function listReminderDates(stock: Package): LocalDate[] {
