@@ -74,6 +74,24 @@ describe('a used-up product', () => {
     expect(listItems(home)).toMatchObject([{ automaticReason: 'usedUp', isChecked: true }]);
   });
 
+  test('is listed without an isChecked value that could win a merge', () => {
+    finishMilk();
+    expect(home.connection.select().from(shoppingItems).get().isChecked).toBeNull();
+  });
+
+  test('is listed a second time without an isChecked write that could win a merge', () => {
+    finishMilk();
+    home.run(checkShoppingItem, { itemId: listItems(home)[0].id, isChecked: true });
+    const { productId } = stockMilk();
+    const { fieldTimestamps } = home.connection.select().from(shoppingItems).get();
+
+    consumeStock(home, productId);
+
+    expect(listItems(home)).toMatchObject([
+      { isChecked: false, fieldTimestamps: { isChecked: fieldTimestamps.isChecked } },
+    ]);
+  });
+
   test('is listed under its current name', () => {
     finishMilk();
     home.run(correctProduct, { productId: listItems(home)[0].productId, correction: { name: 'Köy sütü' } });

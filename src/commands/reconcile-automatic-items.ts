@@ -4,8 +4,9 @@ import { listHomes } from '../storage/queries/homes';
 import { listNeededProducts, type NeededProduct } from '../storage/queries/needed-products';
 import { listShoppingItemRows } from '../storage/queries/shopping-items';
 import { shoppingItems } from '../storage/schema/shopping-items';
-import { deleteRow, updateRow, upsertRow } from '../storage/write-rows';
+import { updateRow, upsertRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
+import { deleteShoppingItemRow } from './delete-shopping-item-row';
 
 /** Returns the item's id. */
 export function addAutomaticItem(context: CommandContext, homeId: string, product: NeededProduct): string {
@@ -15,7 +16,7 @@ export function addAutomaticItem(context: CommandContext, homeId: string, produc
     homeId,
     genericFoodId: product.genericFoodId,
     automaticReason: product.reason,
-    isChecked: false,
+    isChecked: null,
   });
   return itemId;
 }
@@ -44,7 +45,7 @@ export function reconcileAutomaticItems(
     const product = missingProducts.get(row.productId);
     missingProducts.delete(row.productId);
     if (!product) {
-      deleteRow(context, shoppingItems, row.id);
+      deleteShoppingItemRow(context, row);
     } else if (product.reason !== row.automaticReason || product.genericFoodId !== row.genericFoodId) {
       updateRow(context, shoppingItems, row.id, {
         automaticReason: product.reason,

@@ -1,6 +1,7 @@
 import { shoppingItems } from '../storage/schema/shopping-items';
-import { deleteRow, findRow } from '../storage/write-rows';
+import { findRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
+import { deleteShoppingItemRow } from './delete-shopping-item-row';
 import { dismissNeededProducts } from './dismiss-needed-products';
 
 /** Skips an item that is already removed, as after a double tap. */
@@ -9,5 +10,5 @@ export function removeShoppingItems(context: CommandContext, { itemIds }: { item
     .flatMap((itemId) => findRow(context.transaction, shoppingItems, itemId) ?? [])
     .filter((row) => !row.isDeleted);
   dismissNeededProducts(context, rows, context.createTimestamp());
-  for (const row of rows) deleteRow(context, shoppingItems, row.id);
+  for (const row of rows) deleteShoppingItemRow(context, row);
 }

@@ -6,8 +6,9 @@ import { listShoppingItemRows } from '../storage/queries/shopping-items';
 import { settings } from '../storage/schema/settings';
 import { type ShoppingItemRow, shoppingItems } from '../storage/schema/shopping-items';
 import { packages } from '../storage/schema/stock';
-import { deleteRow, type RowChange } from '../storage/write-rows';
+import { type RowChange } from '../storage/write-rows';
 import type { CommandContext } from './command';
+import { deleteShoppingItemRow } from './delete-shopping-item-row';
 import { dismissNeededProducts } from './dismiss-needed-products';
 import { reconcileAllHomes, reconcileAutomaticItems } from './reconcile-automatic-items';
 
@@ -29,7 +30,7 @@ function removePurchasedItems(context: CommandContext, homeId: string, purchases
     .map((purchase) => purchase.sinceTimestamp)
     .reduce((left, right) => (left < right ? left : right));
   dismissNeededProducts(context, purchasedRows, firstTimestamp);
-  for (const row of purchasedRows) deleteRow(context, shoppingItems, row.id);
+  for (const row of purchasedRows) deleteShoppingItemRow(context, row);
 }
 
 /** Applies what follows for the shopping lists from a command's `changes`. The stock projection must be current. */

@@ -14,6 +14,7 @@ import { PRODUCT_TABLES, type ProductSummary } from './products';
 import { defineQuery } from './storage-query';
 
 export type ShoppingItem = ShoppingItemRow & {
+  isChecked: boolean;
   brand: string | null;
   /** The most urgent date among the product's packages at home. */
   expiry: Expiry | null;
@@ -86,6 +87,7 @@ export function listShoppingItems(
       ...row,
       name,
       category,
+      isChecked: row.isChecked ?? false,
       brand: product?.brand ?? null,
       expiry,
       stockedAlternative: findAlternative(row),

@@ -21,7 +21,8 @@ export const shoppingItems = sqliteTable(
     note: text('note'),
     /** `null` for an item that the user added. */
     automaticReason: text('automatic_reason', { enum: AUTOMATIC_REASONS }),
-    isChecked: integer('is_checked', { mode: 'boolean' }).notNull(),
+    /** `null` until the user sets it, so that another phone's automatic insert cannot override a check. */
+    isChecked: integer('is_checked', { mode: 'boolean' }),
     /** Suppresses an automatic item until a package is stocked at or after it. A tombstone alone does not. */
     dismissedTimestamp: text('dismissed_timestamp'),
   },
