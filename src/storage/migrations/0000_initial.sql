@@ -181,7 +181,7 @@ CREATE TABLE `shopping_items` (
 	`amount` text,
 	`note` text,
 	`automatic_reason` text,
-	`is_checked` integer NOT NULL,
+	`is_checked` integer,
 	`dismissed_timestamp` text,
 	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
 );
