@@ -1,5 +1,5 @@
+import { concatenateBytes } from '../../src/domain/transfer/bytes';
 import type { Crypto } from '../../src/services/crypto';
-import { concatenateBytes } from './concatenate-bytes';
 
 const NONCE_BYTE_COUNT = 12;
 

@@ -1,5 +1,5 @@
+import { concatenateBytes } from '../../src/domain/transfer/bytes';
 import type { ExportedFile, FileStorage, PickedFile } from '../../src/services/file-storage';
-import { concatenateBytes } from './concatenate-bytes';
 
 type MemoryFile = { name: string; bytes: Uint8Array };
 

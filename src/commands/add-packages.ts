@@ -64,7 +64,7 @@ export function addPackages(
 
   updateRow(context, products, productId, { lastPackageSize: size });
   const packageIds = Array.from({ length: packageCount }, () =>
-    insertRow(context, packages, { homeId, productId, initialMilli, expiry, priceKurus, purchasedOn }),
+    insertRow(context, packages, { homeId, productId, unit, initialMilli, expiry, priceKurus, purchasedOn }),
   );
   if (input.isContributed) queueContribution(context, productId);
   return { productId, packageIds };

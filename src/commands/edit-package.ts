@@ -6,7 +6,7 @@ import { getRow, insertRow, type RowValues, updateRow } from '../storage/write-r
 import { assertIntegerInRange, type CommandContext } from './command';
 import { correctProduct } from './correct-product';
 
-type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey>> & {
+type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey | 'unit'>> & {
   packageId: string;
   /** Records a correction of the remaining amount. */
   remainingMilli?: number;

@@ -7,7 +7,16 @@ export type HybridTimestamp = string;
 /** Sorts before every timestamp. */
 export const MIN_TIMESTAMP: HybridTimestamp = '';
 
+/** The first digit ends the range in the year 6429, which leaves room to count on from any received value. */
+export const TIMESTAMP_PATTERN = /^[0-7][0-9a-f]{11}-[0-9a-f]{4}-[0-9a-f]{1,32}$/;
+
+export const DEVICE_ID_OFFSET = 18;
+
 const MAX_COUNTER = 0xffff;
+
+export function getDeviceId(timestamp: HybridTimestamp): string {
+  return timestamp.slice(DEVICE_ID_OFFSET);
+}
 
 export function parseTimestamp(timestamp: HybridTimestamp): {
   timeMs: number;
@@ -20,6 +29,11 @@ export function parseTimestamp(timestamp: HybridTimestamp): {
 
 function formatTimestamp(timeMs: number, counter: number, deviceId: string): HybridTimestamp {
   return `${timeMs.toString(16).padStart(12, '0')}-${counter.toString(16).padStart(4, '0')}-${deviceId}`;
+}
+
+export function replaceDeviceId(timestamp: HybridTimestamp, deviceId: string): HybridTimestamp {
+  const { timeMs, counter } = parseTimestamp(timestamp);
+  return formatTimestamp(timeMs, counter, deviceId);
 }
 
 /** Returns a timestamp after `latestTimestamp`, also when the clock has stalled or was set back. */

@@ -1,8 +1,6 @@
 import { replayStockEvents } from '../../domain/stock/replay-stock-events';
-import { insertInBatches } from '../bulk-statements';
-import type { Connection } from '../connection';
 import type { packages, stockEvents } from '../schema/stock';
-import { packageBalances, stockMovements } from '../schema/stock-projection';
+import type { packageBalances, stockMovements } from '../schema/stock-projection';
 
 type Movement = typeof stockMovements.$inferSelect;
 
@@ -25,27 +23,34 @@ function getBalance(
 }
 
 /**
- * Replays one stock's `events` and inserts their movements and the balances of `packageRows`.
+ * Replays one stock's `events` and returns their movements, and `packageRows` with their balances.
  * `earlierMovements`, oldest first, are those of `packageRows` before the first event.
  */
 export function projectStockEvents(
-  transaction: Connection,
   packageRows: (typeof packages.$inferSelect)[],
   events: (typeof stockEvents.$inferSelect)[],
   earlierMovements: Movement[] = [],
-): void {
+) {
   const lastMovements = new Map(earlierMovements.map((movement) => [movement.packageId, movement]));
-  const packagesBeforeEvents = packageRows.map((row) => ({
-    ...row,
-    ...getBalance(row, lastMovements.get(row.id)),
-  }));
-  const movements = replayStockEvents(packagesBeforeEvents, events).map(({ event, ...movement }) => {
-    const { homeId, productId, actionId, kind, date, createdTimestamp } = event;
-    return { ...movement, homeId, productId, actionId, kind, date, eventTimestamp: createdTimestamp };
-  });
-  insertInBatches(transaction, stockMovements, movements);
+  const listBalances = () =>
+    packageRows.map((row) => ({ ...row, ...getBalance(row, lastMovements.get(row.id)) }));
+  const movements = replayStockEvents(listBalances(), events).map(
+    ({ event, packageId, amountMilli, remainingMilli }) => {
+      const { homeId, productId, actionId, kind, date, createdTimestamp: eventTimestamp } = event;
+      return {
+        packageId,
+        eventTimestamp,
+        homeId,
+        productId,
+        actionId,
+        kind,
+        date,
+        amountMilli,
+        remainingMilli,
+      };
+    },
+  );
 
   for (const movement of movements) lastMovements.set(movement.packageId, movement);
-  const balances = packageRows.map((row) => getBalance(row, lastMovements.get(row.id)));
-  insertInBatches(transaction, packageBalances, balances);
+  return { movements, balances: listBalances() };
 }

@@ -1,5 +1,5 @@
-import { and, eq, gte, isNull } from 'drizzle-orm';
-import { matchAnyValue } from '../bulk-statements';
+import { and, gte, isNull } from 'drizzle-orm';
+import { insertInBatches, matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { listStockEventsSince } from '../queries/stock-events';
 import { packages } from '../schema/stock';
@@ -50,14 +50,27 @@ export function updateStockProjection(transaction: Connection, change: StockChan
   const events = listStockEventsSince(transaction, change, change.sinceTimestamp);
   const deletedMovements = deleteMovementsSince(transaction, change);
   const packageReferences = [...events, ...deletedMovements, ...listActiveOrNewPackages(transaction, change)];
-  const packageIds = [...new Set(packageReferences.map((row) => row.packageId))];
   const affectedPackages = transaction
     .select()
     .from(packages)
-    .where(and(matchAnyValue(packages.id, packageIds), eq(packages.isDeleted, false)))
-    .all();
+    .where(
+      matchAnyValue(
+        packages.id,
+        packageReferences.map((row) => row.packageId),
+      ),
+    )
+    .all()
+    // An imported event can name a package of another stock.
+    .filter(({ homeId, productId }) => homeId === change.homeId && productId === change.productId);
+  const packageIds = affectedPackages.map(({ id }) => id);
 
   transaction.delete(packageBalances).where(matchAnyValue(packageBalances.packageId, packageIds)).run();
-  projectStockEvents(transaction, affectedPackages, events, listMovements(transaction, packageIds));
+  const { movements, balances } = projectStockEvents(
+    affectedPackages.filter((row) => !row.isDeleted),
+    events,
+    listMovements(transaction, packageIds),
+  );
+  insertInBatches(transaction, stockMovements, movements);
+  insertInBatches(transaction, packageBalances, balances);
   updateStockSummary(transaction, change);
 }

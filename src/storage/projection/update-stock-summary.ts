@@ -1,11 +1,11 @@
-import { and, desc, eq, gte, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, type SQL } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
-import type { RecentStock } from '../../domain/stock/forecast-stock';
 import { getRateWindowStart } from '../../domain/stock/predict-run-out-date';
 import type { Connection } from '../connection';
 import { packages } from '../schema/stock';
 import { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
 import { matchStockKey, type StockKey } from '../stock-key';
+import { summarizeStock } from './summarize-stock';
 
 function listPackages(transaction: Connection, key: StockKey, endCondition: SQL) {
   return transaction
@@ -22,20 +22,18 @@ function listPackages(transaction: Connection, key: StockKey, endCondition: SQL)
     .all();
 }
 
-/** An action that spans several packages counts as one consumption. */
-function listConsumptionSince(transaction: Connection, key: StockKey, startDate: LocalDate) {
+function listMovementsSince(transaction: Connection, key: StockKey, startDate: LocalDate) {
   const { actionId, kind, date, amountMilli } = stockMovements;
   return transaction
-    .select({ date, amountMilli: sql<number>`sum(${amountMilli})` })
+    .select({ actionId, kind, date, amountMilli })
     .from(stockMovements)
-    .where(and(matchStockKey(stockMovements, key), eq(kind, 'consumed'), gte(date, startDate)))
-    .groupBy(date, actionId)
-    .orderBy(date, actionId)
+    .where(and(matchStockKey(stockMovements, key), gte(date, startDate)))
     .all();
 }
 
-/** Returns the ended packages and the consumption in the rate window that ends with the latest movement. */
-function getRecentHistory(transaction: Connection, key: StockKey): RecentStock {
+/** Reads only the rate window that ends with the latest movement. */
+function getSummary(transaction: Connection, key: StockKey) {
+  const activePackages = listPackages(transaction, key, isNull(packageBalances.endedOn));
   const [latestMovement] = transaction
     .select({ date: stockMovements.date })
     .from(stockMovements)
@@ -43,27 +41,25 @@ function getRecentHistory(transaction: Connection, key: StockKey): RecentStock {
     .orderBy(desc(stockMovements.eventTimestamp))
     .limit(1)
     .all();
-  if (!latestMovement) return { packages: [], events: [] };
+  if (!latestMovement) return summarizeStock(activePackages, [], undefined);
 
   const startDate = getRateWindowStart(latestMovement.date);
-  return {
-    packages: listPackages(transaction, key, gte(packageBalances.endedOn, startDate)),
-    events: listConsumptionSince(transaction, key, startDate),
-  };
+  const endedPackages = listPackages(transaction, key, gte(packageBalances.endedOn, startDate));
+  return summarizeStock(
+    [...endedPackages, ...activePackages],
+    listMovementsSince(transaction, key, startDate),
+    startDate,
+  );
 }
 
 /** Rewrites one stock's summary from its balances and movements. */
 export function updateStockSummary(transaction: Connection, { homeId, productId }: StockKey): void {
   const key = { homeId, productId };
-  const activePackages = listPackages(transaction, key, isNull(packageBalances.endedOn));
-  const history = getRecentHistory(transaction, key);
-  const recentStock = { packages: [...history.packages, ...activePackages], events: history.events };
-
+  const summary = getSummary(transaction, key);
   transaction.delete(stockSummaries).where(matchStockKey(stockSummaries, key)).run();
-  if (recentStock.packages.length === 0) return;
-  const status = activePackages.length > 0 ? 'inStock' : 'usedUp';
-  transaction
-    .insert(stockSummaries)
-    .values({ ...key, status, recentStock })
-    .run();
+  if (summary)
+    transaction
+      .insert(stockSummaries)
+      .values({ ...key, ...summary })
+      .run();
 }

@@ -25,3 +25,5 @@ export function findActiveHome(connection: Connection): Home | null {
 }
 
 export const activeHomeQuery = defineQuery('activeHome', [homes, settings], findActiveHome);
+
+export const homesQuery = defineQuery('homes', [homes], listHomes);

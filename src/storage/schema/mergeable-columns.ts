@@ -1,17 +1,12 @@
 import { integer, type SQLiteColumn, type SQLiteTable, text } from 'drizzle-orm/sqlite-core';
-import type { HybridTimestamp } from '../../domain/sync/hybrid-timestamp';
+import type { MergeableRow } from '../../domain/sync/merge-rows';
 
-export type MergeableRow = {
-  id: string;
-  createdTimestamp: HybridTimestamp;
-  fieldTimestamps: Record<string, HybridTimestamp>;
-  isDeleted: boolean;
-};
+export type { MergeableRow };
 
 export type MergeableTable = SQLiteTable & Record<keyof MergeableRow, SQLiteColumn>;
 
 /**
- * The columns of every table that commands write. Only `write-rows.ts` sets them.
+ * The columns of every table that commands write. Commands set them only through `write-rows.ts`.
  *
  * A field's timestamp is its entry in `fieldTimestamps`, which lists the fields changed after the insert.
  * Without an entry it is `createdTimestamp`, unless the value is `null`: that field was never written.

@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { UNITS } from '../../domain/quantity/quantity';
 import type { Expiry } from '../../domain/stock/expiry';
 import { STOCK_EVENT_KINDS, STOCK_OPERATIONS } from '../../domain/stock/replay-stock-events';
 import { createHomeIdColumn } from './homes';
@@ -20,6 +21,8 @@ export const packages = sqliteTable(
   {
     ...createMergeableColumns(),
     ...createStockKeyColumns(),
+    /** The product's unit when it was stocked, by which a merge notices that another phone chose differently. */
+    unit: text('unit', { enum: UNITS }).notNull(),
     initialMilli: integer('initial_milli').notNull(),
     // One field, so that a merge never combines one phone's date with the other phone's kind.
     expiry: text('expiry', { mode: 'json' }).$type<Expiry>(),

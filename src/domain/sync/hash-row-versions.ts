@@ -1,0 +1,13 @@
+import { listTimestamps, type MergeableRow } from './merge-rows';
+
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+/** Returns the 32-bit FNV-1a hash of the writes that `rows` consist of. */
+export function hashRowVersions(rows: MergeableRow[]): number {
+  const text = [...new Set(rows.flatMap(listTimestamps))].sort().join();
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < text.length; index += 1)
+    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  return hash >>> 0;
+}

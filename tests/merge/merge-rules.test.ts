@@ -1,0 +1,180 @@
+import { correctProduct } from '../../src/commands/correct-product';
+import { deletePackage } from '../../src/commands/delete-package';
+import { editPackage } from '../../src/commands/edit-package';
+import { findPackage } from '../../src/storage/queries/packages';
+import { listPantry } from '../../src/storage/queries/pantry';
+import { getProduct } from '../../src/storage/queries/products';
+import { shoppingItems } from '../../src/storage/schema/shopping-items';
+import { consumeStock, listRemainingAmounts, listRows, stockProduct } from '../support/stock-builders';
+import { createTestHome, type TestHome } from '../support/test-database';
+import { joinHome, readUserTables, receiveHome, sendFile, writeHome } from '../support/transfer';
+
+const EXPIRY = { date: '2027-03-01', kind: 'useBy' } as const;
+
+let first: TestHome, second: TestHome, productId: string, packageId: string;
+
+// Two phones that share a home with one litre of milk.
+beforeEach(async () => {
+  first = await createTestHome();
+  ({ productId, packageId } = stockProduct(first));
+  second = await joinHome(first);
+});
+
+/** Both phones write their file before either reads the other's. */
+async function exchangeFiles(): Promise<void> {
+  const [firstFile, secondFile] = [await writeHome(first), await writeHome(second)];
+  await receiveHome(first, secondFile);
+  await receiveHome(second, firstFile);
+}
+
+function expectOnBothPhones(readValue: (phone: TestHome) => unknown, expected: unknown): void {
+  expect([first, second].map(readValue)).toEqual([expected, expected]);
+}
+
+const readPackage = (phone: TestHome) => findPackage(phone.connection, packageId);
+
+test('the consumption of both phones counts', async () => {
+  consumeStock(first, productId, { amountMilli: 300_000 });
+  consumeStock(second, productId, { amountMilli: 200_000 });
+  await exchangeFiles();
+  expectOnBothPhones((phone) => listRemainingAmounts(phone, productId), [500_000]);
+});
+
+test('edits to different fields both survive', async () => {
+  first.run(editPackage, { packageId, expiry: EXPIRY });
+  second.run(editPackage, { packageId, purchasedOn: '2027-01-02' });
+  await exchangeFiles();
+  expectOnBothPhones(readPackage, expect.objectContaining({ expiry: EXPIRY, purchasedOn: '2027-01-02' }));
+});
+
+test('an edit made after seeing another wins, although its clock is ten years behind', async () => {
+  first.afterDays(3650).run(editPackage, { packageId, purchasedOn: '2027-01-01' });
+  await sendFile(first, second);
+  second.run(editPackage, { packageId, purchasedOn: '2027-01-02' });
+  await exchangeFiles();
+  expectOnBothPhones((phone) => readPackage(phone)?.purchasedOn, '2027-01-02');
+});
+
+test('of two concurrent edits the later one wins on both phones', async () => {
+  first.afterDays(1).run(editPackage, { packageId, purchasedOn: '2027-01-01' });
+  second.run(editPackage, { packageId, purchasedOn: '2027-01-02' });
+  await exchangeFiles();
+  expectOnBothPhones((phone) => readPackage(phone)?.purchasedOn, '2027-01-01');
+});
+
+test('a deletion holds against a later concurrent edit', async () => {
+  first.run(deletePackage, { packageId });
+  second.afterDays(1).run(editPackage, { packageId, expiry: EXPIRY });
+  await exchangeFiles();
+  expectOnBothPhones(readPackage, null);
+});
+
+test('a product that both phones finish is listed once', async () => {
+  for (const phone of [first, second]) consumeStock(phone, productId);
+  await exchangeFiles();
+  expectOnBothPhones((phone) => listRows(phone, shoppingItems).length, 1);
+});
+
+test('a product that only the merged consumption uses up is listed', async () => {
+  for (const phone of [first, second]) consumeStock(phone, productId, { amountMilli: 500_000 });
+  await exchangeFiles();
+  expectOnBothPhones((phone) => listRows(phone, shoppingItems).map((row) => row.automaticReason), ['usedUp']);
+});
+
+test('an old or repeated file changes nothing', async () => {
+  const oldFile = await writeHome(first);
+  first.run(deletePackage, { packageId });
+  const newFile = await writeHome(first);
+  await receiveHome(second, newFile);
+  const expected = readUserTables(second);
+
+  for (const file of [oldFile, newFile]) expect((await receiveHome(second, file)).changeCounts).toEqual({});
+
+  expect(readUserTables(second)).toEqual({ ...expected, home_shares: expect.anything() });
+});
+
+test('the preview counts the changes by kind', async () => {
+  stockProduct(first, { name: 'Un', packageCount: 2 });
+  consumeStock(first, productId);
+  first.run(editPackage, { packageId, expiry: EXPIRY });
+
+  expect(await sendFile(first, second)).toEqual({
+    homeName: 'Ev',
+    isNewHome: false,
+    changeCounts: { addedPackage: 2, editedPackage: 1, stockEvent: 1 },
+  });
+});
+
+test('the receiver calculates the grade from merged nutrients', async () => {
+  const readGrade = (phone: TestHome) => getProduct(phone.connection, productId).nutriScore;
+  const per100 = {
+    kcal: 120,
+    protein: 3,
+    carbs: 20,
+    fat: 3,
+    sugar: 20,
+    saturatedFat: 2,
+    fiber: 0,
+    salt: 1,
+  };
+  first.run(correctProduct, { productId, correction: { per100, ingredientsText: 'Şeker, süt' } });
+  await exchangeFiles();
+  expectOnBothPhones(readGrade, 'E');
+});
+
+describe('allergens that users entered', () => {
+  const setTraces = (phone: TestHome, traces) =>
+    phone.run(correctProduct, { productId, correction: { traces } });
+  const readTraces = (phone: TestHome) => new Set(getProduct(phone.connection, productId).traces);
+
+  test('are united when they were entered concurrently', async () => {
+    setTraces(first, ['nuts']);
+    setTraces(second, ['sesame']);
+    await exchangeFiles();
+    expectOnBothPhones(readTraces, new Set(['nuts', 'sesame']));
+  });
+
+  test('stay removed when the other entry had been seen', async () => {
+    setTraces(first, ['nuts']);
+    await sendFile(first, second);
+    setTraces(second, ['sesame']);
+    await exchangeFiles();
+    expectOnBothPhones(readTraces, new Set(['sesame']));
+  });
+});
+
+describe('a product stocked in litres on one phone and in pieces on the other', () => {
+  let ayranId: string;
+  const listAyran = (phone: TestHome) =>
+    listPantry(phone.connection, phone).filter(({ product }) => product.name === 'Ayran');
+  const listAmounts = (phone: TestHome) =>
+    listAyran(phone)
+      .map(({ product, remainingMilli }) => `${remainingMilli / 1000} ${product.unit}`)
+      .sort();
+
+  beforeEach(() => {
+    ayranId = stockProduct(first, { name: 'Ayran' }).productId;
+    consumeStock(first, ayranId, { amountMilli: 300_000 });
+    stockProduct(second.afterDays(1), { name: 'Ayran', size: { amountMilli: 2000, unit: 'pcs' } });
+  });
+
+  test('keeps each amount in its own unit', async () => {
+    await exchangeFiles();
+    expectOnBothPhones(listAmounts, ['2 pcs', '700 ml']);
+  });
+
+  test('keeps its allergens in both units', async () => {
+    await exchangeFiles();
+    expectOnBothPhones(
+      (phone) => listAyran(phone).map(({ product }) => getProduct(phone.connection, product.id).allergens),
+      [['milk'], ['milk']],
+    );
+  });
+
+  test('counts a consumption from a phone that has not merged yet', async () => {
+    await sendFile(first, second);
+    consumeStock(first, ayranId, { amountMilli: 200_000 });
+    await exchangeFiles();
+    expectOnBothPhones(listAmounts, ['2 pcs', '500 ml']);
+  });
+});
