@@ -8,6 +8,7 @@ import { undoChanges } from '../../storage/undo-changes';
 import type { RowChange } from '../../storage/write-rows';
 import { showToast } from '../../ui/toast/show-toast';
 import { useConnection } from './connection-context';
+import { queryKeys } from './query-keys';
 import { invalidateStorageQueries } from './use-storage-query';
 
 type CommandOutcome<Result> = { isSaved: true; result: Result } | { isSaved: false };
@@ -31,6 +32,10 @@ export function useExecuteCommand() {
       input: NoInfer<Input>,
       getMessage?: (result: Result) => string,
     ): CommandOutcome<Result> {
+      // The late result of a background task is dropped without a message: the task runs again afterwards.
+      if (queryClient.isMutating({ mutationKey: queryKeys.longCommand }) > 0 && !getMessage)
+        return { isSaved: false };
+
       let commandRun;
       try {
         commandRun = runCommand(connection, clock.getCurrentTime(), command, input);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { homesStrings } from '../../i18n/homes';
 import { pantryStrings } from '../../i18n/pantry';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
@@ -20,7 +21,11 @@ export function PantryHeader({ searchText, onSearchTextChange }: PantryHeaderPro
   const home = useActiveHome();
   return (
     <>
-      <TabHeader overline={home.name} title={pantryStrings.title}>
+      <TabHeader
+        overline={home.name}
+        overlineAction={{ label: homesStrings.switcher(home.name), onPress: () => router.navigate('/homes') }}
+        title={pantryStrings.title}
+      >
         {searchText === null ? (
           <IconButton icon={Search} label={pantryStrings.search} onPress={() => onSearchTextChange('')} />
         ) : (

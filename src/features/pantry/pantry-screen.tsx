@@ -10,6 +10,7 @@ import { FloatingButton } from '../../ui/floating-button';
 import { GroupedList } from '../../ui/grouped-list';
 import { Box } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
+import { BackupPrompt } from '../backup';
 import { useQuickConsume } from '../consume';
 import { useActiveHome, useStorageQuery, useToday } from '../data-access';
 import { FinishedList } from './finished-list';
@@ -56,7 +57,12 @@ export function PantryScreen() {
           renderItem={(item) => (
             <PantryRow item={item} today={today} reminderDays={reminderDays} onConsume={consumeUsualAmount} />
           )}
-          header={<PendingLookupsNotice />}
+          header={
+            <>
+              <PendingLookupsNotice />
+              <BackupPrompt />
+            </>
+          }
           emptyState={<PantryEmptyState filter={filter} searchText={searchText ?? ''} />}
         />
       )}

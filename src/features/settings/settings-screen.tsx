@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Palette from 'lucide-react-native/icons/palette';
@@ -7,6 +9,8 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ScrollView } from 'react-native';
+import { backupStrings } from '../../i18n/backup';
+import { homesStrings } from '../../i18n/homes';
 import { settingsStrings } from '../../i18n/settings';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
@@ -15,6 +19,7 @@ import { Box } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TabHeader } from '../../ui/tab-header';
+import { useBackupState } from '../backup';
 import { openPaywall, PremiumStatusCard } from '../premium';
 import { RemindersRow } from './reminders-row';
 import { SettingsRow } from './settings-row';
@@ -24,6 +29,7 @@ const COMING_SOON_BADGE = { label: settingsStrings.comingSoon };
 
 export function SettingsScreen() {
   const { productDatabase } = useServices();
+  const backupState = useBackupState();
   return (
     <Screen>
       <TabHeader title={settingsStrings.title} />
@@ -40,6 +46,13 @@ export function SettingsScreen() {
           </Section>
           <Section title={sections.data}>
             <RowCard>
+              <SettingsRow icon={House} {...homesStrings.settingsRow} href="/homes" />
+              <SettingsRow
+                icon={DatabaseBackup}
+                title={backupStrings.title}
+                subtitle={backupState.statusText}
+                href="/backup"
+              />
               <SettingsRow
                 icon={HeartHandshake}
                 {...rows.contributions}

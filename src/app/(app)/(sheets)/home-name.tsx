@@ -1,0 +1,1 @@
+export { HomeNameScreen as default } from '../../../features/homes/home-name-screen';

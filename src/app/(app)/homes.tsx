@@ -1,0 +1,1 @@
+export { HomesScreen as default } from '../../features/homes/homes-screen';

@@ -1,0 +1,1 @@
+export { JoinHomeScreen as default } from '../../features/sharing/join-home-screen';

@@ -1,0 +1,1 @@
+export { ReceiveQrScreen as default } from '../../features/sharing/receive-qr-screen';

@@ -1,0 +1,1 @@
+export { SendQrScreen as default } from '../../features/sharing/send-qr-screen';

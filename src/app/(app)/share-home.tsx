@@ -1,0 +1,1 @@
+export { ShareHomeScreen as default } from '../../features/sharing/share-home-screen';

@@ -1,0 +1,40 @@
+export const backupStrings = {
+  title: 'Yedekleme',
+  neverBackedUp: 'Henüz yedek almadınız',
+  lastBackup: (dateText: string) => `Son yedek: ${dateText}`,
+  introduction:
+    'Verileriniz yalnızca bu telefonda duruyor. Şifreli yedeği bulutunuza kaydedin ya da kendinize gönderin; telefon kaybolsa da verileriniz kalır.',
+  backUp: 'Yedek al',
+  writing: 'Yedek hazırlanıyor',
+  fileName: (date: string) => `akilli-kiler-yedek-${date}`,
+  savedConfirmation: {
+    title: 'Yedeği kaydettiniz mi?',
+    message: 'Dosya bu telefonun dışında bir yerde durmalı.',
+    confirmLabel: 'Evet, kaydettim',
+  },
+  recoveryCode: 'Kurtarma kodu',
+  showCode: { title: 'Kurtarma kodunu göster', subtitle: 'Tüm yedekleriniz bu kodla açılır' },
+  codeWarning: {
+    title: 'Yedeğiniz yalnızca bu kodla açılır',
+    message: 'Kâğıda yazın ya da şifre yöneticinize kaydedin. Kod bizde yok; kaybolursa yedeği kimse açamaz.',
+  },
+  saveCode: 'Başka uygulamaya kaydet',
+  codeSaved: 'Kodu sakladım',
+  codeCheck: {
+    message: 'Doğru sakladığınızdan emin olalım. Sakladığınız yere bakarak kodun sonunu yazın.',
+    label: 'Kodun son 6 karakteri',
+    mismatch: 'Eşleşmedi. Sakladığınız kodu kontrol edin.',
+    showAgain: 'Kodu yeniden göster',
+  },
+  restore: { title: 'Yedekten geri yükle', subtitle: 'Bu telefondaki verilerin yerine geçer' },
+  codeRequest: 'İlk yedeğinizi alırken sakladığınız kodu yazın.',
+  restoreConfirmation: (dateText: string, homeNames: string[], replacesData: boolean) => ({
+    title: `${dateText} tarihli yedek geri yüklensin mi?`,
+    message: `Yedekteki evler: ${homeNames.join(', ')}.${replacesData ? ' Bu telefondaki tüm veriler silinir, yerine yedektekiler gelir. Bu işlem geri alınamaz.' : ''}`,
+    confirmLabel: 'Geri yükle',
+    isDestructive: replacesData,
+  }),
+  restoring: 'Yedek geri yükleniyor',
+  restored: 'Yedek geri yüklendi',
+  prompt: { dismiss: 'Yedek hatırlatmasını kapat' },
+};

@@ -1,0 +1,46 @@
+import { formatNumber } from './format-number';
+
+const CONTENT_NOUNS = {
+  packageCount: 'paket',
+  stockEventCount: 'tüketim kaydı',
+  shoppingItemCount: 'liste maddesi',
+  expenseCount: 'harcama',
+};
+
+type HomeContents = Record<keyof typeof CONTENT_NOUNS, number>;
+
+function describeContents(contents: HomeContents): string {
+  const parts = (Object.keys(CONTENT_NOUNS) as (keyof HomeContents)[])
+    .filter((name) => contents[name] > 0)
+    .map((name) => `${formatNumber(contents[name])} ${CONTENT_NOUNS[name]}`);
+  return parts.length > 0 ? `Evle birlikte ${parts.join(', ')} silinir.` : 'Bu evde kayıt yok.';
+}
+
+export const homesStrings = {
+  title: 'Evler',
+  settingsRow: { title: 'Evler ve paylaşım', subtitle: 'Ev ekleyin, ailenizle paylaşın' },
+  switcher: (name: string) => `${name}: ev değiştir ya da paylaş`,
+  active: 'Şu an açık',
+  shared: 'Paylaşılıyor',
+  options: (name: string) => `${name}: seçenekler`,
+  name: 'Evin adı',
+  namePlaceholder: 'Yazlık',
+  create: 'Yeni ev',
+  rename: 'Adını değiştir',
+  renamed: 'Evin adı değişti',
+  delete: 'Evi sil',
+  deleteConfirmation: (name: string, contents: HomeContents) => ({
+    title: `${name} silinsin mi?`,
+    message: `${describeContents(contents)} Ev yalnızca bu telefondan silinir. Bu işlem geri alınamaz.`,
+    confirmLabel: 'Evi sil',
+    isDestructive: true,
+  }),
+  deleted: (name: string) => `${name} silindi`,
+  sharingSection: 'Ailenizle birlikte kullanın',
+  share: (name: string) => ({ title: 'Evi paylaş', subtitle: `${name} için davet gönderin, eşitleyin` }),
+  join: { title: 'Bir eve katıl', subtitle: 'Başka telefondaki evi buraya ekleyin' },
+  premiumNotice: {
+    title: 'Birden fazla ev ve paylaşım Premium’da',
+    message: 'Açık olan evi kullanmaya devam edebilirsiniz; hiçbir eviniz silinmez.',
+  },
+};

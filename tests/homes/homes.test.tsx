@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { findActiveHome, listHomes } from '../../src/storage/queries/homes';
+import { recordExpense } from '../support/expense-builders';
+import { expirePremium, grantPremium } from '../support/premium';
+import { stockProduct } from '../support/stock-builders';
+import { createTestApp, launchApp } from '../support/test-app';
+import { addTestHome } from '../support/test-database';
+import { pressWhenShown } from '../support/transfer-actions';
+import { pressButton, pressControl, typeText } from '../support/user-actions';
+
+let services, home;
+
+beforeEach(async () => {
+  ({ services, home } = await createTestApp());
+  await grantPremium(services);
+  stockProduct(home, { packageCount: 2 });
+});
+
+test('a new home becomes the active one', async () => {
+  await launchApp(services, '/homes');
+
+  await pressButton('Yeni ev');
+  await typeText('Evin adı', 'Yazlık');
+  await pressButton('Kaydet');
+
+  expect(screen.getByRole('radio', { name: /^Yazlık/ })).toBeChecked();
+});
+
+test('choosing a home shows its pantry', async () => {
+  addTestHome(home.connection, { name: 'Yazlık' });
+  await launchApp(services);
+
+  await pressButton(/^Yazlık: ev değiştir/);
+  await pressControl('radio', 'Ev');
+
+  expect(screen.getByRole('button', { name: /^Süt, 2 L/ })).toBeVisible();
+});
+
+test('a home is renamed', async () => {
+  await launchApp(services, '/homes');
+
+  await pressButton('Ev: seçenekler');
+  await pressWhenShown('Adını değiştir');
+  await typeText('Evin adı', 'Yuva');
+  await pressButton('Kaydet');
+
+  expect(screen.getByRole('radio', { name: /^Yuva/ })).toBeVisible();
+});
+
+test('the only home cannot be deleted', async () => {
+  await launchApp(services, '/homes');
+
+  await pressButton('Ev: seçenekler');
+
+  expect(screen.queryByRole('button', { name: 'Evi sil' })).toBeNull();
+});
+
+describe('after Premium has expired', () => {
+  beforeEach(async () => {
+    recordExpense(home);
+    addTestHome(home.connection, { name: 'Yazlık' });
+    await expirePremium(services);
+    await launchApp(services, '/homes');
+  });
+
+  test('the active home cannot be switched', async () => {
+    await pressControl('radio', 'Ev');
+
+    expect(findActiveHome(home.connection)?.name).toBe('Yazlık');
+  });
+
+  test('a home is deleted after a confirmation that counts what goes', async () => {
+    await pressButton('Ev: seçenekler');
+    await pressWhenShown('Evi sil');
+    expect(screen.getByText(/^Evle birlikte 2 paket, 1 harcama silinir/)).toBeVisible();
+    await pressWhenShown('Evi sil');
+
+    expect(listHomes(home.connection).map(({ name }) => name)).toEqual(['Yazlık']);
+  });
+});
