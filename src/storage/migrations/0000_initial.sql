@@ -1,3 +1,13 @@
+CREATE TABLE `backup_state` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`recovery_code` text,
+	`last_backup_on` text,
+	`prompt_dismissed_on` text
+);
+--> statement-breakpoint
 CREATE TABLE `device_state` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`latest_timestamp` text NOT NULL
@@ -168,6 +178,31 @@ CREATE TABLE `settings` (
 	`reminder_minute_of_day` integer
 );
 --> statement-breakpoint
+CREATE TABLE `home_products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`version_hash` integer NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `home_shares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`pairing_code` text NOT NULL,
+	`version_vector` text NOT NULL,
+	`last_sent_at_ms` integer,
+	`last_received_at_ms` integer,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `shopping_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
@@ -234,6 +269,7 @@ CREATE TABLE `packages` (
 	`is_deleted` integer NOT NULL,
 	`home_id` text NOT NULL,
 	`product_id` text NOT NULL,
+	`unit` text NOT NULL,
 	`initial_milli` integer NOT NULL,
 	`expiry` text,
 	`price_kurus` integer,

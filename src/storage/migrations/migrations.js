@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL checksum, which invalidates the Babel caches: 87942d830dc1
+// SQL checksum, which invalidates the Babel caches: 54fe0adef56e
