@@ -1,4 +1,5 @@
 import { createPhraseMatcher, type Language } from './create-phrase-matcher';
+import { joinSplitWords } from './join-split-words';
 import { matchUnknownWord } from './match-unknown-word';
 import type { Punctuation, Token } from './tokenize-ingredients';
 import { HOMOGRAPH_LANGUAGES } from './vocabulary/look-alikes';
@@ -81,8 +82,9 @@ function hasOtherMeaning(term: Term, termIndex: number, terms: readonly Term[]):
   return isForeignHomograph(term, termIndex, terms);
 }
 
-/** Groups `tokens` into the longest phrases of the vocabulary, from left to right. */
-export function matchTerms(tokens: readonly Token[]): Term[] {
+/** Groups `textTokens` into the longest phrases of the vocabulary, from left to right. */
+export function matchTerms(textTokens: readonly Token[]): Term[] {
+  const tokens = joinSplitWords(textTokens, matchPhrase);
   const terms: Term[] = [];
   let nextTokenIndex = 0;
   tokens.forEach((token, tokenIndex) => {

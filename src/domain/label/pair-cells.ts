@@ -9,6 +9,22 @@ const PARENT_ROW_NAMES: Partial<Record<RowName, RowName>> = { saturatedFat: 'fat
 const MILLIGRAM_ROW_NAMES: RowName[] = ['sodium', 'otherMilligrams'];
 const MAX_TOKENS_BETWEEN_NAMES = 20;
 
+/** In a row with more values than columns, `2 6` can be 2,6, so neither number is a value of its own. */
+function isPartOfSplitNumber(value: ValueToken, values: ValueToken[], column: Column): boolean {
+  if (values.length <= column.centerXs.length) return false;
+  return values.some((wholePart, index) => {
+    const fractionPart = values[index + 1];
+    if (!fractionPart || fractionPart.isLineStart || ![wholePart, fractionPart].includes(value)) return false;
+    const areAdjacent = wholePart.unit === null && fractionPart.index === wholePart.index + 1;
+    return areAdjacent && !(wholePart.digits + fractionPart.digits).includes('.');
+  });
+}
+
+function createCell(entry: Entry, column: Column): Cell {
+  const value = selectValue(entry.values, column);
+  return { entry, value: value && isPartOfSplitNumber(value, entry.values, column) ? null : value };
+}
+
 /** Pairs each name with the value beside it. A name that occurs twice counts first from `startIndex` on. */
 export function pairCellsByRow(entries: Entry[], startIndex: number, column: Column): Cell[] {
   const entriesWithValues = entries.filter(({ name, values }) => name !== 'energy' && values.length > 0);
@@ -18,7 +34,7 @@ export function pairCellsByRow(entries: Entry[], startIndex: number, column: Col
   ];
   return rankedEntries
     .filter((entry) => rankedEntries.find(({ name }) => name === entry.name) === entry)
-    .map((entry) => ({ entry, value: selectValue(entry.values, column) }));
+    .map((entry) => createCell(entry, column));
 }
 
 /** Returns the entries from the energy row to the first repeated name or long gap. */

@@ -209,3 +209,17 @@ test('reads the energy from a left-aligned cell that is wider than its column', 
   ].join('\n');
   expect(parseNutritionLabel(layOutLines(text)).kcal).toBe(455);
 });
+
+test.each([
+  ['Yağ l8,4 g', 18.4],
+  ['Yağ 1B,4 g', 18.4],
+  ['Yağ 2O g', 20],
+  ['Yağ (g) 1S,S', 15.5],
+  ['Yağ18,4 g', 18.4],
+  ['Yağ 18 ,4 g', 18.4],
+  ['Yağ 18 4 g', 18.4],
+  ['Yağ (g) 18 4', null],
+])('the damaged number in "%s" is read as %s, never in part', (row, expectedFat) => {
+  const lines = ['100 g için', 'Enerji 461 kcal', row].map((text) => ({ text }));
+  expect(parseNutritionLabel(lines).fat).toBe(expectedFat);
+});

@@ -3,6 +3,7 @@ import { listMatches } from '../ocr/list-matches';
 import { repairCharacters } from '../ocr/repair-text';
 import type { TextLine } from '../ocr/text-line';
 import { normalizeSearchText } from '../text/normalize-search-text';
+import { repairNumbers } from './repair-numbers';
 import { findRowName, type RowName } from './row-names';
 
 export type ValueUnit = 'g' | 'mg' | 'µg' | 'ml' | 'kj' | 'kcal';
@@ -65,12 +66,9 @@ function findUnit(text: string): ValueUnit | null {
   return UNIT_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
 }
 
-/** Repairs misread zeros, decimal marks and `(g)`, and replaces each percentage with as many spaces. */
+/** Repairs misread numbers and `(g)`, and replaces each percentage with as many spaces. */
 function cleanText(text: string): string {
-  return normalizeSearchText(repairCharacters(text))
-    .replace(/\bo(?=[.,]\d| ?g\b)|(?<=\d[.,])o/g, '0')
-    .replace(/(\d[.,]) (\d{1,2} ?(?:g\b|$))/g, '$1$2')
-    .replace(/(\d)[:;'·](\d{1,2} ?g\b)/g, '$1.$2')
+  return repairNumbers(normalizeSearchText(repairCharacters(text)))
     .replace(/(?<=[a-z])[li1][g9]\)/g, '(g)')
     .replace(PERCENTAGE, (percentage) => ' '.repeat(percentage.length));
 }

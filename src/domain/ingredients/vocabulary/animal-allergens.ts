@@ -14,7 +14,7 @@ export const ANIMAL_ALLERGENS: readonly VocabularyEntry[] = [
       milkfat, cream, creamer, yogurt, yoghurt, yoghourt, curd, ghee, casein, caseinate, lactalbumin,
       lactoglobulin, lactoferrin, colostrum, cheddar, mozzarella, parmesan, mascarpone, ricotta, gouda, edam,
       emmental, feta, halloumi, labneh, paneer, quark, white chocolate, custard, kashar, kashkaval, brie,
-      camembert, gorgonzola, pecorino, parmigiano, skyr, toffee`,
+      camembert, gorgonzola, pecorino, parmigiano, padano, gruyere, provolone, burrata, stilton, skyr, toffee`,
     other: `lait, laitier, laitière, lactosérum, beurre, crème fraîche, fromage, yaourt, leche, queso,
       mantequilla, latte, burro, formaggio, panna, leite, lapte, rahm, kaas, boter, süd, حليب, الحليب, لبن,
       اللبن`,
@@ -32,7 +32,11 @@ export const ANIMAL_ALLERGENS: readonly VocabularyEntry[] = [
     fuzzyWords: 'laktoz, lactose',
   },
   { possibleSubstances: ['milk', 'lactose'], tr: 'kakaolu|aromalı krema, kakao|çikolata kreması' },
-  { usualSubstances: ['gluten', 'milk', 'lactose'], tr: 'tarhana, künefe', en: 'cheesecake' },
+  {
+    usualSubstances: ['gluten', 'milk', 'lactose'],
+    tr: 'tarhana, künefe, beşamel, tiramisu, trileçe',
+    en: 'cheesecake, bechamel',
+  },
   {
     substances: ['eggs'],
     tr: `yumurta, tavuk|bıldırcın|ördek|kaz|hindi yumurtası, albümin, ovalbümin, lizozim, e1105, mayonez,
@@ -54,7 +58,7 @@ export const ANIMAL_ALLERGENS: readonly VocabularyEntry[] = [
       sprat, pilchard, halibut, plaice, swordfish, catfish, whitefish, pangasius, carp, caviar, roe, tobiko,
       masago, capelin, isinglass, worcestershire`,
     other: 'poisson, thon, saumon, anchois, pescado, atún, pesce, tonno, lachs, fisch, рыба, سمك',
-    fragments: 'balığı, fish, thunfisch, sardelle',
+    fragments: 'balığı, hamsi, ançüez, fish, thunfisch, sardelle',
   },
   {
     substances: ['crustaceans'],
@@ -74,7 +78,7 @@ export const ANIMAL_ALLERGENS: readonly VocabularyEntry[] = [
     en: `mollusc, mollusk, mussel, oyster, squid, calamari, octopus, cuttlefish, clam, scallop, snail,
       cockle, whelk, abalone, mytilus`,
     other: 'mollusque, molusco, molluschi, huître',
-    fragments: 'yumuşakça, weichtier, weekdier, tintenfisch',
+    fragments: 'yumuşakça, midye, kalamar, weichtier, weekdier, tintenfisch',
   },
   {
     substances: ['crustaceans', 'molluscs'],
