@@ -33,5 +33,5 @@ test('an HTML error page from the server leads to manual entry and a queued look
   await pressButton(page, 'Kilere ekle');
 
   await expect(page.getByRole('button', { name: /^Tarhana, 1 adet/ })).toBeVisible();
-  await expect(page.getByText('1 barkod bağlantı gelince aranacak')).toBeVisible();
+  await expect(page.getByText('1 barkod ilk fırsatta aranacak')).toBeVisible();
 });

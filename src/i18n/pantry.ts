@@ -32,7 +32,7 @@ export const pantryStrings = {
   consume: (name: string) => `${name}: tüket`,
   finished: 'Bitti',
   restock: (name: string) => `${name}: paket ekle`,
-  pendingLookups: (lookupCount: number) => `${lookupCount} barkod bağlantı gelince aranacak`,
+  pendingLookups: (lookupCount: number) => `${lookupCount} barkod ilk fırsatta aranacak`,
   emptyStates: {
     all: { title: 'Kileriniz boş', message: 'Başlamak için bir ürün tarayın.' },
     expiring: {

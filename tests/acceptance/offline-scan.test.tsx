@@ -19,7 +19,7 @@ test('an offline scan offers manual entry and queues the lookup', async () => {
   await stockUnknownBarcodeOffline();
 
   expect(screen.getByRole('button', { name: /^Köy sütü, 1 adet/ })).toBeVisible();
-  expect(screen.getByText('1 barkod bağlantı gelince aranacak')).toBeVisible();
+  expect(screen.getByText('1 barkod ilk fırsatta aranacak')).toBeVisible();
 });
 
 test('the queued lookup survives a restart and keeps the typed name and the unit', async () => {
@@ -30,5 +30,5 @@ test('the queued lookup survives a restart and keeps the typed name and the unit
   await advanceTime(7000);
 
   expect(screen.getByRole('button', { name: 'Köy sütü, 1 adet, öğreniyor, Nutri-Score B' })).toBeVisible();
-  expect(screen.queryByText(/bağlantı gelince aranacak/)).toBeNull();
+  expect(screen.queryByText(/ilk fırsatta aranacak/)).toBeNull();
 });

@@ -1,18 +1,35 @@
 import { screen } from '@testing-library/react-native';
 import { queueLookup } from '../../src/commands/lookup-queue';
+import { reserveProductRead } from '../../src/features/lookup';
+import type { ProductLookupResult } from '../../src/services/product-database';
+import type { Services } from '../../src/services/services';
 import { listPendingLookups } from '../../src/storage/queries/pending-lookups';
-import { buildProductRecord, stockProduct } from '../support/stock-builders';
+import { pendingLookups } from '../../src/storage/schema/pending-lookups';
+import { eraseAllData } from '../support/settings-actions';
+import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
-import { advanceTime, pressButton, scanBarcode, typeText } from '../support/user-actions';
+import { advanceTime, pressButton, pressControl, scanBarcode, typeText } from '../support/user-actions';
 
 const MILK = buildProductRecord();
 
-test('an unknown barcode is saved with a name alone', async () => {
+/** Keeps the next lookup in flight. The returned function ends it. */
+function holdLookup({ productDatabase }: Services) {
+  let resolveLookup: (result: ProductLookupResult) => void;
+  jest
+    .spyOn(productDatabase, 'lookUpProduct')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveLookup = resolve)));
+  return async (result: ProductLookupResult) => {
+    resolveLookup(result);
+    await advanceTime(100);
+  };
+}
+
+test('an unknown barcode is saved with a name alone, which is capitalized', async () => {
   const { services } = await createTestApp();
   await launchApp(services);
 
   await scanBarcode(services, MILK.barcode);
-  await typeText('Ürün adı', 'Tarhana');
+  await typeText('Ürün adı', 'tarhana');
   await pressButton('Kilere ekle');
 
   expect(screen.getByRole('button', { name: /^Tarhana, 1 adet/ })).toBeVisible();
@@ -111,4 +128,56 @@ test('the queue makes no request while offline', async () => {
   await advanceTime(30_000);
 
   expect(services.productDatabase.requestedBarcodes).toEqual([]);
+});
+
+test('a skipped lookup that ends without a product leaves the queue', async () => {
+  const { services, home } = await createTestApp();
+  const finishLookup = holdLookup(services);
+  await launchApp(services);
+  await scanBarcode(services, MILK.barcode);
+  await pressButton('Beklemeden elle gir');
+
+  await finishLookup({ status: 'notFound' });
+
+  expect(listPendingLookups(home.connection)).toEqual([]);
+});
+
+test("a scan over the app's own read limit is queued without a failed attempt", async () => {
+  const { services, home } = await createTestApp();
+  await launchApp(services);
+  for (let readCount = 0; readCount < 15; readCount += 1) reserveProductRead(services);
+
+  await scanBarcode(services, MILK.barcode);
+
+  expect(listRows(home, pendingLookups)).toMatchObject([{ failedAttemptCount: 0 }]);
+});
+
+test('an exception in a lookup is logged', async () => {
+  const { services } = await createTestApp();
+  const error = new TypeError('Unexpected record');
+  jest.spyOn(services.productDatabase, 'lookUpProduct').mockRejectedValueOnce(error);
+  const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await launchApp(services);
+
+  await scanBarcode(services, MILK.barcode);
+
+  expect(logError).toHaveBeenCalledWith('lookUpProduct failed', error);
+});
+
+test('a lookup that ends after all data is erased writes nothing', async () => {
+  const { services } = await createTestApp();
+  const finishLookup = holdLookup(services);
+  await launchApp(services);
+  await scanBarcode(services, MILK.barcode);
+  await pressButton('Beklemeden elle gir');
+  await typeText('Ürün adı', 'Kefir');
+  await pressButton('Kilere ekle');
+  await pressControl('tab', 'Ayarlar');
+  await eraseAllData();
+  const logError = jest.spyOn(console, 'error').mockClear();
+
+  await finishLookup({ status: 'found', record: MILK });
+
+  expect(logError).not.toHaveBeenCalled();
+  expect(services.keyValueStore.listKeys().join()).not.toContain(MILK.barcode);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { reserveProductRead } from '../../src/features/lookup';
+import { eraseAllData } from '../support/settings-actions';
 import { stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp, restartApp } from '../support/test-app';
 import {
@@ -111,4 +112,23 @@ test('a deleted contribution is not sent', async () => {
   await advanceTime(12_000);
 
   expect(services.productDatabase.requestedContributions).toEqual([]);
+});
+
+test('a contribution that ends after all data is erased writes nothing', async () => {
+  const services = await createAppWithContribution();
+  const contributeProduct = jest
+    .spyOn(services.productDatabase, 'contributeProduct')
+    .mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(() => resolve({ status: 'accepted' }), 15_000)),
+    );
+  await launchApp(services);
+  await advanceTime(11_000);
+  await pressControl('tab', 'Ayarlar');
+  await eraseAllData();
+  const logError = jest.spyOn(console, 'error');
+
+  await advanceTime(15_000);
+
+  expect(contributeProduct).toHaveBeenCalledTimes(1);
+  expect(logError).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { type AttemptOutcome, recordContributionAttempt } from '../../commands/contribution-queue';
 import { getRemainingDelayMs } from '../../domain/lookup/retry-schedule';
 import type { ProductContribution } from '../../domain/open-food-facts/create-write-fields';
@@ -27,6 +27,14 @@ export function useContributionQueue(): void {
   const nextEntry = useStorageQuery(pendingContributionsQuery).find(
     (entry) => entry.nextAttemptAtMs !== null,
   );
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     if (!nextEntry?.nextAttemptAtMs || !isOnline) return;
@@ -34,7 +42,8 @@ export function useContributionQueue(): void {
 
     async function attemptContribution() {
       const outcome = await sendContribution(services, contribution);
-      executeCommand(recordContributionAttempt, { contribution, outcome });
+      // Erasing or restoring the data unmounts this hook and closes its database connection.
+      if (isMounted.current) executeCommand(recordContributionAttempt, { contribution, outcome });
     }
 
     const delayMs = getRemainingDelayMs(nextAttemptAtMs, services.clock.getCurrentTime().getTime());

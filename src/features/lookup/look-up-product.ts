@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { CancelledError, type QueryClient } from '@tanstack/react-query';
 import type { ProductRecord } from '../../domain/product/product-record';
 import type { ProductLookupResult } from '../../services/product-database';
 import type { Services } from '../../services/services';
@@ -6,17 +6,25 @@ import { queryKeys } from '../data-access';
 import { createLookupPersister } from './lookup-persister';
 import { reserveProductRead } from './reserve-product-read';
 
+export type LookupOutcome =
+  | ProductLookupResult
+  /** The service is not at fault: the device was offline or at the app's own read limit. */
+  | { status: 'postponed' }
+  /** `cancelLookups` ended the lookup, and the database connection may be closed. */
+  | { status: 'cancelled' };
+
 /** Carries a result other than `found` out of the query function, because the cache stores whatever that returns. */
 class UncachedLookupError extends Error {
-  constructor(readonly result: ProductLookupResult) {
+  constructor(readonly result: LookupOutcome) {
     super(`The lookup ended with status "${result.status}"`);
   }
 }
 
-async function requestProduct(services: Services, barcode: string): Promise<ProductLookupResult> {
-  if (!services.networkMonitor.isOnline()) return { status: 'unavailable', reason: 'network' };
-  if (!reserveProductRead(services)) return { status: 'unavailable', reason: 'rateLimited' };
-  return services.productDatabase.lookUpProduct(barcode);
+async function requestProduct(services: Services, barcode: string): Promise<LookupOutcome> {
+  const { networkMonitor, productDatabase } = services;
+  if (!networkMonitor.isOnline() || !reserveProductRead(services)) return { status: 'postponed' };
+  const result = await productDatabase.lookUpProduct(barcode);
+  return result.status === 'unavailable' && !networkMonitor.isOnline() ? { status: 'postponed' } : result;
 }
 
 /** Reads the lookup cache, then the product database within its rate limit. It never rejects. */
@@ -24,12 +32,14 @@ export async function lookUpProduct(
   services: Services,
   queryClient: QueryClient,
   barcode: string,
-): Promise<ProductLookupResult> {
+): Promise<LookupOutcome> {
   try {
     const record = await queryClient.query<ProductRecord>({
       queryKey: queryKeys.productLookup(barcode),
-      queryFn: async () => {
+      queryFn: async ({ signal }) => {
         const result = await requestProduct(services, barcode);
+        // The persister would store the record of a cancelled query too.
+        if (signal.aborted) throw new CancelledError();
         if (result.status !== 'found') throw new UncachedLookupError(result);
         return result.record;
       },
@@ -37,8 +47,14 @@ export async function lookUpProduct(
     });
     return { status: 'found', record };
   } catch (error) {
-    return error instanceof UncachedLookupError
-      ? error.result
-      : { status: 'unavailable', reason: 'serverError' };
+    if (error instanceof UncachedLookupError) return error.result;
+    if (error instanceof CancelledError) return { status: 'cancelled' };
+    console.error('lookUpProduct failed', error);
+    return { status: 'unavailable', reason: 'serverError' };
   }
+}
+
+export function cancelLookups(queryClient: QueryClient): void {
+  const keyWithoutBarcode = queryKeys.productLookup('').slice(0, -1);
+  void queryClient.cancelQueries({ queryKey: keyWithoutBarcode }, { revert: false });
 }

@@ -1,17 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ensureProduct } from '../../commands/ensure-product';
 import { queueLookup } from '../../commands/lookup-queue';
-import { saveProductRecord } from '../../commands/save-product-record';
 import { getBarcodeProductId, type Product } from '../../domain/product/product';
 import { useServices } from '../../services/services-context';
 import { productQuery } from '../../storage/queries/products';
 import { useExecuteCommand, useStorageQuery } from '../data-access';
 import { useConflictAlert } from '../diet';
-import { lookUpProduct } from './look-up-product';
 import { MAX_RECORD_AGE_MS } from './lookup-persister';
+import { type AttemptStatus, useAttemptLookup } from './use-attempt-lookup';
 
-type LookupStatus = 'searching' | 'found' | 'notFound' | 'queued' | 'responseTooLarge';
+type LookupStatus = 'searching' | Exclude<AttemptStatus, 'cancelled'>;
 
 function isRecordCurrent(product: Product | null, now: Date): boolean {
   const fetchedAtMs = product?.fetchedAtMs ?? null;
@@ -24,25 +22,20 @@ function isRecordCurrent(product: Product | null, now: Date): boolean {
  */
 export function useBarcodeLookup(barcode: string) {
   const services = useServices();
-  const queryClient = useQueryClient();
+  const attemptLookup = useAttemptLookup();
   const executeCommand = useExecuteCommand();
   const product = useStorageQuery(productQuery, getBarcodeProductId(barcode));
   const [isCurrent] = useState(() => isRecordCurrent(product, services.clock.getCurrentTime()));
   const [status, setStatus] = useState<LookupStatus>(isCurrent ? 'found' : 'searching');
 
-  function deferLookup({ hasFailed }: { hasFailed: boolean }): LookupStatus {
-    executeCommand(queueLookup, { barcode, hasFailed });
-    return 'queued';
+  function skipLookup(): void {
+    executeCommand(queueLookup, { barcode, hasFailed: false });
+    setStatus('queued');
   }
 
-  const runLookup = useEffectEvent(async (): Promise<LookupStatus> => {
+  const runLookup = useEffectEvent(() => {
     executeCommand(ensureProduct, { kind: 'barcode', barcode });
-    const result = await lookUpProduct(services, queryClient, barcode);
-    // Time offline does not lengthen the backoff.
-    if (result.status === 'unavailable')
-      return deferLookup({ hasFailed: services.networkMonitor.isOnline() });
-    if (result.status === 'found') executeCommand(saveProductRecord, result.record);
-    return result.status;
+    return attemptLookup(barcode);
   });
 
   const alertConflicts = useEffectEvent(useConflictAlert());
@@ -51,6 +44,7 @@ export function useBarcodeLookup(barcode: string) {
     if (isCurrent) return;
     let isMounted = true;
     void runLookup().then((finalStatus) => {
+      if (finalStatus === 'cancelled') return;
       if (isMounted) setStatus(finalStatus);
       // The screen that would show the record's conflicts has closed.
       else if (finalStatus === 'found') alertConflicts(getBarcodeProductId(barcode));
@@ -60,9 +54,5 @@ export function useBarcodeLookup(barcode: string) {
     };
   }, [barcode, isCurrent]);
 
-  return {
-    status: product?.hasName ? 'found' : status,
-    product,
-    skipLookup: () => setStatus(deferLookup({ hasFailed: false })),
-  };
+  return { status: product?.hasName ? 'found' : status, product, skipLookup };
 }

@@ -1,24 +1,31 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { completeLookup, queueLookup } from '../../commands/lookup-queue';
 import { getRemainingDelayMs } from '../../domain/lookup/retry-schedule';
 import { getBarcodeProductId } from '../../domain/product/product';
 import { useServices } from '../../services/services-context';
 import { pendingLookupsQuery } from '../../storage/queries/pending-lookups';
-import { useExecuteCommand, useIsOnline, useStorageQuery } from '../data-access';
+import { useIsOnline, useStorageQuery } from '../data-access';
 import { useConflictAlert } from '../diet';
-import { lookUpProduct } from './look-up-product';
+import { cancelLookups } from './look-up-product';
 import { createLookupPersister } from './lookup-persister';
 import { MIN_QUEUE_INTERVAL_MS } from './reserve-product-read';
+import { useAttemptLookup } from './use-attempt-lookup';
 
 /** Works through the queued lookups, one at a time, while the device is online. */
 export function useLookupQueue(): void {
   const services = useServices();
   const queryClient = useQueryClient();
-  const executeCommand = useExecuteCommand();
+  const attemptLookup = useAttemptLookup();
   const isOnline = useIsOnline();
   const [nextLookup] = useStorageQuery(pendingLookupsQuery);
   const alertConflicts = useEffectEvent(useConflictAlert());
+
+  const runLookup = useEffectEvent(async (barcode: string) => {
+    if ((await attemptLookup(barcode)) === 'found') alertConflicts(getBarcodeProductId(barcode));
+  });
+
+  // A lookup outlives its sheet, but not this hook, which unmounts before the database connection closes.
+  useEffect(() => () => cancelLookups(queryClient), [queryClient]);
 
   useEffect(() => {
     void createLookupPersister(services.keyValueStore).persisterGc();
@@ -27,17 +34,8 @@ export function useLookupQueue(): void {
   useEffect(() => {
     if (!nextLookup || !isOnline) return;
     const { barcode, nextAttemptAtMs } = nextLookup;
-
-    async function attemptLookup() {
-      const result = await lookUpProduct(services, queryClient, barcode);
-      if (result.status === 'unavailable') executeCommand(queueLookup, { barcode, hasFailed: true });
-      else
-        executeCommand(completeLookup, { barcode, record: result.status === 'found' ? result.record : null });
-      if (result.status === 'found') alertConflicts(getBarcodeProductId(barcode));
-    }
-
     const delayMs = getRemainingDelayMs(nextAttemptAtMs, services.clock.getCurrentTime().getTime());
-    const timer = setTimeout(attemptLookup, Math.max(delayMs, MIN_QUEUE_INTERVAL_MS));
+    const timer = setTimeout(() => runLookup(barcode), Math.max(delayMs, MIN_QUEUE_INTERVAL_MS));
     return () => clearTimeout(timer);
-  }, [executeCommand, isOnline, nextLookup, queryClient, services]);
+  }, [isOnline, nextLookup, services]);
 }
