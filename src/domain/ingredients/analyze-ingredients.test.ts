@@ -152,12 +152,14 @@ describe('diets', () => {
 });
 
 describe('verification', () => {
-  test.each(['Su', 'İçindekiler: Domates, tuz, asitlik düzenleyici (E330).', 'Water, sugar, lemon juice'])(
-    'verifies "%s"',
-    (text) => {
-      expect(analyzeIngredients(text).isVerified).toBe(true);
-    },
-  );
+  test.each([
+    'Su',
+    'İçindekiler: Domates, tuz, asitlik düzenleyici (E330).',
+    'Water, sugar, lemon juice',
+    'Pirinç, çikolata (şeker, kakao)',
+  ])('verifies "%s"', (text) => {
+    expect(analyzeIngredients(text).isVerified).toBe(true);
+  });
 
   test.each([
     ['a missing text', null],
@@ -173,6 +175,10 @@ describe('verification', () => {
     ['a list with a lost letter', 'Su, şeker, st tozu'],
     ['a list cut off by an ellipsis', 'Su, şeker, tuz...'],
     ['a list cut off inside a bracket', 'Su, şeker, çikolata (kakao, şeker'],
+    ['a list cut off after a comma', 'Su, şeker, tuz,'],
+    ['a list cut off after a conjunction', 'Su, şeker, tuz ve'],
+    ['a list whose traces are not named', 'Su, şeker. Eser miktarda alerjen içerebilir.'],
+    ['a compound ingredient without its own list', 'Şeker, margarin, tuz'],
     ['a text at the length limit', 'tuz, '.repeat(MAX_INGREDIENTS_LENGTH / 5)],
   ])('does not verify %s', (_title, text) => {
     expect(analyzeIngredients(text).isVerified).toBe(false);

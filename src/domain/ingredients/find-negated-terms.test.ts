@@ -3,6 +3,7 @@ import { analyzeIngredients } from './analyze-ingredients';
 test.each([
   'Glüten içermez.',
   'Glutensizdir.',
+  'Gluten içermez, çocuklar için uygun değildir.',
   'Yumurtasız ve sütsüz.',
   'Gluten ve koruyucu içermez.',
   'Gluten, koruyucu ve renklendirici içermez.',
@@ -38,6 +39,9 @@ test.each([
   ['%100 fındık katkısız', 'nuts'],
   ['Glutensiz değildir', 'gluten'],
   ['Not nut free', 'nuts'],
+  ['Glutensiz olduğu garanti edilemez', 'gluten'],
+  ['Not suitable for a gluten free diet', 'gluten'],
+  ['We cannot guarantee that this product is free from nuts', 'nuts'],
   ['Free from gluten and additives, milk, sugar', 'milk'],
   ['Free range eggs', 'eggs'],
   ['Fat free milk', 'milk'],

@@ -10,6 +10,14 @@ const DISCLAIMER_ROLES = new Set<Term['role']>([
   'ingredientsHeading',
 ]);
 const MAX_DISCLAIMER_TERM_COUNT = 20;
+const CLAUSE_BOUNDARIES = new Set<Term['role']>([
+  'sentenceEnd',
+  'comma',
+  'colon',
+  'openBracket',
+  'closeBracket',
+]);
+const MAX_DENIAL_DISTANCE = 8;
 
 /**
  * Returns the names that a phrase such as "içermez" negates, reading from it in the direction of `step`.
@@ -70,12 +78,21 @@ function listDisclaimedNames(terms: readonly Term[], markerIndex: number, step: 
   return names;
 }
 
+/** Returns whether the clause takes its negation back: "glutensiz olduğu garanti edilemez", "not nut free". */
+function isDenied(terms: readonly Term[], markerIndex: number, step: 1 | -1): boolean {
+  for (let distance = 1; distance <= MAX_DENIAL_DISTANCE; distance += 1) {
+    const role = terms[markerIndex + step * distance]?.role ?? 'sentenceEnd';
+    if (role === 'denial') return true;
+    if (CLAUSE_BOUNDARIES.has(role)) break;
+  }
+  return false;
+}
+
 function listNegatedTerms(terms: readonly Term[], markerIndex: number, firstCommaIndex: number): Term[] {
   switch (terms[markerIndex]?.role) {
     case 'negationBeforeWord':
       return terms.slice(markerIndex + 1, markerIndex + 2);
     case 'negationAfterWord':
-      if (terms[markerIndex - 2]?.role === 'denial' || terms[markerIndex + 1]?.role === 'denial') return [];
       return terms.slice(Math.max(0, markerIndex - 1), markerIndex);
     case 'negationBeforeList':
       return [
@@ -97,5 +114,11 @@ function listNegatedTerms(terms: readonly Term[], markerIndex: number, firstComm
 /** Returns the terms that the text declares absent. Other mentions of the same substance are unaffected. */
 export function findNegatedTerms(terms: readonly Term[]): Set<Term> {
   const firstCommaIndex = terms.findIndex(({ role }) => role === 'comma');
-  return new Set(terms.flatMap((_term, index) => listNegatedTerms(terms, index, firstCommaIndex)));
+  return new Set(
+    terms.flatMap((_term, index) => {
+      const negatedTerms = listNegatedTerms(terms, index, firstCommaIndex);
+      const isVoid = negatedTerms.length > 0 && (isDenied(terms, index, -1) || isDenied(terms, index, 1));
+      return isVoid ? [] : negatedTerms;
+    }),
+  );
 }

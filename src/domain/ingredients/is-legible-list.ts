@@ -14,13 +14,43 @@ const ITEM_SEPARATORS = new Set<Term['role']>([
   'sentenceEnd',
 ]);
 
+/** A text that ends in one of these has lost its end. */
+const NON_FINAL_ROLES = new Set<Term['role'] | undefined>(['comma', 'colon', 'conjunction']);
+
+/** Folded names of foods with a recipe of their own, whose allergens only a nested list shows. */
+const COMPOUND_FOOD =
+  /^(?:cikolata|kuvertur|kokolin|margarine?|cerez|kek|biskuvi|gofret|kurabiye|baklava|eriste|kofte|chocolate|cake|biscuits?|cookies?|wafers?)$/;
+const ITEM_END_ROLES = new Set<Term['role'] | undefined>(['comma', 'sentenceEnd', undefined]);
+
 function isFood({ role }: Term): boolean {
   return role === 'ingredient' || role === 'plainFood';
 }
 
 function isTruncated(text: string, terms: readonly Term[]): boolean {
   const lastBracket = terms.filter(({ role }) => role === 'openBracket' || role === 'closeBracket').at(-1);
-  return lastBracket?.role === 'openBracket' || text.includes('...') || text.includes('…');
+  return (
+    lastBracket?.role === 'openBracket' ||
+    NON_FINAL_ROLES.has(terms.at(-1)?.role) ||
+    text.includes('...') ||
+    text.includes('…')
+  );
+}
+
+/** Returns whether a statement such as "eser miktarda alerjen içerebilir" leaves its allergens unnamed. */
+function hasUnnamedTraces(terms: readonly Term[], isInStatement: (term: Term) => boolean): boolean {
+  return (
+    terms.some(({ role }) => role === 'traceBeforeList') &&
+    !terms.some((term) => term.role === 'ingredient' && isInStatement(term))
+  );
+}
+
+/** Whatever precedes the heading is the product's name, not an ingredient. */
+function hasUnlistedCompound(terms: readonly Term[]): boolean {
+  const headingIndex = terms.findIndex(({ role }) => role === 'ingredientsHeading');
+  return terms.some(
+    ({ text }, index) =>
+      index > headingIndex && ITEM_END_ROLES.has(terms[index + 1]?.role) && COMPOUND_FOOD.test(text),
+  );
 }
 
 function isCoveredLanguage(terms: readonly Term[]): boolean {
@@ -69,6 +99,8 @@ export function isLegibleList(
     !isTruncated(text, terms) &&
     isCoveredLanguage(terms) &&
     !hasUnknownItem(terms) &&
+    !hasUnlistedCompound(terms) &&
+    !hasUnnamedTraces(terms, isInStatement) &&
     namesIngredient(terms, isInStatement)
   );
 }
