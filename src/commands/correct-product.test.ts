@@ -1,8 +1,10 @@
 import { buildProductRecord, stockProduct } from '../../tests/support/stock-builders';
 import { createTestHome } from '../../tests/support/test-database';
+import { evaluateDiet } from '../domain/diet/evaluate-diet';
 import { UNKNOWN_NUTRIENTS } from '../domain/product/nutrients';
 import { listPantry } from '../storage/queries/pantry';
 import { getProduct } from '../storage/queries/products';
+import { undoChanges } from '../storage/undo-changes';
 import { correctProduct } from './correct-product';
 import { saveProductRecord } from './save-product-record';
 
@@ -187,5 +189,40 @@ describe('renaming a catalogue product', () => {
   test('the new name then stocks the same product', () => {
     applyCorrection({ name: 'Köy sütü' });
     expect(stockProduct(home, { name: 'köy sütü' }).productId).toBe(productId);
+  });
+});
+
+test.each([
+  [{ ingredientsText: 'Şeker, jelatin' }, { ingredientsText: 'Şeker' }, 'jelatin'],
+  [{ name: 'Tavuklu çorba', ingredientsText: 'Tuz' }, { name: 'Çorba' }, 'Tavuklu'],
+])('the evidence of %j remains possible after the correction %j', (recordValues, correction, words) => {
+  home.run(saveProductRecord, { ...record, ...recordValues });
+  applyCorrection(correction);
+  expect(evaluateDiet(getProduct(home.connection, productId), 'vegetarian')).toMatchObject({
+    status: 'mayContain',
+    reason: { kind: 'replacedText', words },
+  });
+});
+
+test('undoing a correction after a refresh gives the grade of the refreshed record', () => {
+  const per100 = {
+    kcal: 61,
+    protein: 3.1,
+    carbs: 4.7,
+    sugar: 4.7,
+    fat: 3.3,
+    saturatedFat: 2.1,
+    fiber: 0,
+    salt: 0.1,
+  };
+  home.run(saveProductRecord, { ...record, nutriScore: null, per100 });
+  const { changes } = applyCorrection({ per100: { salt: 3 } });
+  home.run(saveProductRecord, { ...record, nutriScore: 'B', per100 });
+
+  home.run(undoChanges, changes);
+
+  expect(getProduct(home.connection, productId)).toMatchObject({
+    nutriScore: 'B',
+    isNutriScoreCalculated: false,
   });
 });

@@ -51,6 +51,8 @@ export function formatDietReason(reason: DietReason): string {
       return `İçindekiler: ${reason.words}`;
     case 'name':
       return `Ürünün adında “${reason.words}” geçiyor`;
+    case 'replacedText':
+      return `Değiştirdiğiniz ürün kaydında “${reason.words}” geçiyor`;
     case 'declared': {
       const allergen = ALLERGENS.find((candidate) => candidate === reason.substance);
       return allergen ? `Alerjen bilgisi: ${allergenNames[allergen]}` : 'Alerjen bilgisine göre';

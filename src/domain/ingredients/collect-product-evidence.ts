@@ -1,4 +1,4 @@
-import type { Allergen } from '../product/allergen';
+import { type Allergen, ALLERGENS } from '../product/allergen';
 import { isFoodCategory } from '../product/category';
 import type { ProductRecord } from '../product/product-record';
 import { analyzeIngredients } from './analyze-ingredients';
@@ -8,13 +8,15 @@ import type { Presence, Substance } from './substance';
 export type ProductWithIngredients = Pick<
   ProductRecord,
   'name' | 'category' | 'allergens' | 'traces' | 'ingredientsText'
->;
+> & { replacedTexts?: readonly string[] };
+
+type TextKind = 'ingredient' | 'name' | 'replacedText';
 
 /** `words` are spelled as in the ingredient list or the name. `declared` is the product's own allergen or trace list. */
-export type EvidenceCause = { kind: 'ingredient' | 'name'; words: string } | { kind: 'declared' };
+export type EvidenceCause = { kind: TextKind; words: string } | { kind: 'declared' };
 
 export type ProductEvidence = {
-  /** From the ingredient list, then from the declarations, then from the name. */
+  /** From the ingredient list, then from the declarations, the name and the replaced texts. */
   findings: { substance: Substance; presence: Presence; cause: EvidenceCause }[];
   /** `unreadable` is another language, a damaged text, or a text that is no ingredient list. */
   ingredientsStatus: 'verified' | 'missing' | 'unreadable';
@@ -30,9 +32,21 @@ function listDeclaredFindings(
 
 function listTextFindings(
   findings: readonly IngredientFinding[],
-  kind: 'ingredient' | 'name',
+  kind: TextKind,
 ): ProductEvidence['findings'] {
   return findings.map(({ words, ...finding }) => ({ ...finding, cause: { kind, words } }));
+}
+
+/** A replaced text passes these on as declared allergens, which the user can dismiss. */
+const DECLARABLE_SUBSTANCES: readonly Substance[] = [...ALLERGENS, 'lactose'];
+
+/** The user's text can be a correction or only an excerpt, so what the record's text had remains possible. */
+function listReplacedFindings(replacedTexts: readonly string[] = []): ProductEvidence['findings'] {
+  const findings = replacedTexts
+    .flatMap((text) => analyzeIngredients(text).findings)
+    .filter(({ substance }) => !DECLARABLE_SUBSTANCES.includes(substance))
+    .map((finding): IngredientFinding => ({ ...finding, presence: 'mayContain' }));
+  return listTextFindings(findings, 'replacedText');
 }
 
 /** Gathers what a product's ingredient list, declarations and name say. No source removes another's finding. */
@@ -49,7 +63,9 @@ export function collectProductEvidence(product: ProductWithIngredients): Product
       ...listTextFindings(textAnalysis.findings, 'ingredient'),
       ...listDeclaredFindings(product.allergens, 'contains'),
       ...listDeclaredFindings(product.traces, 'mayContain'),
-      ...(isFoodCategory(product.category ?? 'other') ? listTextFindings(nameFindings, 'name') : []),
+      ...(isFoodCategory(product.category ?? 'other')
+        ? [...listTextFindings(nameFindings, 'name'), ...listReplacedFindings(product.replacedTexts)]
+        : []),
     ],
     ingredientsStatus: textAnalysis.isVerified ? 'verified' : unverifiedStatus,
     hasLactoseFreeClaim: textAnalysis.hasLactoseFreeClaim || nameAnalysis.hasLactoseFreeClaim,

@@ -81,3 +81,23 @@ test.each([
 ])('a product tagged %s is %s', (tag, status) => {
   expect(estimateNutriScore({ ...product, categoryTags: [tag] })).toEqual({ status });
 });
+
+test.each([
+  [true, { status: 'calculated', grade: 'A' }],
+  [false, { status: 'missingNutrients', nutrients: ['saturatedFat', 'salt'] }],
+])(
+  'a tomato without salt and saturated fat, with hasTypicalNutrients %s, gives %j',
+  (hasTypicalNutrients, expected) => {
+    const per100 = { ...UNKNOWN_NUTRIENTS, kcal: 18, protein: 0.9, carbs: 2.7, sugar: 2.6, fat: 0.2 };
+    const tomato = { ...product, name: 'Domates', category: 'produce', per100, hasTypicalNutrients };
+    expect(estimateNutriScore(tomato)).toEqual(expected);
+  },
+);
+
+test('saturated fat is needed when it can change the grade', () => {
+  const per100 = { ...zeroNutrients, kcal: 90, fat: 10, saturatedFat: null };
+  expect(estimateNutriScore({ ...product, per100 })).toEqual({
+    status: 'missingNutrients',
+    nutrients: ['saturatedFat'],
+  });
+});

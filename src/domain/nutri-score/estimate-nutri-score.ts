@@ -8,7 +8,8 @@ import { calculateNutriScore, type NutriScoreKind } from './calculate-nutri-scor
 import { type ClassifiableProduct, classifyForNutriScore } from './classify-for-nutri-score';
 import { estimateProducePercent } from './estimate-produce-percent';
 
-type ScorableProduct = ClassifiableProduct & Pick<ProductRecord, 'ingredientsText'>;
+type ScorableProduct = ClassifiableProduct &
+  Pick<ProductRecord, 'ingredientsText'> & { hasTypicalNutrients?: boolean };
 
 export type NutriScoreEstimate =
   | { status: 'calculated'; grade: NutriScoreGrade }
@@ -30,13 +31,20 @@ const PLAIN_PRODUCE_TAGS = [
   'en:olive-oils',
 ];
 
-/** Labels omit the row of a part when its whole is 0. */
-function inferZeroParts(per100: Nutrients): Nutrients {
+/** Fills in the unknown values that are 0, or too small to affect a grade. */
+function inferZeroNutrients({ per100, category, hasTypicalNutrients }: ScorableProduct): Nutrients {
+  const isUnsalted = hasTypicalNutrients && category === 'produce';
   return {
     ...per100,
+    // Labels omit the row of a part when its whole is 0.
     sugar: per100.sugar ?? (per100.carbs === 0 ? 0 : null),
     saturatedFat: per100.saturatedFat ?? (per100.fat === 0 ? 0 : null),
+    salt: per100.salt ?? (isUnsalted ? 0 : null),
   };
+}
+
+function listMissingNutrients(per100: Nutrients): NutrientName[] {
+  return REQUIRED_NUTRIENTS.filter((nutrient) => per100[nutrient] === null);
 }
 
 function findProducePercent(product: ScorableProduct, kind: NutriScoreKind): number | null {
@@ -49,15 +57,7 @@ function findProducePercent(product: ScorableProduct, kind: NutriScoreKind): num
   return isPlainProduce ? estimateProducePercent(name ?? '') : null;
 }
 
-/** Calculates the 2023 Nutri-Score from what is known of `product`. Unknown fibre and fruit score no points. */
-export function estimateNutriScore(product: ScorableProduct): NutriScoreEstimate {
-  const kind = classifyForNutriScore(product);
-  if (kind === 'exempt') return { status: 'notApplicable' };
-  if (kind === 'unprepared') return { status: 'needsPreparedValues' };
-  const per100 = inferZeroParts(product.per100);
-  const nutrients = REQUIRED_NUTRIENTS.filter((nutrient) => per100[nutrient] === null);
-  if (nutrients.length > 0 && kind !== 'water') return { status: 'missingNutrients', nutrients };
-  if (findEnergyMismatch(per100)) return { status: 'doubtfulEnergy' };
+function calculateGrade(product: ScorableProduct, kind: NutriScoreKind, per100: Nutrients): NutriScoreGrade {
   const { grade } = calculateNutriScore({
     kind,
     energyKj: per100.kcal === null ? null : per100.kcal * KJ_PER_KCAL,
@@ -72,5 +72,27 @@ export function estimateNutriScore(product: ScorableProduct): NutriScoreEstimate
       kind === 'beverage' &&
       analyzeIngredients(product.ingredientsText).findings.some(({ substance }) => substance === 'sweetener'),
   });
-  return { status: 'calculated', grade };
+  return grade;
+}
+
+/**
+ * Calculates the 2023 Nutri-Score from what is known of `product`. Unknown fibre and fruit score no points.
+ * Unknown sugar and saturated fat are not needed when their lowest and highest possible values give one grade.
+ */
+export function estimateNutriScore(product: ScorableProduct): NutriScoreEstimate {
+  const kind = classifyForNutriScore(product);
+  if (kind === 'exempt') return { status: 'notApplicable' };
+  if (kind === 'unprepared') return { status: 'needsPreparedValues' };
+
+  const per100 = inferZeroNutrients(product);
+  const { sugar, carbs, saturatedFat, fat } = per100;
+  const lowestValues = { ...per100, sugar: sugar ?? 0, saturatedFat: saturatedFat ?? 0 };
+  const highestValues = { ...per100, sugar: sugar ?? carbs, saturatedFat: saturatedFat ?? fat };
+  const grade = calculateGrade(product, kind, lowestValues);
+  const isDetermined =
+    listMissingNutrients(highestValues).length === 0 &&
+    grade === calculateGrade(product, kind, highestValues);
+  if (!isDetermined && kind !== 'water')
+    return { status: 'missingNutrients', nutrients: listMissingNutrients(per100) };
+  return findEnergyMismatch(per100) ? { status: 'doubtfulEnergy' } : { status: 'calculated', grade };
 }

@@ -33,12 +33,23 @@ function listDeclaredAllergens({ allergens, traces }: StoredRecord): AllergenLis
   return { allergens: allergens ?? [], traces: traces ?? [] };
 }
 
+/** Without a barcode, the stored name is only what the user typed first. */
+function getRecordName({ barcode, name }: StoredRecord): string | null {
+  return barcode === null ? null : name;
+}
+
+export function listReplacedTexts(record: StoredRecord, correction: AllergenSource | null): string[] {
+  if (!correction) return [];
+  return [
+    correction.ingredientsText === null ? null : record.ingredientsText,
+    correction.name === null ? null : getRecordName(record),
+  ].filter((text) => text !== null);
+}
+
 /** Returns what the record declares, together with what its ingredient list and name show. */
 export function listRecordAllergens(record: StoredRecord): AllergenLists {
   const declared = listDeclaredAllergens(record);
-  // Without a barcode, the stored name is only what the user typed first.
-  const name = record.barcode === null ? null : record.name;
-  const entries = listProductAllergens({ ...record, ...declared, name }).allergens;
+  const entries = listProductAllergens({ ...record, ...declared, name: getRecordName(record) }).allergens;
   const listByPresence = (presence: Presence) =>
     entries.filter((entry) => entry.presence === presence).map(({ allergen }) => allergen);
   return {

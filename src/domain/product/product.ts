@@ -19,6 +19,8 @@ export type Product = Omit<ProductRecord, 'barcode' | 'name' | 'category'> & {
   hasTypicalNutrients: boolean;
   /** What the record declares and the user has dismissed. */
   hiddenAllergens: Allergen[];
+  /** The record's name and ingredient list, each when the user has replaced it. */
+  replacedTexts: string[];
   /** The unit of every stored amount of this product. It is fixed while the product has packages. */
   unit: Unit;
   /** The size of one piece in grams, or in millilitres for a liquid. */

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Category } from '../../domain/product/category';
-import { mergeAllergens } from '../../domain/product/merge-allergens';
+import { listReplacedTexts, mergeAllergens } from '../../domain/product/merge-allergens';
 import { NUTRIENT_NAMES, UNKNOWN_NUTRIENTS } from '../../domain/product/nutrients';
 import type { Product } from '../../domain/product/product';
 import type { NutriScoreGrade } from '../../domain/product/scores';
@@ -64,6 +64,7 @@ export function findProduct(connection: Connection, productId: string): Product 
         (name) => storedNutrients[name] !== null && correction?.per100?.[name] === undefined,
       ),
     ...mergeAllergens(row, correction),
+    replacedTexts: listReplacedTexts(row, correction),
     ingredientsText: (correction?.ingredientsText ?? row.ingredientsText) || null,
     novaGroup: row.novaGroup,
     categoryTags: row.categoryTags ?? [],
