@@ -106,6 +106,12 @@ describe('purchaseSubscription', () => {
     });
   });
 
+  test('reports a purchase whose acknowledgement hangs', async () => {
+    billing.finishTransaction.mockReturnValue(new Promise(() => undefined));
+    billing.requestPurchase.mockResolvedValue(completedPurchase);
+    expect(await entitlements.purchaseSubscription()).toBe('purchased');
+  });
+
   test('does not acknowledge a pending payment', async () => {
     billing.requestPurchase.mockResolvedValue([{ ...completedPurchase, purchaseState: 'pending' }]);
     expect(await entitlements.purchaseSubscription()).toBe('pending');

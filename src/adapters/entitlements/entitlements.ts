@@ -43,7 +43,8 @@ export function createEntitlements(
   async function handlePurchase(purchase: Purchase): Promise<void> {
     if (purchase.productId !== subscriptionId) return;
     const isPurchased = purchase.purchaseState === 'purchased';
-    if (isPurchased) await acknowledgePurchase(purchase);
+    // Not awaited: the user has paid, and the acknowledgement has no timeout.
+    if (isPurchased) void acknowledgePurchase(purchase);
     resolvePurchase?.(isPurchased ? 'purchased' : 'pending');
     for (const listener of listeners) listener();
   }
