@@ -104,11 +104,14 @@ describe('a used-up product', () => {
     expect(listItems(home)).toMatchObject([{ brand: 'Yayla', stockedAlternative: { brand: 'Ova' } }]);
   });
 
-  test('is not listed with another brand that is past its use-by date', () => {
-    stockMilk({ brand: 'Ova', date: '2027-01-07' });
-    finishMilk();
-    expect(listItems(home).find(({ brand }) => brand === 'Yayla').stockedAlternative).toBeNull();
-  });
+  test.each(['useBy', 'bestBefore', 'estimated'])(
+    'is not listed with another brand that is past its %s date',
+    (kind) => {
+      stockMilk({ brand: 'Ova', date: '2027-01-07', kind });
+      finishMilk();
+      expect(listItems(home).find(({ brand }) => brand === 'Yayla').stockedAlternative).toBeNull();
+    },
+  );
 
   test('without a brand loses its item when any brand is stocked', () => {
     consumeStock(home, stockProduct(home, { name: 'Süt' }).productId);

@@ -1,7 +1,7 @@
 import { and, eq, or } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import { groupBy } from '../../domain/collections/group-by';
-import { type Expiry, getMostUrgentExpiry, isPastUseBy } from '../../domain/stock/expiry';
+import { type Expiry, getMostUrgentExpiry } from '../../domain/stock/expiry';
 import { compareTurkishText } from '../../domain/text/compare-text';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
@@ -18,7 +18,7 @@ export type ShoppingItem = ShoppingItemRow & {
   brand: string | null;
   /** The most urgent date among the product's packages at home. */
   expiry: Expiry | null;
-  /** Another product of the same generic food that is in stock and not past its use-by date. */
+  /** Another product of the same generic food that is in stock and not past its date. */
   stockedAlternative: ProductSummary | null;
 };
 
@@ -67,7 +67,7 @@ export function listShoppingItems(
   const summaries = getProductSummaries(connection, productIds);
   const expiriesByProduct = new Map(stocks.map(({ productId, expiries }) => [productId, expiries]));
   const usableStocks = stocks.filter(({ expiries }) =>
-    expiries.some((expiry) => !isPastUseBy(expiry, today)),
+    expiries.some((expiry) => expiry === null || expiry.date >= today),
   );
   const usableStocksByFood = groupBy(usableStocks, (stock) => stock.genericFoodId);
 
