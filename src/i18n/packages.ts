@@ -17,7 +17,7 @@ export const packageStrings = {
     },
     queued: {
       title: 'Ürün şu an aranamıyor',
-      message: 'Adını yazıp ekleyin; diğer bilgileri bağlantı gelince aranacak.',
+      message: 'Adını yazıp ekleyin; diğer bilgileri ilk fırsatta aranacak.',
     },
   },
   size: 'Paket miktarı',
@@ -26,7 +26,7 @@ export const packageStrings = {
   sizeBelowConsumed: 'Bu paketten zaten bu kadarı kullanıldı. Kalan miktarı da düzeltin.',
   packageCount: 'Paket sayısı',
   expiryDate: 'Son kullanma tarihi',
-  expiryPlaceholder: 'İsteğe bağlı. Örnek: 15.03.27',
+  expiryPlaceholder: 'İsteğe bağlı: 15.03.27',
   dateKind: 'Tarihin türü',
   dateKindHints: {
     useBy: 'Son kullanma: bu tarihten sonra tüketilmez.',
