@@ -8,6 +8,7 @@ import type { Connection } from '../../src/storage/connection';
 import { findActiveHome } from '../../src/storage/queries/homes';
 import { listActivePackages } from '../../src/storage/queries/packages';
 import { loadSampleExpenses } from './load-sample-expenses';
+import { loadSampleMeals } from './load-sample-meals';
 import { getPastPriceKurus } from './past-price';
 import { SAMPLE_HOUSEHOLD, type SampleProduct } from './sample-household';
 import { SAMPLE_RECORDS } from './sample-records';
@@ -60,4 +61,5 @@ export function loadSampleHousehold(connection: Connection, now: Date): void {
     findActiveHome(connection)?.id ?? runCommand(connection, now, createHome, { name: 'Evim' }).result;
   for (const sample of SAMPLE_HOUSEHOLD) replayProductHistory(connection, homeId, now, sample);
   runCommand(connection, now, loadSampleExpenses, homeId);
+  runCommand(connection, now, loadSampleMeals, undefined);
 }
