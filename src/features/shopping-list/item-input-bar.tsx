@@ -44,8 +44,7 @@ export function ItemInputBar({ input: { text, error, changeText, submitText } }:
           {voice.isListening && <Icon icon={AudioLines} color="primary" size={20} />}
           {!voice.isListening && !hasText && <Icon icon={Plus} color="muted" size={20} />}
           <TextInput
-            accessibilityLabel="Text input field"
-            aria-label={shoppingListStrings.input}
+            accessibilityLabel={shoppingListStrings.input}
             placeholder={voice.isListening ? voiceStrings.listening : shoppingListStrings.input}
             value={value}
             readOnly={voice.isListening}

@@ -33,13 +33,14 @@ export function ShoppingListScreen() {
       >
         {openItems.length > 0 && <ShareListButton items={openItems} />}
       </TabHeader>
-      {estimate !== null && unknownCount > 0 && (
-        <Text variant="caption" paddingHorizontal="l" paddingBottom="xs">
-          {priceStrings.unpricedItems(unknownCount)}
-        </Text>
-      )}
       <ItemComposer>
         <ItemList items={items} lastPrices={lastPrices} />
+        {/* Below the list, so that no row moves when checking an item hides this note. */}
+        {estimate !== null && unknownCount > 0 && (
+          <Text variant="caption" paddingHorizontal="l" paddingTop="xs">
+            {priceStrings.unpricedItems(unknownCount)}
+          </Text>
+        )}
       </ItemComposer>
     </Screen>
   );
