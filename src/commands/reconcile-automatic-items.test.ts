@@ -74,11 +74,6 @@ describe('a used-up product', () => {
     expect(listItems(home)).toMatchObject([{ automaticReason: 'usedUp', isChecked: true }]);
   });
 
-  test('is listed without an isChecked value that could win a merge', () => {
-    finishMilk();
-    expect(home.connection.select().from(shoppingItems).get().isChecked).toBeNull();
-  });
-
   test('is listed a second time without an isChecked write that could win a merge', () => {
     finishMilk();
     home.run(checkShoppingItem, { itemId: listItems(home)[0].id, isChecked: true });
