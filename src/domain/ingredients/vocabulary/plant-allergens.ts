@@ -72,6 +72,8 @@ export const PLANT_ALLERGENS: readonly VocabularyEntry[] = [
     other: 'soia, соя, сои, صويا, الصويا',
     fragments: 'soya, soja, sojin, sojow, sójov, soybean, soylec, соев',
   },
+  // Soy sauce is usually brewed with wheat.
+  { substances: ['soybeans'], possibleSubstances: ['gluten'], tr: 'soya sosu', en: 'soy|soya sauce' },
   {
     substances: ['sesame'],
     tr: 'susam, tahin, tahan, humus',
