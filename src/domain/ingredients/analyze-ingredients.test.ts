@@ -215,5 +215,8 @@ test('no following text hides a listed allergen', () => {
 });
 
 test('soy sauce without its own list may contain gluten', () => {
-  expect(analyzeIngredients('Pirinç, soya sosu, tuz')).toMatchObject({ allergens: ['soybeans'], traces: ['gluten'] });
+  expect(analyzeIngredients('Pirinç, soya sosu, tuz')).toMatchObject({
+    allergens: ['soybeans'],
+    traces: ['gluten'],
+  });
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { findImpossibleNutrients } from '../../domain/product/check-nutrients';
 import { NUTRIENT_NAMES, type NutrientName, type Nutrients } from '../../domain/product/nutrients';
+import { formatNumberInput } from '../../i18n/format-number-input';
 import { productFormStrings } from '../../i18n/product-form';
-import { createDecimalSchema, formatDecimalInput } from './decimal-input';
+import { createDecimalSchema } from './decimal-schema';
 import { omitUnchanged } from './omit-unchanged';
 
 function mapNutrientNames<Value>(getValue: (name: NutrientName) => Value): Record<NutrientName, Value> {
@@ -15,7 +16,7 @@ function mapNutrientNames<Value>(getValue: (name: NutrientName) => Value): Recor
 const nutrientSchema = createDecimalSchema();
 
 export function createNutrientsInput(per100: Nutrients): Record<NutrientName, string> {
-  return mapNutrientNames((name) => formatDecimalInput(per100[name]));
+  return mapNutrientNames((name) => formatNumberInput(per100[name]));
 }
 
 /**

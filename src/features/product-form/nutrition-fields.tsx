@@ -7,13 +7,13 @@ import type { TextLine } from '../../domain/ocr/text-line';
 import { findDoubtfulEnergy } from '../../domain/product/find-doubtful-energy';
 import { createNutrients, type NutrientName, type Nutrients } from '../../domain/product/nutrients';
 import type { Product } from '../../domain/product/product';
+import { formatNumberInput } from '../../i18n/format-number-input';
 import { productFormStrings } from '../../i18n/product-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Box, Text } from '../../ui/primitives';
 import { FormTextField } from '../forms';
 import { openTextCapture } from '../text-capture';
-import { formatDecimalInput } from './decimal-input';
 import type { ProductFormInput } from './product-schema';
 
 /** In the order of a Turkish label. */
@@ -57,7 +57,7 @@ export function NutritionFields({ product, nutritionUnit }: { product: Product; 
   function fillFields(per100: Nutrients): void {
     const readNames = LABEL_ROWS.filter((name) => per100[name] !== null);
     for (const name of readNames) {
-      setValue(`product.per100.${name}`, formatDecimalInput(per100[name]), { shouldDirty: true });
+      setValue(`product.per100.${name}`, formatNumberInput(per100[name]), { shouldDirty: true });
     }
     setReadValueCount(readNames.length);
   }

@@ -7,11 +7,12 @@ import { subtractAllergens } from '../../domain/product/merge-allergens';
 import type { Product } from '../../domain/product/product';
 import { parseQuantityInput } from '../../domain/quantity/parse-quantity';
 import { capitalizeText } from '../../domain/text/capitalize-text';
+import { formatNumberInput } from '../../i18n/format-number-input';
 import { formatQuantity } from '../../i18n/format-quantity';
 import { formStrings } from '../../i18n/forms';
 import { inputErrors } from '../../i18n/input-errors';
 import { allowBlank, createParsedSchema, nameSchema } from '../forms';
-import { createDecimalSchema, formatDecimalInput } from './decimal-input';
+import { createDecimalSchema } from './decimal-schema';
 import { createNutrientsInput, createNutrientsSchema } from './nutrients-schema';
 import { omitUnchanged } from './omit-unchanged';
 
@@ -41,7 +42,7 @@ export function createProductInput(product: Product) {
     // Without a choice, the category of a new product is guessed from its name.
     category: product.hasName || product.category !== 'other' ? product.category : null,
     packageSize: product.packageSize ? formatQuantity(product.packageSize) : '',
-    gramsPerPiece: formatDecimalInput(product.gramsPerPiece),
+    gramsPerPiece: formatNumberInput(product.gramsPerPiece),
     per100: createNutrientsInput(product.per100),
     ingredientsText: product.ingredientsText ?? '',
     allergens: product.allergens,
