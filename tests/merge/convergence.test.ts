@@ -142,7 +142,8 @@ function assertAfterExchanges(
       await checkResult(phones, writtenEventIds);
     },
   );
-  return fc.assert(property, { seed, numRuns: 8, endOnFailure: true });
+  // A bias towards small numbers would make the phones pick the same units.
+  return fc.assert(property, { seed, numRuns: 8, unbiased: true, endOnFailure: true });
 }
 
 test('three phones converge to the same shared rows', () =>
