@@ -18,6 +18,8 @@ test.each([
   ['Çınar Lokantası', 'dining'],
   ['Usta Döner', 'dining'],
   ['Dönerler Market', 'groceries'],
+  ['Sofra Meyhanesi', 'dining'],
+  ['LC Waikiki', 'other'],
   ['Şifa Eczanesi', 'other'],
   [null, 'groceries'],
 ])('the merchant %s suggests %s', (merchantName, expected) => {
@@ -26,6 +28,8 @@ test.each([
 
 test.each([
   ['YİYECEK', 'dining'],
+  ['OTOGAZ LPG', 'other'],
+  ['ÇAKMAK BENZİNİ', 'groceries'],
   ['YEMEKLİK TUZ', 'groceries'],
 ])('the item %s from an unknown merchant suggests %s', (name, expected) => {
   expect(guessReceiptCategory('Çınar Gıda', [buildItem('other', 100, name)])).toBe(expected);

@@ -8,13 +8,19 @@ const MERCHANT_WORDS: [ExpenseCategory, RegExp][] = [
   ['groceries', /market|bakkal/],
   [
     'dining',
-    /\b(?:lokanta|restoran|restaurant|[ck]afe|coffee|keba[bp]|doner|pide|kofte|lahmacun|burger|pizza|ocakbasi)/,
+    /\b(?:lokanta|restoran|restaurant|[ck]afe|coffee|keba[bp]|doner|pide|kofte|lahmacun|burger|pizza|ocakbasi|meyhane|bistro|corbaci|simit sarayi)/,
   ],
-  ['other', /\b(?:petrol|akaryakit|eczane|hirdavat|nalbur|kirtasiye|tuhafiye|giyim|otopark)/],
+  [
+    'other',
+    /\b(?:petrol|akaryakit|eczane|hirdavat|nalbur|kirtasiye|tuhafiye|giyim|otopark|bilgisayar|teknosa|waikiki|koton|defacto)/,
+  ],
 ];
 
 /** What a restaurant's cash register prints in place of the dishes. */
 const DINING_DEPARTMENT = /^(?:yiyecek|yemek|yemek bedeli)$/;
+
+/** A fuel station prints its dealer's name, which can have any wording. */
+const FUEL_NAME = /\b(?:motorin|benzin|kursunsuz|otogaz|lpg|dizel|diesel|v.?power)\b/;
 
 /** Returns the key under which a correction is remembered. It ignores the spacing and look-alikes that OCR varies. */
 export function getItemKey(name: string): string {
@@ -28,10 +34,12 @@ export function guessReceiptCategory(
   merchantName: string | null,
   items: UncategorizedItem[],
 ): ExpenseCategory {
+  const itemNames = items.map(({ name }) => normalizeSearchText(name));
+  if (itemNames.some((name) => FUEL_NAME.test(name))) return 'other';
   const normalizedName = normalizeSearchText(merchantName ?? '');
   const merchantCategory = MERCHANT_WORDS.find(([, pattern]) => pattern.test(normalizedName))?.[0];
   if (merchantCategory) return merchantCategory;
-  return items.some(({ name }) => DINING_DEPARTMENT.test(normalizeSearchText(name))) ? 'dining' : 'groceries';
+  return itemNames.some((name) => DINING_DEPARTMENT.test(name)) ? 'dining' : 'groceries';
 }
 
 function guessItemCategory({ name, kind }: UncategorizedItem): ExpenseCategory {

@@ -47,15 +47,16 @@ const KINDS_BY_PATTERN: [RegExp, LabelKind][] = [
     /puan|bakiye|kazan(?:ilan|di|cin)|kullanilabilir|fisinizde|tasarruf|matrah|^(?:saat|tarih|tel|ver|fisno)$/,
     'notice',
   ],
-  [/odenecek|^genelt|^gtoplam|kdvdahiltoplam|vergilerdahil|^nett(?:oplam|utar)/, 'grandTotal'],
-  [/^malhizmet|^aratop/, 'subtotal'],
+  [/odenecek|^genelt|^gtoplam|^grandtotal|kdvdahiltoplam|vergilerdahil|^nett(?:oplam|utar)/, 'grandTotal'],
+  [/^malhizmet|^aratop|^subtotal/, 'subtotal'],
   [/^(?:top[a-z]{0,3}|hesaplanan)?k[do][vuy](?:tutari?)?$/, 'vatTotal'],
-  [/^(?:top|total|satistoplami?)$/, 'total'],
-  [/^nakit|^alinanpara|^pesin$/, 'cash'],
+  [/^(?:top|total|(?:satis|hesap|adisyon|fatura|siparis)toplami?)$/, 'total'],
+  [/^nakit|^alinanpara|^(?:pesin|cash)$/, 'cash'],
   [
     /kredi|banka|kart[il]?$|pos$|ceki$|multinet|sodexo|pluxee|edenred|setcard|^ticket|^odenen|^visa|^master/,
     'card',
   ],
+  [/^(?:pustu|change)$/, 'change'],
   [/(?:satis|islem|odeme)tutari$/, 'slip'],
 ];
 

@@ -13,6 +13,9 @@ test.each([
   '24-09-2026',
   '24.09.26 18:42',
   '2026-09-24',
+  '24.9.2026',
+  '24 Eylül 2026 18:42',
+  '24-EYL-2026',
   '24.09.202618:42',
   '24. O9. 2O26',
   '24/09/2826',
@@ -23,9 +26,12 @@ test.each([
   expect(findDate(createRows(text), TODAY)).toBe('2026-09-24');
 });
 
-test.each(['09.01.2027', '31.02.2026', 'NO:14/10-11-22', 'VER:1.02.21'])('finds no date in %j', (text) => {
-  expect(findDate(createRows(text), TODAY)).toBeNull();
-});
+test.each(['09.01.2027', '31.02.2026', 'NO:14/10-11-22', 'VER:1.02.21', '2 ADET 2026'])(
+  'finds no date in %j',
+  (text) => {
+    expect(findDate(createRows(text), TODAY)).toBeNull();
+  },
+);
 
 test.each(['SAAT : 09:05:31', 'SAAT.09 05', '24.09.202609:05', '09:05:31', 'Açılış 08:00\nSAAT 09:05'])(
   'reads the time in %j',

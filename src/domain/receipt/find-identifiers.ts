@@ -6,10 +6,12 @@ import type { ReceiptRow } from './read-rows';
 const SEPARATOR = ' ?[.,/-] ?';
 /** A four-digit year can run into the time that follows it. */
 const DAY_FIRST_DATE = new RegExp(
-  String.raw`(?<!\d[.,/-]?)(${DIGIT}{2}|\d)${SEPARATOR}(${DIGIT}{2})${SEPARATOR}(2${DIGIT}{3}|\d\d(?![\d./]))`,
+  String.raw`(?<!\d[.,/-]?)(${DIGIT}{2}|\d)${SEPARATOR}(${DIGIT}{2}|\d(?=[./]20\d\d))${SEPARATOR}(2${DIGIT}{3}|\d\d(?![\d./]))`,
   'g',
 );
 const YEAR_FIRST_DATE = /(?<!\d)(20\d\d)[./-](\d\d)[./-](\d\d)/g;
+/** `parseDateInput` rejects a word that is not a month. */
+const MONTH_NAME_DATE = /(?<!\d)(\d\d?)[ -]([a-z]{3,7})[ -](20\d\d)/g;
 /** Deadlines for returns and campaigns, and software versions that look like dates. */
 const OTHER_DATE_CONTEXT = /kadar|gecerli|\bson\b|iade|degisim|kampanya|\b[vu]er\b|versiyon/;
 
@@ -28,14 +30,20 @@ function parsePastDate(day: string, month: string, year: string, today: LocalDat
   return result.isValid ? [result.value.date] : [];
 }
 
+/** Returns the day, month and year of each date in the row. */
+function listPrintedDates({ foldedText }: ReceiptRow): string[][] {
+  const numericDates = [...foldedText.replace(YEAR_FIRST_DATE, '$3.$2.$1').matchAll(DAY_FIRST_DATE)];
+  return [
+    ...numericDates.map((match) => match.slice(1).map(repairDigits)),
+    ...[...foldedText.matchAll(MONTH_NAME_DATE)].map((match) => match.slice(1)),
+  ];
+}
+
 /** Returns the date printed most often, and of those the first. */
 export function findDate(rows: ReceiptRow[], today: LocalDate): LocalDate | null {
   const printedDates = rows
     .filter(({ foldedText }) => !OTHER_DATE_CONTEXT.test(foldedText))
-    .flatMap(({ foldedText }) => [
-      ...foldedText.replace(YEAR_FIRST_DATE, '$3.$2.$1').matchAll(DAY_FIRST_DATE),
-    ])
-    .map((match) => match.slice(1).map(repairDigits));
+    .flatMap(listPrintedDates);
   const validDates = printedDates.flatMap(([day = '', month = '', year = '']) =>
     parsePastDate(day, month, year, today),
   );

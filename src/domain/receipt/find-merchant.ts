@@ -10,7 +10,7 @@ const ADDRESS_OR_DATE =
   /\b(?:mah|mh|mahallesi|cad|cd|caddesi|sk|sok|sokak|bulv|blv|bulvari|no|tel|vd|v\.d|tarih|saat)\b|\d{4}|\//;
 /** The legal form and the lines of business, which follow the name that customers know. */
 const COMPANY_WORD =
-  /^(?:san|sanayi|tic|ltd|limited|sti|a|as|anonim|ins|tur|turz|turizm|paz|pazarlama|ith|ihr|hizm|islt|isletmeciligi|akary)$/;
+  /^(?:san|sanayi|tic|ltd|limited|sti|a|as|anonim|ins|tur|turz|turizm|paz|pazarlama|ic|ith|ihr|magazacilik|perakende|hizm|islt|isletmeciligi|akary)$/;
 
 function findChain(rows: ReceiptRow[]): string | null {
   return (

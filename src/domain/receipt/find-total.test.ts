@@ -18,6 +18,8 @@ test.each([
   'ТОРLАМ',
   'Toplam Tutar:',
   'GENEL TOPLAM',
+  'Hesap Toplamı',
+  'Grand Total',
   'Ödenecek KDV Dahil Tutar',
 ])('reads the total labelled %j', (label) => {
   expect(parseTotal([`${label} *240,00`])).toBe(24_000);
@@ -43,6 +45,14 @@ test.each([
   ],
   ['a price per kilogram', ['0,250 KG X 960,00', 'PASTIRMA %1 *240,00', 'TOPLAM *240,00']],
   ['an item count beside the label', ['ÇAY %1 *240,00', 'TOPLAM  1  *240,00', 'NAKİT *480,00']],
+  ['a part paid with points', ['TOPLAM *240,00', 'PUAN *40,00', 'KREDİ *200,00', 'TUTAR 200,00 TL']],
+  ['a part paid from a wallet', ['TOPLAM *240,00', 'CÜZDAN *40,00', 'KREDİ *200,00', 'TUTAR 200,00 TL']],
+  [
+    'a net total above two VAT rates',
+    ['UN  109,90', 'HAVLU  107,50', 'NET TOPLAM  217,40', 'KDV %1  1,10', 'KDV %20  21,50', 'TOPLAM  240,00'],
+  ],
+  ['a TOPLAM above a discount', ['PİDE  300,00', 'TOPLAM  300,00', 'İSKONTO  60,00', 'TOPLAM  240,00']],
+  ['a TOPLAM above a service charge', ['PİDE  200,00', 'TOPLAM  200,00', 'KUVER  40,00', 'TOPLAM  240,00']],
   ['an unread item', ['ÇAY %1 *95,50', 'TOPLAM *240,00']],
 ])('is not misled by %s', (_, rows) => {
   expect(parseTotal(rows)).toBe(24_000);
@@ -63,6 +73,14 @@ test('reads a total whose thousands separator is a space', () => {
   expect(parseTotal(['TOPLAM 1 240,00'])).toBe(124_000);
 });
 
+test.each(['1.240 TL', '₺1240'])('reads the total %j of a bill in whole lira', (amountText) => {
+  expect(parseTotal([`TOPLAM ${amountText}`])).toBe(124_000);
+});
+
+test("reads a bank's slip without its receipt", () => {
+  expect(parseTotal(['GÜVEN KASAP', 'SATIŞ', 'TUTAR', '240,00 TL'])).toBe(24_000);
+});
+
 test('finds the total by its position when the labels are illegible', () => {
   expect(parseTotal(['SABUN %20 *240,00', 'IQFKQY *40,00', 'IQFLRH *240,00', 'XRFQJ *240,00'])).toBe(24_000);
 });
@@ -73,6 +91,11 @@ test.each([
   ['the VAT is too large for it', ['TOPKDV *40,00', 'TOPLAM *24,00']],
   ['only the cash handed over is read', ['NAKİT *500,00']],
   ['the grand total is illegible', ['TOPLAM 200,00', 'GENEL TOPLAM']],
+  ['the items are returned', ['GÖMLEK %10 *-240,00', 'TOPLAM *-240,00', 'KREDİ *-240,00']],
+  ['the receipt is a refund', ['İADE FİŞİ', 'GÖMLEK %10 *240,00', 'TOPLAM *240,00']],
+  ['the slip is a refund', ['İADE', 'TUTAR 240,00 TL']],
+  ['two stars are read as the same digit', ['ÇAY %1 *240,00', 'TOPLAM 1240,00', 'KREDİ 1240,00']],
+  ['only the parts of a split payment are read', ['NAKİT *100,00', 'KREDİ *140,00', 'TUTAR 140,00 TL']],
   ['the photo ends above the total', ['SU *10,00', 'KÖFTE *200,00', 'PİDE *200,00']],
 ])('leaves the total empty when %s', (_, rows) => {
   expect(parseTotal(rows)).toBeNull();

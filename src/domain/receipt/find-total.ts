@@ -6,6 +6,8 @@ import type { ReceiptSections } from './split-sections';
 import { isPossibleVat, isVatOfSingleRate } from './vat';
 
 const SMALLEST_BANKNOTE_KURUS = 500;
+const REFUND_TITLE =
+  /^\W*(?:(?:iade|iptal) (?:fisi|faturasi)|(?:fis|belge|satis) (?:iptali?|iadesi)|gider pusulasi)\W*$/;
 
 /** The amounts that each independent part of the receipt gives for the total. */
 type Evidence = Record<'totalRow' | 'payments' | 'slip' | 'items' | 'vatTable', number[]>;
@@ -14,7 +16,7 @@ function sumAmounts(amountsKurus: number[]): number {
   return amountsKurus.reduce((sum, kurus) => sum + kurus, 0);
 }
 
-function listPrices(rows: ReceiptRow[], kind: LabelKind): number[] {
+function listPrices(rows: ReceiptRow[], kind: LabelKind | null): number[] {
   return rows.flatMap((row) =>
     row.labelKind === kind && row.priceKurus && !isVatTableRow(row) ? Math.abs(row.priceKurus) : [],
   );
@@ -32,24 +34,30 @@ function sumVatTable(rows: ReceiptRow[]): number {
   return sumAmounts(grossAmounts);
 }
 
+/** Payment rows are either the parts of a split payment or one payment printed again. */
+function listPaidAmounts(summaryRows: ReceiptRow[], printedKurus: number | undefined): number[] {
+  const [changeKurus = 0] = listPrices(summaryRows, 'change');
+  const cardPayments = listPrices(summaryRows, 'card');
+  const cashPayments = listPrices(summaryRows, 'cash');
+  const paidKurus = sumAmounts([...cardPayments, ...cashPayments]) - changeKurus;
+  // Points, vouchers and wallets have too many names to list, so they are recognized by paying the remainder.
+  const otherPayments = [...listPrices(summaryRows, 'notice'), ...listPrices(summaryRows, null)];
+  const isRemainderPaid = paidKurus > 0 && otherPayments.some((kurus) => paidKurus + kurus === printedKurus);
+  if (printedKurus !== undefined && (paidKurus === printedKurus || isRemainderPaid)) return [printedKurus];
+  return cashPayments.length > 0 ? [paidKurus] : [paidKurus, ...cardPayments];
+}
+
 function collectEvidence({ itemRows, summaryRows }: ReceiptSections, itemSumKurus: number): Evidence {
   const rows = [...itemRows, ...summaryRows];
   const hasGrandTotal = summaryRows.some(({ labelKind }) => labelKind === 'grandTotal');
   const totals = listPrices(summaryRows, 'total');
   const subtotals = [...listPrices(rows, 'subtotal'), ...(hasGrandTotal ? totals.slice(0, 1) : [])];
   const [discountKurus = 0] = listPrices(rows, 'discountTotal');
-  const [changeKurus = 0] = listPrices(summaryRows, 'change');
-  const cardPayments = listPrices(summaryRows, 'card');
-  const paidKurus = sumAmounts([...cardPayments, ...listPrices(summaryRows, 'cash')]) - changeKurus;
-  const unlabelledPrices = summaryRows.flatMap((row) =>
-    row.labelKind || isVatTableRow(row) ? [] : (row.priceKurus ?? []),
-  );
   const totalRow = (hasGrandTotal ? listPrices(summaryRows, 'grandTotal') : totals).slice(0, 1);
   return {
     totalRow,
-    // Payment rows are either the parts of a split payment or one payment printed again.
-    payments: totalRow.includes(paidKurus) ? [paidKurus] : [paidKurus, ...cardPayments],
-    slip: [...totals.slice(1), ...listPrices(summaryRows, 'slip'), ...unlabelledPrices],
+    payments: listPaidAmounts(summaryRows, totalRow[0]),
+    slip: [...totals.slice(1), ...listPrices(summaryRows, 'slip'), ...listPrices(summaryRows, null)],
     items: [itemSumKurus, ...subtotals.map((kurus) => kurus - discountKurus)],
     vatTable: [sumVatTable(rows)],
   };
@@ -70,7 +78,7 @@ function isUncontradicted(totalKurus: number, evidence: Evidence, summaryRows: R
 }
 
 /** Returns the amount that the most parts of the receipt agree on, or `null` when none stands out. */
-export function findTotal(sections: ReceiptSections, itemSumKurus: number): number | null {
+function findAgreedTotal(sections: ReceiptSections, itemSumKurus: number): number | null {
   const evidence = collectEvidence(sections, itemSumKurus);
   const [vatKurus] = listPrices(sections.summaryRows, 'vatTotal');
   const sources = Object.values(evidence).map((amounts) => new Set(amounts));
@@ -86,4 +94,27 @@ export function findTotal(sections: ReceiptSections, itemSumKurus: number): numb
   const [printedKurus] = evidence.totalRow;
   if (printedKurus === undefined || !isPossibleVat(vatKurus ?? 0, printedKurus)) return null;
   return isUncontradicted(printedKurus, evidence, sections.summaryRows) ? printedKurus : null;
+}
+
+/** A bank's slip that is photographed without its receipt has one amount. */
+function findSlipTotal(rows: ReceiptRow[]): number | null {
+  const prices = new Set(rows.flatMap((row) => (row.labelKind === 'notice' ? [] : (row.priceKurus ?? []))));
+  const isSale = rows.some(({ foldedText }) => foldedText.includes('satis'));
+  return prices.size === 1 && isSale ? (listPrices(rows, 'slip')[0] ?? null) : null;
+}
+
+/** Returns the amount that was spent, or `null` when it is doubtful or the receipt is a refund. */
+export function findTotal(sections: ReceiptSections, itemSumKurus: number): number | null {
+  const rows = [...sections.itemRows, ...sections.summaryRows];
+  const totalKurus = findAgreedTotal(sections, itemSumKurus) ?? findSlipTotal(rows);
+  if (totalKurus === null) return null;
+
+  const isRefund =
+    itemSumKurus === -totalKurus || rows.some(({ foldedText }) => REFUND_TITLE.test(foldedText));
+  // A recognizer that reads the star as a digit can do so in several rows, which then agree.
+  const startsWithMisreadStar =
+    String(totalKurus).slice(1) === String(itemSumKurus) &&
+    sections.itemRows.some(({ hasStar }) => hasStar) &&
+    !rows.some(({ hasStar, priceKurus }) => hasStar && priceKurus === totalKurus);
+  return isRefund || startsWithMisreadStar ? null : totalKurus;
 }

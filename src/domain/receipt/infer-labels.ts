@@ -1,6 +1,9 @@
 import type { LabelKind } from './classify-label';
+import { isDiscountRow } from './read-items';
 import type { ReceiptRow } from './read-rows';
 import { isPossibleVat } from './vat';
+
+const SURCHARGE_WORD = /servis|kuver|garsoniye|teslimat|kargo/;
 
 type InferredLabels = [ReceiptRow | undefined, LabelKind][];
 
@@ -27,6 +30,30 @@ function inheritLabels(rows: ReceiptRow[]): ReceiptRow[] {
     const isPointsTotal = isTotalLabel(row) && !row.hasStar && labelRow.foldedText.includes('puan');
     return isLabelsAmount || isPointsTotal ? { ...row, labelKind: labelRow.labelKind } : row;
   });
+}
+
+function getAdjustmentKurus(row: ReceiptRow): number {
+  const kurus = Math.abs(row.priceKurus ?? 0);
+  if (row.labelKind === 'vatTotal' || SURCHARGE_WORD.test(row.foldedText)) return kurus;
+  return isDiscountRow(row) ? -kurus : 0;
+}
+
+/** A total is a subtotal when the VAT, surcharges and discounts below it lead to the next total. */
+function relabelSubtotals(rows: ReceiptRow[]): ReceiptRow[] {
+  const totalIndexes = rows.flatMap((row, index) =>
+    isTotalLabel(row) && row.priceKurus !== null ? index : [],
+  );
+  const subtotalIndexes = new Set(
+    totalIndexes.filter((rowIndex, index) => {
+      const [totalRow, ...adjustmentRows] = rows.slice(rowIndex, totalIndexes[index + 1]);
+      const nextTotalRow = rows[rowIndex + adjustmentRows.length + 1];
+      const adjustmentKurus = adjustmentRows.reduce((sum, row) => sum + getAdjustmentKurus(row), 0);
+      return (
+        adjustmentKurus !== 0 && (totalRow?.priceKurus ?? 0) + adjustmentKurus === nextTotalRow?.priceKurus
+      );
+    }),
+  );
+  return rows.map((row, index) => (subtotalIndexes.has(index) ? { ...row, labelKind: 'subtotal' } : row));
 }
 
 /**
@@ -60,7 +87,7 @@ function inferSummaryLabels(rows: ReceiptRow[]): InferredLabels {
 
 /** Labels the summary rows whose own labels are illegible or were recognized apart from their amounts. */
 export function inferLabels(printedRows: ReceiptRow[]): ReceiptRow[] {
-  const rows = inheritLabels(printedRows);
+  const rows = relabelSubtotals(inheritLabels(printedRows));
   if (rows.some((row) => isTotalLabel(row) && row.priceKurus !== null)) return rows;
 
   const kindByRow = new Map(inferSummaryLabels(rows));

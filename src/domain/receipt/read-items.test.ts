@@ -109,3 +109,12 @@ test.each([
 ])('returns %s', (_, rows, expectedPricesKurus) => {
   expect(parsePrices(rows, '100,00')).toEqual(expectedPricesKurus);
 });
+
+test('a discount between two totals is an item', () => {
+  const items = parseItems('PARFÜM %20 500,00', 'TOPLAM 500,00', 'İSKONTO 100,00', 'ÖDENECEK 400,00');
+  expect(items.map((item) => item.priceKurus)).toEqual([50_000, -10_000]);
+});
+
+test('an advertisement in whole lira is not an item', () => {
+  expect(parsePrices(['EVE SERVİS ALT SINIRI 500 TL', 'ÇAY *240,00'], '300,00')).toEqual([24_000]);
+});

@@ -56,19 +56,15 @@ function isItemRow(row: ReceiptRow, previousRow: ReceiptRow | undefined): boolea
   return row.name !== '' && (followsQuantityRow || (row.vatPercent !== null && row.text.includes('%')));
 }
 
-function createDraft({
-  name,
-  priceKurus,
-  vatPercent,
-  unitPricing,
-  hasStar,
-  foldedText,
-  labelKind,
-}: ReceiptRow): ItemDraft {
-  const isDiscount = priceKurus !== null && (labelKind === 'discountTotal' || DISCOUNT_WORD.test(foldedText));
+export function isDiscountRow({ labelKind, foldedText }: ReceiptRow): boolean {
+  return labelKind === 'discountTotal' || DISCOUNT_WORD.test(foldedText);
+}
+
+function createDraft(row: ReceiptRow): ItemDraft {
+  const { name, priceKurus, vatPercent, unitPricing, hasStar } = row;
   return {
     name,
-    priceKurus: isDiscount ? -Math.abs(priceKurus) : priceKurus,
+    priceKurus: priceKurus !== null && isDiscountRow(row) ? -Math.abs(priceKurus) : priceKurus,
     vatPercent,
     unitPricing,
     hasStar,

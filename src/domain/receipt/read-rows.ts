@@ -20,6 +20,8 @@ const MISREAD_VAT_RATE = new RegExp(
 const VAT_RATE_ROW = new RegExp(`^[%xz] ?${VAT_DIGITS}$`, 'i');
 /** A thousands separator that was read as a space. In other rows, the first number can be a VAT rate. */
 const SPACE_IN_TOTAL = /(?<=(?:toplam|tutar)[: ]{1,3}\d{1,3}) (?=\d{3}[.,])/i;
+const WHOLE_LIRA = String.raw`(\d{1,3}\.\d{3}|\d{1,5})`;
+const WHOLE_LIRA_PRICE = new RegExp(String.raw`(?<=\D )(?:₺${WHOLE_LIRA}|${WHOLE_LIRA} ?(?:TL|₺))$`);
 /** A barcode or stock code, with the row number that an invoice prints before it. */
 const LEADING_CODE = /^(?:\S{1,3} )?\S{0,4}\d{6,}#?/;
 
@@ -96,5 +98,10 @@ export function readRows(lines: readonly TextLine[]): ReceiptRow[] {
       .replace(/\s{2,}|\t/g, LINE_SEPARATOR)
       .slice(0, MAX_ROW_LENGTH);
   });
-  return joinVatRateRows(texts).map((text) => readRow(text.replace(SPACE_IN_TOTAL, '')));
+  const rows = joinVatRateRows(texts).map((text) => readRow(text.replace(SPACE_IN_TOTAL, '')));
+  // Beside prices with kuruş, a number without them has lost its decimal mark or belongs to an advertisement.
+  if (rows.some(({ priceKurus }) => priceKurus !== null)) return rows;
+  return rows.map((row) =>
+    WHOLE_LIRA_PRICE.test(row.text) ? readRow(row.text.replace(WHOLE_LIRA_PRICE, '$1$2,00')) : row,
+  );
 }
