@@ -35,7 +35,6 @@ export function listLatestEntries(connection: Connection, entryCount: number): F
     .all();
 }
 
-/** This reads the whole log, so it runs only when the user supplies a product's piece size. */
 export function listEntriesWithoutPieceSize(connection: Connection, productId: string): FoodLogEntry[] {
   return connection
     .select()

@@ -60,3 +60,23 @@ test('an item takes no price from another food', async () => {
 
   expect(findLastPrice(home, 'ekmek')).toBeUndefined();
 });
+
+test('the history starts at the latest purchase that is a year before the last one', async () => {
+  const home = await createTestHome();
+  const { productId } = stockProduct(home, { priceKurus: 20_00, purchasedOn: '2024-09-01' });
+  stockProduct(home, { priceKurus: 30_00, purchasedOn: '2025-09-01' });
+  stockProduct(home, { priceKurus: 45_00, purchasedOn: '2026-12-01' });
+
+  expect(listPrices(home, productId)).toEqual([30_00, 45_00]);
+});
+
+test.each([
+  ['without a price', {}],
+  ['bought earlier', { priceKurus: 30_00, purchasedOn: '2026-12-01' }],
+])('48 packages %s do not hide the last price', async (_, values) => {
+  const home = await createTestHome();
+  stockProduct(home, { priceKurus: 40_00, purchasedOn: '2027-01-02' });
+  stockProduct(home, { ...values, packageCount: 48 });
+
+  expect(findLastPrice(home, 'süt')?.priceKurus).toBe(40_00);
+});

@@ -1,9 +1,8 @@
-import { and, desc, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { groupBy } from '../../domain/collections/group-by';
+import { addDays } from '../../domain/calendar/local-date';
 import type { LastPrice } from '../../domain/prices/estimate-item-cost';
 import type { PurchasePrice } from '../../domain/prices/purchase-price';
-import type { Unit } from '../../domain/quantity/quantity';
 import { createItemMatcher } from '../../domain/shopping/create-item-matcher';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
@@ -16,26 +15,34 @@ import { PRODUCT_TABLES } from './products';
 import { listShoppingItemRows } from './shopping-items';
 import { defineQuery } from './storage-query';
 
-// Only this many of a product's latest packages are read, so that the cost does not grow with history.
-const HISTORY_PACKAGE_COUNT = 400;
-const LAST_PRICE_PACKAGE_COUNT = 30;
+const HISTORY_DAY_COUNT = 365;
 
-/** Returns the distinct prices of the products that match `productCondition`, the latest purchase first. */
-function listRecentPrices(
+const priced = alias(packages, 'priced');
+
+function matchPricedPackages(homeId: string): SQL | undefined {
+  return and(eq(priced.homeId, homeId), eq(priced.isDeleted, false), gt(priced.priceKurus, 0));
+}
+
+/** Selects `column` of the latest package with a price. `priced_packages_by_date` makes it one index seek. */
+function selectLatestPackage(
   connection: Connection,
+  column: 'id' | 'purchasedOn',
   homeId: string,
-  productCondition: SQL | undefined,
-  packageCount: number,
+  condition: SQL | undefined,
 ) {
-  const recent = alias(packages, 'recent');
-  const recentPackageIds = connection
-    .select({ id: recent.id })
-    .from(recent)
-    .where(and(eq(recent.productId, products.id), eq(recent.homeId, homeId), eq(recent.isDeleted, false)))
-    .orderBy(desc(recent.createdTimestamp))
-    .limit(packageCount);
   return connection
-    .selectDistinct({
+    .select({ value: priced[column] })
+    .from(priced)
+    .where(and(matchPricedPackages(homeId), condition))
+    .orderBy(desc(priced.purchasedOn), desc(priced.createdTimestamp))
+    .limit(1);
+}
+
+/** Returns the last price of each product that matches `productCondition`, the latest purchase first. */
+function listLastPrices(connection: Connection, homeId: string, productCondition: SQL | undefined) {
+  const latestPackageId = selectLatestPackage(connection, 'id', homeId, eq(priced.productId, products.id));
+  return connection
+    .select({
       productId: products.id,
       genericFoodId: products.genericFoodId,
       gramsPerPiece: sql<
@@ -43,26 +50,52 @@ function listRecentPrices(
       >`coalesce(${productCorrections.gramsPerPiece}, ${products.gramsPerPiece})`,
       date: packages.purchasedOn,
       priceKurus: sql<number>`${packages.priceKurus}`,
-      // The first package sets the product's unit.
-      size: { amountMilli: packages.initialMilli, unit: sql<Unit>`${products.unit}` },
+      size: { amountMilli: packages.initialMilli, unit: packages.unit },
     })
     .from(products)
     .leftJoin(
       productCorrections,
       and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)),
     )
-    .innerJoin(packages, inArray(packages.id, recentPackageIds))
-    .where(and(productCondition, gt(packages.priceKurus, 0)))
+    .innerJoin(packages, eq(packages.id, latestPackageId))
+    .where(productCondition)
     .orderBy(desc(packages.purchasedOn), desc(packages.createdTimestamp))
     .all();
 }
 
-/** Returns the last price of each day on which the product was bought, oldest first. */
+/**
+ * Returns the last price of each day on which the product was bought, oldest first. It starts at the latest
+ * purchase that is at least `HISTORY_DAY_COUNT` days before the last one, so its cost does not grow with history.
+ */
 export function listPriceHistory(connection: Connection, { homeId, productId }: StockKey): PurchasePrice[] {
-  return listRecentPrices(connection, homeId, eq(products.id, productId), HISTORY_PACKAGE_COUNT)
-    .filter((price, index, prices) => price.date !== prices[index - 1]?.date)
-    .map(({ date, priceKurus, size }) => ({ date, priceKurus, size }))
-    .reverse();
+  const findLatestDate = (condition?: SQL) =>
+    selectLatestPackage(
+      connection,
+      'purchasedOn',
+      homeId,
+      and(eq(priced.productId, productId), condition),
+    ).all()[0]?.value;
+  const lastDate = findLatestDate();
+  if (!lastDate) return [];
+  const startDate = findLatestDate(lte(priced.purchasedOn, addDays(lastDate, -HISTORY_DAY_COUNT)));
+
+  return connection
+    .select({
+      date: priced.purchasedOn,
+      priceKurus: sql<number>`${priced.priceKurus}`,
+      size: { amountMilli: priced.initialMilli, unit: priced.unit },
+    })
+    .from(priced)
+    .where(
+      and(
+        matchPricedPackages(homeId),
+        eq(priced.productId, productId),
+        startDate ? gte(priced.purchasedOn, startDate) : undefined,
+      ),
+    )
+    .orderBy(priced.purchasedOn, priced.createdTimestamp)
+    .all()
+    .filter((price, index, prices) => price.date !== prices[index + 1]?.date);
 }
 
 /** Returns, by list item id, the latest price among the products that fulfil the item. */
@@ -78,19 +111,18 @@ export function getLastPrices(connection: Connection, homeId: string): Record<st
       items.flatMap((item) => item.genericFoodId ?? []),
     ),
   );
-  const pricesByProduct = groupBy(
-    listRecentPrices(connection, homeId, productCondition, LAST_PRICE_PACKAGE_COUNT),
-    (price) => price.productId,
+  const prices = listLastPrices(connection, homeId, productCondition);
+  const summaries = getProductSummaries(
+    connection,
+    prices.map(({ productId }) => productId),
   );
-  const summaries = getProductSummaries(connection, [...pricesByProduct.keys()]);
 
   const lastPrices: Record<string, LastPrice> = {};
-  for (const [productId, [latestPrice]] of pricesByProduct) {
+  for (const { productId, genericFoodId, ...price } of prices) {
     const product = summaries.get(productId);
-    if (!product || !latestPrice) continue;
-    const { genericFoodId, date, priceKurus, size, gramsPerPiece } = latestPrice;
+    if (!product) continue;
     for (const item of items.filter(createItemMatcher({ ...product, genericFoodId }))) {
-      lastPrices[item.id] ??= { date, priceKurus, size, gramsPerPiece };
+      lastPrices[item.id] ??= price;
     }
   }
   return lastPrices;

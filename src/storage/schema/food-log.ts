@@ -27,5 +27,8 @@ export const foodLogEntries = sqliteTable(
     /** The nutrients of the whole amount. */
     nutrients: text('nutrients', { mode: 'json' }).$type<Nutrients>().notNull(),
   },
-  (table) => [index('food_log_entries_by_date').on(table.isDeleted, table.date, table.id)],
+  (table) => [
+    index('food_log_entries_by_date').on(table.isDeleted, table.date, table.id),
+    index('food_log_entries_by_product').on(table.productId, table.isDeleted),
+  ],
 );

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { UNITS } from '../../domain/quantity/quantity';
 import type { Expiry } from '../../domain/stock/expiry';
@@ -29,7 +30,12 @@ export const packages = sqliteTable(
     priceKurus: integer('price_kurus'),
     purchasedOn: text('purchased_on').notNull(),
   },
-  (table) => [index('packages_by_product').on(table.productId, table.homeId, table.createdTimestamp)],
+  (table) => [
+    index('packages_by_product').on(table.productId, table.homeId, table.createdTimestamp),
+    index('priced_packages_by_date')
+      .on(table.productId, table.homeId, table.purchasedOn, table.createdTimestamp)
+      .where(isNotNull(table.priceKurus)),
+  ],
 );
 
 export const stockEvents = sqliteTable(
