@@ -94,6 +94,7 @@ export const expenseExportStrings = {
   title: 'Excel için dışa aktar',
   message: 'Hangi harcamalar CSV dosyasına yazılsın?',
   allExpenses: 'Tüm harcamalar',
+  writing: 'Dosya hazırlanıyor…',
   nothingToExport: 'Dışa aktarılacak harcama yok.',
   failed: 'Dosya paylaşılamadı. Telefonda boş yer olduğundan emin olup yeniden deneyin.',
   fileName: (month: string | null) => `harcamalar-${month ?? 'tumu'}.csv`,

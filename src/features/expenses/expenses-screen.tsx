@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import Share from 'lucide-react-native/icons/share';
 import { getLocalMonth } from '../../domain/calendar/local-month';
 import { groupBy } from '../../domain/collections/group-by';
 import type { Expense } from '../../domain/expenses/expense';
-import { expenseStrings } from '../../i18n/expenses';
+import { expenseExportStrings, expenseStrings } from '../../i18n/expenses';
 import { formatDate } from '../../i18n/format-date';
 import { receiptStrings } from '../../i18n/receipts';
 import { monthSummaryQuery } from '../../storage/queries/month-summary';
@@ -16,12 +17,13 @@ import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/tab-header';
 import { useActiveHome, useStorageQuery, useToday } from '../data-access';
 import { openReceiptScan } from '../receipts';
+import { ProgressScreen } from '../transfer';
 import { BudgetCard } from './budget-card';
 import { DiscardedCostCard } from './discarded-cost-card';
 import { ExpenseRow } from './expense-row';
-import { ExportButton } from './export-button';
 import { MonthCard } from './month-card';
 import { TrendCard } from './trend-card';
+import { useExpenseExport } from './use-expense-export';
 import { useSelectedMonth } from './use-selected-month';
 
 function groupByDay(expenses: Expense[]): ListGroup<Expense>[] {
@@ -37,11 +39,17 @@ export function ExpensesScreen() {
   const currentMonth = getLocalMonth(today);
   const [month, setMonth] = useSelectedMonth(currentMonth);
   const summary = useStorageQuery(monthSummaryQuery, { homeId: home.id, month, today });
+  const { progress, exportExpenses } = useExpenseExport();
+  if (progress) return <ProgressScreen {...progress} />;
 
   return (
     <Screen>
       <TabHeader overline={home.name} title={expenseStrings.title}>
-        <ExportButton month={month} />
+        <IconButton
+          icon={Share}
+          label={expenseExportStrings.title}
+          onPress={() => void exportExpenses(month)}
+        />
         <IconButton icon={Plus} label={expenseStrings.add} onPress={() => router.navigate('/add-expense')} />
       </TabHeader>
       <GroupedList

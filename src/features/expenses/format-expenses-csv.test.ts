@@ -1,19 +1,24 @@
 import { parse } from 'papaparse';
 import { buildExpenseFields, buildItem } from '../../../tests/support/expense-builders';
 import type { ExpenseFields } from '../../domain/expenses/expense';
-import { formatExpensesCsv } from './format-expenses-csv';
+import { formatCsvHeader, formatCsvRows } from './format-expenses-csv';
+
+function formatFile(values: Partial<ExpenseFields>): string {
+  return formatCsvHeader() + formatCsvRows([buildExpenseFields(values)]);
+}
 
 function exportRows(values: Partial<ExpenseFields>) {
-  return parse<Record<string, string>>(formatExpensesCsv([buildExpenseFields(values)]), {
+  return parse<Record<string, string>>(formatFile(values), {
     delimiter: ';',
     newline: '\r\n',
     header: true,
+    skipEmptyLines: true,
   }).data;
 }
 
 test('the file has a byte order mark, semicolons, CRLF and a decimal comma without grouping', () => {
-  expect(formatExpensesCsv([buildExpenseFields({ amountKurus: 1234_05, merchantName: 'ŞOK' })])).toBe(
-    '\uFEFFTarih;Yer;Kategori;Tutar (TL);Not\r\n08.01.2027;ŞOK;Market;1234,05;',
+  expect(formatFile({ amountKurus: 1234_05, merchantName: 'ŞOK' })).toBe(
+    '\uFEFFTarih;Yer;Kategori;Tutar (TL);Not\r\n08.01.2027;ŞOK;Market;1234,05;\r\n',
   );
 });
 

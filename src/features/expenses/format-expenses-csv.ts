@@ -6,6 +6,7 @@ import { formatDateInput } from '../../i18n/format-date';
 
 /** Without it Excel reads the file in the system's code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const NEWLINE = '\r\n';
 /** Papa Parse's default pattern misses a formula that contains a line break. */
 const FORMULA_START = /^[=+\-@\t\r]/;
 
@@ -14,8 +15,18 @@ function formatAmount(amountKurus: number): string {
   return (amountKurus / 100).toFixed(2).replace('.', ',');
 }
 
-/** Returns CSV as Excel reads it under Turkish regional settings, with one row for each category of an expense. */
-export function formatExpensesCsv(expenses: ExpenseFields[]): string {
+/** Returns CSV as Excel reads it under Turkish regional settings. Every line is terminated, so results can be concatenated. */
+function formatLines(rows: (string | null)[][]): string {
+  if (rows.length === 0) return '';
+  return unparse(rows, { delimiter: ';', newline: NEWLINE, escapeFormulae: FORMULA_START }) + NEWLINE;
+}
+
+export function formatCsvHeader(): string {
+  return BYTE_ORDER_MARK + formatLines([expenseExportStrings.columns]);
+}
+
+/** Returns one row for each category of an expense. */
+export function formatCsvRows(expenses: ExpenseFields[]): string {
   const rows = expenses.flatMap((expense) => {
     const date = formatDateInput(expense.date);
     return splitExpense(expense).map(({ category, amountKurus }) => [
@@ -26,10 +37,5 @@ export function formatExpensesCsv(expenses: ExpenseFields[]): string {
       expense.note,
     ]);
   });
-  const csv = unparse([expenseExportStrings.columns, ...rows], {
-    delimiter: ';',
-    newline: '\r\n',
-    escapeFormulae: FORMULA_START,
-  });
-  return BYTE_ORDER_MARK + csv;
+  return formatLines(rows);
 }

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { addMonths, type LocalMonth } from '../../domain/calendar/local-month';
 import { expenseStrings } from '../../i18n/expenses';
@@ -7,7 +5,7 @@ import { formatMonth } from '../../i18n/format-month';
 import type { MonthSummary } from '../../storage/queries/month-summary';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { IconButton } from '../../ui/icon-button';
+import { PeriodStepper } from '../../ui/period-stepper';
 import { Box, Text } from '../../ui/primitives';
 import { CategoryBreakdown } from './category-breakdown';
 
@@ -22,24 +20,13 @@ export function MonthCard({ month, isRunning, summary, onMonthChange }: MonthCar
   const { totalKurus, comparisonKurus, categoryAmounts } = summary;
   return (
     <Card padding="none">
-      <Box flexDirection="row" alignItems="center" paddingHorizontal="xs" paddingTop="xs">
-        <IconButton
-          variant="plain"
-          icon={ChevronLeft}
-          label={expenseStrings.previousMonth}
-          onPress={() => onMonthChange(addMonths(month, -1))}
-        />
-        <Text variant="strong" role="heading" aria-live="polite" flex={1} textAlign="center">
-          {formatMonth(month)}
-        </Text>
-        <IconButton
-          variant="plain"
-          icon={ChevronRight}
-          label={expenseStrings.nextMonth}
-          isDisabled={isRunning}
-          onPress={() => onMonthChange(addMonths(month, 1))}
-        />
-      </Box>
+      <PeriodStepper
+        title={formatMonth(month)}
+        previousLabel={expenseStrings.previousMonth}
+        nextLabel={expenseStrings.nextMonth}
+        isLatest={isRunning}
+        onStep={(step) => onMonthChange(addMonths(month, step))}
+      />
       {totalKurus === 0 ? (
         <EmptyState icon={Wallet} title={expenseStrings.emptyTitle} message={expenseStrings.emptyMessage} />
       ) : (

@@ -7,6 +7,8 @@ import { budgets, expenses } from '../schema/expenses';
 import { findRow } from '../write-rows';
 import { defineQuery } from './storage-query';
 
+const month = sql<LocalMonth>`substr(${expenses.date}, 1, 7)`;
+
 function matchExpenses(homeId: string, range?: DateRange): SQL | undefined {
   return and(
     eq(expenses.homeId, homeId),
@@ -29,13 +31,23 @@ export function listDayExpenses(connection: Connection, homeId: string, date: Lo
   return listExpenses(connection, homeId, { startDate: date, endDate: date });
 }
 
+/** Returns the months that have expenses, oldest first. */
+export function listExpenseMonths(connection: Connection, homeId: string): LocalMonth[] {
+  return connection
+    .selectDistinct({ month })
+    .from(expenses)
+    .where(matchExpenses(homeId))
+    .orderBy(month)
+    .all()
+    .map((row) => row.month);
+}
+
 /** Returns the total in kuruş of each month that has expenses in `range`. */
 export function sumExpensesByMonth(
   connection: Connection,
   homeId: string,
   range: DateRange,
 ): Map<LocalMonth, number> {
-  const month = sql<LocalMonth>`substr(${expenses.date}, 1, 7)`;
   const rows = connection
     .select({ month, totalKurus: sql<number>`sum(${expenses.amountKurus})` })
     .from(expenses)
