@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
+import { toggleRestriction } from '../../src/commands/diet-profiles';
 import type { Expiry } from '../../src/domain/stock/expiry';
 import { listDayEntries } from '../../src/storage/queries/food-log';
+import { OWN_DIET_PROFILE_ID } from '../../src/storage/schema/diet-profiles';
 import { logCustomFood } from '../support/food-log-builders';
 import {
   buildProductRecord,
@@ -146,6 +148,24 @@ test("a scanned product's allergens are shown before it is logged", async () => 
   await launchApp(services, `/log-food?barcode=${record.barcode}`);
 
   expect(screen.getByText(/^Susam/)).toBeVisible();
+});
+
+test.each([
+  ['Menemen', 'eggs', 'Yumurta içerir · alerji: siz'],
+  ['Piyaz', 'sesame', 'Susam içerebilir · alerji: siz'],
+  ['Simit', 'sesame', 'Susam içerir · alerji: siz'],
+] as const)('logging unstocked %s marks a saved allergy to %s', async (name, allergen, expectedText) => {
+  home.run(toggleRestriction, { profileId: OWN_DIET_PROFILE_ID, restriction: { kind: 'allergy', allergen } });
+
+  await chooseFood(name, new RegExp(`^${name}, 1 `));
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a dish whose recipe has no allergen is not verified', async () => {
+  await chooseFood('türlü', /^Türlü, 1 /);
+
+  expect(screen.getByText(/^Alerjenler doğrulanmadı/)).toBeVisible();
 });
 
 test('an unknown barcode asks for a name and calories', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import { getInstant } from '../../src/domain/calendar/local-date';
 import { UNKNOWN_NUTRIENTS } from '../../src/domain/product/nutrients';
+import type { Expiry } from '../../src/domain/stock/expiry';
 import { logCustomFood } from '../support/food-log-builders';
 import {
   buildProductRecord,
@@ -21,8 +22,11 @@ beforeEach(async () => {
   ({ services, home } = await createTestApp());
 });
 
-async function openMilkEntry(): Promise<string> {
-  const { productId } = stockProduct(home, { product: { kind: 'record', record: buildProductRecord() } });
+async function openMilkEntry(expiry: Expiry | null = null): Promise<string> {
+  const { productId } = stockProduct(home, {
+    product: { kind: 'record', record: buildProductRecord() },
+    expiry,
+  });
   consumeStock(home, productId, { amountMilli: 300_000, outcome: 'eaten' });
   await launchApp(services, '/health');
   await pressButton(/^Süt, 300 ml/);
@@ -43,6 +47,36 @@ test("editing a pantry entry's amount scales its energy and moves the stock", as
 
   expect(screen.getByRole('button', { name: 'Süt, 100 ml, kilerden, 61 kcal' })).toBeVisible();
   expect(listRemainingAmounts(home, productId)).toEqual([900_000]);
+});
+
+describe('an entry from a package past its use-by date', () => {
+  async function saveAmount(amountText: string): Promise<string> {
+    const productId = await openMilkEntry({ date: '2027-01-07', kind: 'useBy' });
+    await typeText('Miktar', amountText);
+    await pressButton('Kaydet');
+    return productId;
+  }
+
+  test('asks before a larger amount takes stock', async () => {
+    const productId = await saveAmount('500');
+
+    expect(screen.getByText('Son kullanma tarihi geçmiş')).toBeVisible();
+    expect(listRemainingAmounts(home, productId)).toEqual([700_000]);
+  });
+
+  test('takes the larger amount once confirmed', async () => {
+    const productId = await saveAmount('500');
+
+    await pressButton('Yine de tüket');
+
+    expect(listRemainingAmounts(home, productId)).toEqual([500_000]);
+  });
+
+  test('saves a smaller amount without asking', async () => {
+    const productId = await saveAmount('100');
+
+    expect(listRemainingAmounts(home, productId)).toEqual([900_000]);
+  });
 });
 
 test.each([

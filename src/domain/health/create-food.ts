@@ -72,12 +72,55 @@ export function createDishFood(dish: Dish): Food {
   };
 }
 
+function findDish(foodKey: string): Dish | undefined {
+  return listDishes().find((dish) => getDishKey(dish) === foodKey);
+}
+
+function findCatalogueFood(foodKey: string): GenericFood | undefined {
+  return listGenericFoods().find(({ id }) => getGenericProductId(id) === foodKey);
+}
+
 /** Returns the dish or the catalogue food with `foodKey`. */
 export function findBundledFood(foodKey: string): Food | null {
-  const dish = listDishes().find((candidate) => getDishKey(candidate) === foodKey);
+  const dish = findDish(foodKey);
   if (dish) return createDishFood(dish);
-  const genericFood = listGenericFoods().find(({ id }) => getGenericProductId(id) === foodKey);
+  const genericFood = findCatalogueFood(foodKey);
   return genericFood ? createCatalogueFood(genericFood) : null;
+}
+
+/** Describes the dish or the catalogue food with `foodKey` as a product that is not stored, for the allergen rules. */
+export function findBundledProduct(foodKey: string): Product | null {
+  const dish = findDish(foodKey);
+  const food = dish ?? findCatalogueFood(foodKey);
+  if (!food) return null;
+  return {
+    id: foodKey,
+    name: food.name,
+    unit: food.unit,
+    per100: food.per100,
+    gramsPerPiece: food.gramsPerPiece,
+    allergens: [...food.allergens],
+    traces: dish?.variantAllergens ?? [],
+    // A recipe is not the ingredient list of what was eaten, so the allergens stay unverified.
+    ingredientsText: null,
+    category: 'other',
+    hasName: true,
+    hasTypicalNutrients: true,
+    isNutriScoreCalculated: false,
+    barcode: null,
+    brand: null,
+    genericFoodId: null,
+    packageSize: null,
+    lastPackageSize: null,
+    nutriScore: null,
+    novaGroup: null,
+    usualOutcome: null,
+    fetchedAtMs: null,
+    categoryTags: [],
+    dietTags: [],
+    hiddenAllergens: [],
+    replacedTexts: [],
+  };
 }
 
 /** A custom food has no weight. Its only unit is the portion, which has the size 100 so that `per100` describes it. */

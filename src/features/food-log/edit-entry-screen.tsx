@@ -14,6 +14,8 @@ import { NotFoundScreen } from '../../ui/not-found-screen';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { useConnection, useExecuteCommand } from '../data-access';
 import { EntryForm } from './entry-form';
+import type { EntryValues } from './entry-schema';
+import { useIncreaseQuestion } from './use-increase-question';
 
 function createReturnStockChoice(entry: FoodLogEntry) {
   const { title, message, accept, decline } = foodLogStrings.returnStock;
@@ -31,12 +33,19 @@ function EditEntrySheet({ entry, stockUnit }: { entry: FoodLogEntry; stockUnit?:
   const { id: entryId, name, date, meal } = entry;
   const executeCommand = useExecuteCommand();
   const { askChoice } = useDialogs();
+  const askIncreaseQuestion = useIncreaseQuestion(entry);
   const [isDeleted, setIsDeleted] = useState(false);
 
   // The sheet closes once the form is unmounted, which would otherwise ask about its unsaved changes.
   useEffect(() => {
     if (isDeleted) closeScreen();
   }, [isDeleted]);
+
+  async function saveEntry(values: EntryValues): Promise<boolean> {
+    if (!(await askIncreaseQuestion(values))) return false;
+    const getMessage = () => foodLogStrings.updated(values.food.name);
+    return executeCommand(editFoodLogEntry, { entryId, ...values }, getMessage).isSaved;
+  }
 
   async function deleteEntry() {
     const returnsStock = stockUnit ? await askChoice(createReturnStockChoice(entry)) : false;
@@ -51,11 +60,7 @@ function EditEntrySheet({ entry, stockUnit }: { entry: FoodLogEntry; stockUnit?:
       initialValues={{ ...getEntryChoice(entry), slot: { date, meal } }}
       stockOption={stockUnit ? { unit: stockUnit, ...foodLogStrings.form.adjustStock } : null}
       submitLabel={commonStrings.save}
-      saveValues={(values) =>
-        executeCommand(editFoodLogEntry, { entryId, ...values }, () =>
-          foodLogStrings.updated(values.food.name),
-        ).isSaved
-      }
+      saveValues={saveEntry}
       onSaved={closeScreen}
       onDelete={deleteEntry}
     />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { createCustomFood } from '../../domain/health/create-food';
+import { createCustomFood, findBundledProduct } from '../../domain/health/create-food';
 import type { FoodChoice } from '../../domain/health/food-log-entry';
 import { getDefaultServing } from '../../domain/health/serving';
 import { UNKNOWN_NUTRIENTS } from '../../domain/product/nutrients';
@@ -23,20 +23,18 @@ function createStockOption({ product: { unit }, packages }: ProductStock) {
 export function NewEntryForm({ choice, notice }: { choice: FoodChoice; notice?: ReactNode }) {
   const [initialValues] = useState({ ...choice, slot: useMealSlotParams() });
   const stock = useProductStock(choice.food.productId ?? '');
+  const product = stock?.product ?? findBundledProduct(choice.food.foodKey);
   const logFoods = useLogFoods();
   return (
     <EntryForm
       initialValues={initialValues}
       stockOption={stock && createStockOption(stock)}
       notice={
-        stock ? (
-          <>
-            <DietBanner productId={stock.product.id} />
-            <AllergenChips product={stock.product} />
-          </>
-        ) : (
-          notice
-        )
+        <>
+          {notice}
+          {stock && <DietBanner productId={stock.product.id} />}
+          {product && <AllergenChips product={product} />}
+        </>
       }
       submitLabel={foodLogStrings.form.submit}
       saveValues={({ slot, ...enteredChoice }) => logFoods(slot, [enteredChoice])}

@@ -17,6 +17,9 @@ export function findEntryStock(
   const events = connection
     .select({
       eventId: stockMovements.eventTimestamp,
+      homeId: stockMovements.homeId,
+      // Of an event that overflowed, any one of its packages.
+      packageId: stockMovements.packageId,
       takenMilli: sql<number>`sum(${stockMovements.amountMilli})`,
     })
     .from(stockMovements)
@@ -34,3 +37,5 @@ export function findEntryStock(
     .all();
   return events.length === 0 ? null : { events, unit: getProduct(connection, productId).unit };
 }
+
+export type EntryStock = NonNullable<ReturnType<typeof findEntryStock>>;

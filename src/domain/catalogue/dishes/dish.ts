@@ -10,6 +10,8 @@ export type Recipe = {
   synonyms?: string[];
   /** Raw edible amounts by generic food id, in the unit of the food's `per100`. Water and spices are omitted. */
   ingredients: Partial<Record<string, number>>;
+  /** Allergen codes that a common variant or garnish adds, such as tahini in piyaz. */
+  variantAllergens?: string[];
   /** The weight of the whole recipe after cooking. */
   cookedGrams: number;
   portionGrams: number;
@@ -29,6 +31,7 @@ export type Dish = Pick<
   per100: Nutrients;
   /** The allergens inherent to the ingredients. Another recipe can contain others. */
   allergens: Allergen[];
+  variantAllergens: Allergen[];
 };
 
 type Ingredient = { food: GenericFood; amount: number };
@@ -38,6 +41,14 @@ function listIngredients(recipe: Recipe): Ingredient[] {
     const food = findGenericFood(foodId);
     if (!food) throw new Error(`Recipe "${recipe.id}" has an unknown ingredient id "${foodId}"`);
     return { food, amount };
+  });
+}
+
+function listVariantAllergens({ id, variantAllergens = [] }: Recipe): Allergen[] {
+  return variantAllergens.map((code) => {
+    const allergen = ALLERGENS.find((candidate) => candidate === code);
+    if (!allergen) throw new Error(`Recipe "${id}" has an unknown allergen code "${code}"`);
+    return allergen;
   });
 }
 
@@ -69,5 +80,6 @@ export function createDish(recipe: Recipe): Dish {
     allergens: ALLERGENS.filter((allergen) =>
       ingredients.some(({ food }) => food.allergens.includes(allergen)),
     ),
+    variantAllergens: listVariantAllergens(recipe),
   };
 }
