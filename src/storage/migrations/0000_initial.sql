@@ -82,6 +82,7 @@ CREATE TABLE `food_log_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `food_log_entries_by_date` ON `food_log_entries` (`is_deleted`,`date`,`id`);--> statement-breakpoint
+CREATE INDEX `food_log_entries_by_product` ON `food_log_entries` (`product_id`,`is_deleted`);--> statement-breakpoint
 CREATE TABLE `homes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
@@ -279,6 +280,7 @@ CREATE TABLE `packages` (
 );
 --> statement-breakpoint
 CREATE INDEX `packages_by_product` ON `packages` (`product_id`,`home_id`,`created_timestamp`);--> statement-breakpoint
+CREATE INDEX `priced_packages_by_date` ON `packages` (`product_id`,`home_id`,`purchased_on`,`created_timestamp`) WHERE "packages"."price_kurus" is not null;--> statement-breakpoint
 CREATE TABLE `stock_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,
