@@ -14,16 +14,18 @@ export type FakeDatabase = Database & {
   setOpenFailure(status: OpenFailure | null): void;
   /** Returns the SQLite file. Must not be called inside a transaction. */
   exportFile(): Uint8Array;
-  /** Calls `listener` before each statement that may write. Returns an unsubscribe function. */
+  /** Calls `listener` before each commit and each write outside a transaction. Returns an unsubscribe function. */
   subscribeToWrites(listener: () => void): () => void;
 };
 
 /** Real SQLite in memory, starting from `initialFile` when given. */
 export function createFakeDatabase(sqlJs: SqlJsStatic, initialFile?: Uint8Array): FakeDatabase {
   const writes = createEmitter();
+  let isInTransaction = false;
   const logger = {
     logQuery(query: string) {
-      if (!/^\s*select\b/i.test(query)) writes.emit();
+      if (/^(begin|commit|rollback)$/i.test(query)) isInTransaction = /^begin$/i.test(query);
+      if (!isInTransaction && !/^\s*select\b/i.test(query)) writes.emit();
     },
   };
   let client = new sqlJs.Database(initialFile);
