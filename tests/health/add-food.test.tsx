@@ -4,7 +4,9 @@ import { toggleRestriction } from '../../src/commands/diet-profiles';
 import type { Expiry } from '../../src/domain/stock/expiry';
 import { listDayEntries } from '../../src/storage/queries/food-log';
 import { OWN_DIET_PROFILE_ID } from '../../src/storage/schema/diet-profiles';
+import { addRestriction } from '../support/diet-builders';
 import { logCustomFood } from '../support/food-log-builders';
+import { grantPremium } from '../support/premium';
 import {
   buildProductRecord,
   consumeStock,
@@ -214,4 +216,13 @@ describe("repeating yesterday's meal", () => {
 
     expect(screen.getByText(/^Süt paketinin son kullanma tarihi: 7 Ocak/)).toBeVisible();
   });
+});
+
+test('a dish that conflicts with a diet shows the banner', async () => {
+  await grantPremium(services);
+  addRestriction(home, { kind: 'diet', diet: 'vegan' });
+
+  await chooseFood('Etli nohut', /^Etli nohut, 1 /);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Vegan beslenmeye uygun değil/);
 });

@@ -32,7 +32,7 @@ export function NewEntryForm({ choice, notice }: { choice: FoodChoice; notice?: 
       notice={
         <>
           {notice}
-          {stock && <DietBanner productId={stock.product.id} />}
+          {product && <DietBanner productId={product.id} />}
           {product && <AllergenChips product={product} />}
         </>
       }

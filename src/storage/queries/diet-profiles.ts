@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { isDietWarning } from '../../domain/diet/diet-result';
 import { type DietPerson, evaluateForPeople, type PersonResult } from '../../domain/diet/evaluate-for-people';
+import { findBundledProduct } from '../../domain/health/create-food';
 import { isFoodCategory } from '../../domain/product/category';
 import type { Connection } from '../connection';
 import { dietProfiles, OWN_DIET_PROFILE_ID } from '../schema/diet-profiles';
@@ -31,7 +32,7 @@ export function listDietResults(
   { productId, people }: { productId: string; people: DietPerson[] },
 ): PersonResult[] {
   if (people.length === 0) return [];
-  const product = findProduct(connection, productId);
+  const product = findProduct(connection, productId) ?? findBundledProduct(productId);
   if (!product) return [];
   const results = evaluateForPeople(product, people);
   // A category can be a wrong guess, so evidence counts outside the food categories too.
