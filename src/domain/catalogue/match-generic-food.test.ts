@@ -80,3 +80,13 @@ test('every catalogue name and synonym matches its own entry', () => {
   );
   expect(mismatchedNames).toEqual([]);
 });
+
+test.each([
+  ['TOSTEKMEGI', 'Tost ekmeği'],
+  ['UN MISIR 500G', 'Mısır unu'],
+  ['CILEK SUT 180ML', 'Çilekli süt'],
+  ['MUZ ANAMUR', 'Muz'],
+])('the receipt name "%s" matches like "%s"', (printedName, fullName) => {
+  expect(matchGenericFood(printedName)).not.toBeNull();
+  expect(matchGenericFood(printedName)).toBe(matchGenericFood(fullName));
+});

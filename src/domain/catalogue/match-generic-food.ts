@@ -2,7 +2,7 @@ import { getUnitSize } from '../quantity/unit-words';
 import type { GenericFood } from './generic-food';
 import { analyzeName, isNumber, type NameAnalysis, type TermMatch } from './lexicon/analyze-name';
 import { findHeadMatch } from './lexicon/find-head-match';
-import { findTerm, isNoun } from './lexicon/lexicon';
+import { findTerm, isNoun, type Term } from './lexicon/lexicon';
 import {
   isDerivedProductHead,
   isDishAdjective,
@@ -31,11 +31,20 @@ function findHeadNoun({ words, matches }: NameAnalysis): TermMatch | null {
     : head;
 }
 
+/** Receipts drop the suffix of an adjective: `ÇİLEK SÜT` is `çilekli süt`. */
+function findModifiedTerm(modifier: string, headPhrase: string): Term | null {
+  return (
+    findTerm(`${modifier} ${headPhrase}`) ??
+    findTerm(`${modifier}li ${headPhrase}`) ??
+    findTerm(`${modifier}lu ${headPhrase}`)
+  );
+}
+
 /** Prefers the food that the head names together with another word: `Lahana Kırmızı`, `Piliç Izgara Pirzola`. */
 function findMostSpecificFood(head: TermMatch, headPhrase: string, otherWords: string[]): GenericFood | null {
   for (const [index, word] of otherWords.entries()) {
     const term =
-      findTerm(`${word} ${otherWords[index + 1]} ${headPhrase}`) ?? findTerm(`${word} ${headPhrase}`);
+      findModifiedTerm(`${word} ${otherWords[index + 1]}`, headPhrase) ?? findModifiedTerm(word, headPhrase);
     const food = term?.food;
     if (food?.category === head.term.category) return food;
   }

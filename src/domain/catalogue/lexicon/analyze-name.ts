@@ -2,6 +2,7 @@ import { getUnitSize } from '../../quantity/unit-words';
 import { expandAbbreviations } from './abbreviations';
 import { findTerm, MAX_TERM_WORD_COUNT, type Term } from './lexicon';
 import { isDescribingWord } from './modifier-words';
+import { repairReceiptWords } from './repair-receipt-words';
 import { splitWords } from './split-words';
 
 /** `term` spans the words from `startIndex` up to, but not including, `endIndex`. */
@@ -28,9 +29,11 @@ function findLongestMatch(words: string[], endIndex: number): TermMatch | null {
 
 /** Finds the known terms of a product name, from right to left, because a Turkish compound ends with its head. */
 export function analyzeName(name: string): NameAnalysis {
-  const words = expandAbbreviations(removeSizeUnits(splitWords(name)), {
-    canBeTruncated: name === name.toUpperCase(),
+  const isReceiptLine = name === name.toUpperCase();
+  const expandedWords = expandAbbreviations(removeSizeUnits(splitWords(name)), {
+    canBeTruncated: isReceiptLine,
   });
+  const words = isReceiptLine ? repairReceiptWords(expandedWords) : expandedWords;
   const matches: TermMatch[] = [];
   let endIndex = words.length;
   while (endIndex > 0) {

@@ -7,13 +7,14 @@ function createWordMatcher(text: string): (word: string) => boolean {
   return (word) => getWords().has(word);
 }
 
-/** A size, colour, grade or packaging, which leaves the kind of product unchanged. */
+/** A size, colour, grade, origin or packaging, which leaves the kind of product unchanged. */
 export const isVariantWord = createWordMatcher(`
   büyük küçük orta mini maxi mega jumbo iri ince kalın uzun kısa boy tam yarım az çok bol
   beyaz siyah kırmızı yeşil sarı mor mavi pembe acı tatlı ekşi sade karışık yumuşak sert olgun eski yeni
   taze doğal organik natürel yerli ithal köy ev klasik özel süper ekstra extra ultra lüks gurme premium gold
   original orijinal classic light zero diyet ekonomik eko avantaj fırsat aile tipi
-  pet cam kase file dökme dilim bütün sıvı katı rende aaa numara beden`);
+  pet cam kase file dökme dilim bütün sıvı katı rende aaa numara beden
+  mahsul hasat sera tarla bahçe amasya anamur antalya ayaş beypazarı bodrum çengelköy finike kırkağaç niğde`);
 
 /** A processing or an origin that changes the shelf life or the nutrients. */
 export const isDistinguishingWord = createWordMatcher(`
