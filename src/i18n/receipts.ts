@@ -9,7 +9,8 @@ export const receiptStrings = {
   duplicateMessage: (title: string, amountKurus: number) =>
     `Aynı gün için bir kayıt var: ${title}, ${formatMoney(amountKurus)}.`,
   saveAnyway: 'Yine de kaydet',
-  saved: (amountKurus: number) => `${formatMoney(amountKurus)} tutarındaki fiş kaydedildi`,
+  saved: (amountKurus: number, stockedProductCount: number) =>
+    `${formatMoney(amountKurus)} tutarındaki fiş kaydedildi${stockedProductCount > 0 ? `; ${stockedProductCount} ürün kilere işlendi` : ''}`,
   replacementTitle: 'Aynı alışveriş mi?',
   replacementMessage:
     'Aynı gün kilere eklerken harcama olarak yazdığınız ürünler var. Fiş bunları da içeriyorsa aynı harcama iki kez sayılır.',

@@ -1,5 +1,14 @@
 export const scanStrings = {
-  instruction: 'Barkodu çerçeveye getirin',
+  mode: 'Okutma türü',
+  modes: { single: 'Tek', batch: 'Seri', consume: 'Tüket' },
+  instructions: {
+    single: 'Barkodu çerçeveye getirin',
+    batch: 'Barkodları art arda okutun',
+    consume: 'Tükettiğiniz ürünü okutun',
+  },
+  scanned: (name: string, packageCount: number) => `${name}, ${packageCount} paket`,
+  finishPackage: 'Paket bitti',
+  notInPantry: 'Bu ürün kilerde yok',
   permissionReason:
     'Kamera yalnızca barkodu okumak için kullanılır; görüntü kaydedilmez. İsterseniz barkodu aşağıya yazabilirsiniz.',
   typeBarcode: 'Barkodu yaz',

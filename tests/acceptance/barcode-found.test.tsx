@@ -26,5 +26,9 @@ test('saving Add Package leads to the pantry, which lists the product', async ()
 
   await pressButton('Kilere ekle');
 
-  expect(screen.getByRole('button', { name: 'Tam yağlı süt, 1 L, öğreniyor, Nutri-Score B' })).toBeVisible();
+  expect(
+    screen.getByRole('button', {
+      name: 'Tam yağlı süt, 1 L, öğreniyor, Tahminen 5 gün dayanır, Nutri-Score B',
+    }),
+  ).toBeVisible();
 });

@@ -3,12 +3,14 @@ import { deletePackage } from '../../src/commands/delete-package';
 import { toggleRestriction } from '../../src/commands/diet-profiles';
 import { queueLookup } from '../../src/commands/lookup-queue';
 import { saveReminderSettings } from '../../src/commands/save-reminder-settings';
+import { addScan, assignInStoreBarcode } from '../../src/commands/scan-batch';
 import { updateBackupState } from '../../src/commands/update-backup-state';
 import { budgets, itemCategoryCorrections } from '../../src/storage/schema/expenses';
 import { PROFILE_ROW_ID, profiles } from '../../src/storage/schema/profiles';
 import { insertRow } from '../../src/storage/write-rows';
 import { buildItem, recordExpense } from '../support/expense-builders';
 import { buildProductRecord, consumeStock, stockProduct } from '../support/stock-builders';
+import { stockFromList } from '../support/stocking-builders';
 import { addTestHome, type TestHome } from '../support/test-database';
 import { writeHome } from '../support/transfer';
 
@@ -33,6 +35,9 @@ export async function fillEveryTable(home: TestHome): Promise<void> {
   home.run(deletePackage, stockProduct(home, { name: 'Çay' }));
   stockProduct(addTestHome(home.connection, { name: 'Yazlık' }), { name: 'Zeytin' });
   recordExpense(home, { items: [buildItem('dairy', 100_00, 'BEYAZ PEYNIR')] });
+  stockFromList(home, 'pirinç');
+  home.run(assignInStoreBarcode, { barcode: '2812345007501', product: { kind: 'name', name: 'Kıyma' } });
+  home.run(addScan, { homeId, barcode: '2812345007501' });
   home.run(toggleRestriction, { profileId: 'self', restriction: { kind: 'allergen', allergen: 'nuts' } });
   home.run(queueLookup, { barcode: '8690000000029', hasFailed: true });
   home.run(saveReminderSettings, { reminderDays: 5, reminderMinuteOfDay: 600 });

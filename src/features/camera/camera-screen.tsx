@@ -9,7 +9,7 @@ import { commonStrings } from '../../i18n/common';
 import type { CameraPreviewProps } from '../../services/camera';
 import { closeScreen } from '../../ui/close-screen';
 import { IconButton } from '../../ui/icon-button';
-import { Box } from '../../ui/primitives';
+import { Box, useAppTheme } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
 import { ScreenBody } from '../../ui/screen-body';
 import { ThemeOverride } from '../../ui/theme/theme-override';
@@ -24,6 +24,10 @@ type CameraScreenProps = PropsWithChildren<{
   footer?: ReactNode;
   /** Replaces `footer` while the camera is unavailable, with a way to go on without it. */
   fallbackFooter?: ReactNode;
+  /** Shown above the explanation while the camera is unavailable. */
+  fallbackAction?: ReactNode;
+  /** Drawn at the bottom edge, in the app's own colour scheme. */
+  panel?: ReactNode;
   onClose?: () => void;
 }>;
 
@@ -34,9 +38,12 @@ export function CameraScreen({
   headerCenter,
   footer,
   fallbackFooter,
+  fallbackAction,
+  panel,
   onClose = closeScreen,
   children,
 }: CameraScreenProps) {
+  const { colorScheme } = useAppTheme().options;
   const isFocused = useIsFocused();
   const { status, requestPermission } = usePermission('camera');
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -62,7 +69,7 @@ export function CameraScreen({
           flexDirection="row"
           alignItems="center"
           justifyContent="space-between"
-          gap="s"
+          gap="xs"
           paddingHorizontal="l"
           paddingVertical="s"
         >
@@ -77,6 +84,7 @@ export function CameraScreen({
           />
         </Box>
         <ScreenBody footer={isUnavailable ? fallbackFooter : footer}>
+          {isUnavailable && fallbackAction}
           {isUnavailable ? (
             <CameraUnavailable
               status={status}
@@ -88,6 +96,7 @@ export function CameraScreen({
             children
           )}
         </ScreenBody>
+        {panel && <ThemeOverride colorScheme={colorScheme}>{panel}</ThemeOverride>}
       </Screen>
     </ThemeOverride>
   );

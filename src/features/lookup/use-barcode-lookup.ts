@@ -1,20 +1,17 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ensureProduct } from '../../commands/ensure-product';
 import { queueLookup } from '../../commands/lookup-queue';
-import { getBarcodeProductId, type Product } from '../../domain/product/product';
+import { getProductBarcode } from '../../domain/barcode/get-product-barcode';
+import { isShopAssigned } from '../../domain/open-food-facts/is-shop-assigned';
+import { getBarcodeProductId } from '../../domain/product/product';
 import { useServices } from '../../services/services-context';
-import { productQuery } from '../../storage/queries/products';
+import { scannedProductQuery } from '../../storage/queries/product-aliases';
 import { useExecuteCommand, useStorageQuery } from '../data-access';
 import { useConflictAlert } from '../diet';
-import { MAX_RECORD_AGE_MS } from './lookup-persister';
+import { needsLookup } from './needs-lookup';
 import { type AttemptStatus, useAttemptLookup } from './use-attempt-lookup';
 
-type LookupStatus = 'searching' | Exclude<AttemptStatus, 'cancelled'>;
-
-function isRecordCurrent(product: Product | null, now: Date): boolean {
-  const fetchedAtMs = product?.fetchedAtMs ?? null;
-  return fetchedAtMs !== null && now.getTime() - fetchedAtMs < MAX_RECORD_AGE_MS;
-}
+type LookupStatus = 'searching' | 'inStore' | Exclude<AttemptStatus, 'cancelled'>;
 
 /**
  * Stores the product of `barcode` and looks it up. A product that already has a name is `found` at once, and is
@@ -24,24 +21,25 @@ export function useBarcodeLookup(barcode: string) {
   const services = useServices();
   const attemptLookup = useAttemptLookup();
   const executeCommand = useExecuteCommand();
-  const product = useStorageQuery(productQuery, getBarcodeProductId(barcode));
-  const [isCurrent] = useState(() => isRecordCurrent(product, services.clock.getCurrentTime()));
-  const [status, setStatus] = useState<LookupStatus>(isCurrent ? 'found' : 'searching');
+  const product = useStorageQuery(scannedProductQuery, barcode);
+  const [isLookupNeeded] = useState(() => needsLookup(barcode, product, services.clock.getCurrentTime()));
+  const statusWithoutLookup = isShopAssigned(barcode) ? 'inStore' : 'found';
+  const [status, setStatus] = useState<LookupStatus>(isLookupNeeded ? 'searching' : statusWithoutLookup);
 
   function skipLookup(): void {
     executeCommand(queueLookup, { barcode, hasFailed: false });
     setStatus('queued');
   }
 
-  const runLookup = useEffectEvent(() => {
-    executeCommand(ensureProduct, { kind: 'barcode', barcode });
-    return attemptLookup(barcode);
+  const storeProduct = useEffectEvent(() => {
+    if (!product) executeCommand(ensureProduct, { kind: 'barcode', barcode: getProductBarcode(barcode) });
   });
-
+  const runLookup = useEffectEvent(() => attemptLookup(barcode));
   const alertConflicts = useEffectEvent(useConflictAlert());
 
   useEffect(() => {
-    if (isCurrent) return;
+    storeProduct();
+    if (!isLookupNeeded) return;
     let isMounted = true;
     void runLookup().then((finalStatus) => {
       if (finalStatus === 'cancelled') return;
@@ -52,7 +50,7 @@ export function useBarcodeLookup(barcode: string) {
     return () => {
       isMounted = false;
     };
-  }, [barcode, isCurrent]);
+  }, [barcode, isLookupNeeded]);
 
   return { status: product?.hasName ? 'found' : status, product, skipLookup };
 }

@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { parseInStoreBarcode } from '../../domain/barcode/in-store-barcode';
 import type { Product } from '../../domain/product/product';
+import { getUsualSize } from '../../domain/stocking/propose-packages';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
 import { packageStrings } from '../../i18n/packages';
 import { formatGrade } from '../../i18n/scores';
@@ -15,27 +18,34 @@ import { useStorageQuery } from '../data-access';
 import { AllergenChips, DietBanner } from '../diet';
 import { QuantityField } from '../forms';
 import { ProductDetailFields, ProductNameField } from '../product-form';
+import { EstimateField } from './estimate-field';
 import { ExpenseOfferField } from './expense-offer-field';
 import { ExpiryField } from './expiry-field';
 import { PackageCountField } from './package-count-field';
 import { PurchaseFields } from './purchase-fields';
+import { SameTripField } from './same-trip-field';
 import { useAddPackageForm } from './use-add-package-form';
 
 type AddPackageFormProps = {
   product: Product;
+  /** As scanned, with the weight of weighed goods. */
+  barcode?: string;
   /** Explains why the product has no name. */
   lookupNotice?: { title: string; message: string };
   onSaved: () => void;
 };
 
-export function AddPackageForm({ product, lookupNotice, onSaved }: AddPackageFormProps) {
+export function AddPackageForm({ product, barcode, lookupNotice, onSaved }: AddPackageFormProps) {
   const target = useStorageQuery(stockedUnitQuery, product.id);
-  const form = useAddPackageForm(product, target, onSaved);
+  const inStoreCode = parseInStoreBarcode(barcode ?? '');
+  const initialSize = inStoreCode?.quantity ?? getUsualSize(product);
+  const { form, purchasedOn, tripMatches } = useAddPackageForm(product, initialSize, target, onSaved);
+  const isSeparatePurchase = useWatch({ control: form.control, name: 'isSeparatePurchase' });
   // The name field stays when a late lookup finds a name, because the user may be typing in it.
   const [isNewProduct] = useState(!product.hasName);
   const purchaseFields = (
     <PurchaseFields>
-      <ExpenseOfferField />
+      {(tripMatches.length === 0 || isSeparatePurchase) && <ExpenseOfferField />}
     </PurchaseFields>
   );
 
@@ -61,12 +71,23 @@ export function AddPackageForm({ product, lookupNotice, onSaved }: AddPackageFor
         ) : (
           lookupNotice && <Banner {...lookupNotice} />
         )}
+        {inStoreCode && !isNewProduct && (
+          <Banner
+            {...packageStrings.inStoreNotice}
+            action={{
+              label: packageStrings.otherProduct,
+              onPress: () => router.navigate({ pathname: '/assign-barcode', params: { barcode } }),
+            }}
+          />
+        )}
         {isNewProduct && <ProductNameField product={product} autoFocus onSubmitEditing={form.submitForm} />}
         <DietBanner productId={product.id} />
         {(product.hasName || product.fetchedAtMs !== null) && <AllergenChips product={product} />}
+        {tripMatches.length > 0 && <SameTripField tripMatches={tripMatches} />}
         <QuantityField control={form.control} name="size" label={packageStrings.size} target={target} />
         <PackageCountField />
         <ExpiryField />
+        <EstimateField product={product} purchasedOn={purchasedOn} />
         {isNewProduct ? (
           <ProductDetailFields product={product}>{purchaseFields}</ProductDetailFields>
         ) : (

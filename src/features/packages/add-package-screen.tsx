@@ -25,7 +25,9 @@ function ScannedProductSheet({ barcode }: { barcode: string }) {
   }
   return (
     <AddPackageForm
+      key={product.id}
       product={product}
+      barcode={barcode}
       lookupNotice={packageStrings.lookupNotices[status]}
       onSaved={() => router.dismissAll()}
     />

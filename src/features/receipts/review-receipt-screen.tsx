@@ -15,12 +15,11 @@ import { ScreenBody } from '../../ui/screen-body';
 import { StackHeader } from '../../ui/stack-header';
 import { AmountField, CategoryField, ExpenseDateField, ItemsSection, MerchantField } from '../expense-form';
 import { clearScannedReceipt, getScannedReceipt } from './receipt-scan';
-import { useDuplicateExpense } from './use-duplicate-expense';
+import { StockingSection } from './stocking-section';
 import { useReceiptForm } from './use-receipt-form';
 
 function ReceiptForm({ receipt }: { receipt: Receipt }) {
-  const form = useReceiptForm(receipt);
-  const duplicate = useDuplicateExpense(receipt, form.control);
+  const { form, duplicate, stocking } = useReceiptForm(receipt);
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
   const isTotalUnread = receipt.totalKurus === null;
@@ -57,6 +56,7 @@ function ReceiptForm({ receipt }: { receipt: Receipt }) {
           <ExpenseDateField hasShortcuts={receipt.date === null} />
           <MerchantField />
           <CategoryField />
+          <StockingSection stocking={stocking} />
           <ItemsSection />
         </ScreenBody>
       </Screen>

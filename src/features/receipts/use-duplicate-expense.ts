@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { parseDateInput } from '../../domain/calendar/parse-date';
 import type { Expense, ExpenseFields } from '../../domain/expenses/expense';
 import { findDuplicateExpense } from '../../domain/expenses/find-double-counting';
 import { parseMoney } from '../../domain/money/parse-money';
 import type { Receipt } from '../../domain/receipt/receipt';
 import { listDayExpenses } from '../../storage/queries/expenses';
-import { useActiveHome, useConnection, useToday } from '../data-access';
+import { useActiveHome, useConnection } from '../data-access';
 import type { ExpenseInput } from '../expense-form';
+import { useReceiptDate } from './use-receipt-date';
 
 /** Returns the expense that already records `receipt`, going by the date and the total in the form. */
 export function useDuplicateExpense(
@@ -16,9 +16,8 @@ export function useDuplicateExpense(
 ): Expense | null {
   const connection = useConnection();
   const homeId = useActiveHome().id;
-  const [dateText, amountText] = useWatch({ control, name: ['date', 'amountKurus'] });
-  const dateResult = parseDateInput(dateText, useToday(), 'past');
-  const date = dateResult.isValid ? dateResult.value.date : null;
+  const amountText = useWatch({ control, name: 'amountKurus' });
+  const date = useReceiptDate(control);
   // A subscribed query would report the saved receipt as its own duplicate while the screen closes.
   const sameDayExpenses = useMemo(
     () => (date ? listDayExpenses(connection, homeId, date) : []),

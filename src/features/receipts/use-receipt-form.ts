@@ -1,12 +1,17 @@
 import { useState } from 'react';
-import { saveReceipt } from '../../commands/expenses';
+import { stockReceipt } from '../../commands/stock-proposals';
 import { guessReceiptCategory } from '../../domain/expenses/categorize-receipt';
+import type { ExpenseFields } from '../../domain/expenses/expense';
 import type { Receipt } from '../../domain/receipt/receipt';
+import { isIncluded } from '../../domain/stocking/stocking-proposal';
 import { receiptStrings } from '../../i18n/receipts';
 import { suggestItemCategories } from '../../storage/queries/item-categories';
 import { useActiveHome, useConnection, useExecuteCommand, useToday } from '../data-access';
 import { createExpenseInput, createExpenseSchema, returnToExpenses } from '../expense-form';
 import { useAppForm } from '../forms';
+import { checkSizes } from '../stocking';
+import { useDuplicateExpense } from './use-duplicate-expense';
+import { useReceiptStocking } from './use-receipt-stocking';
 import { useReplacementQuestion } from './use-replacement-question';
 
 export function useReceiptForm(receipt: Receipt) {
@@ -28,7 +33,9 @@ export function useReceiptForm(receipt: Receipt) {
   const form = useAppForm({
     schema: createExpenseSchema(today),
     defaultValues,
-    async saveValues(values) {
+    async saveValues(values: ExpenseFields): Promise<boolean> {
+      const { isOn, review, initialDrafts } = stocking;
+      if (isOn && !checkSizes(review)) return false;
       const replacedExpenseIds = await askReplacement(values);
       if (!replacedExpenseIds) return false;
       const input = {
@@ -38,9 +45,14 @@ export function useReceiptForm(receipt: Receipt) {
         receiptNumber: receipt.receiptNumber,
         replacedExpenseIds,
       };
-      return executeCommand(saveReceipt, input, () => receiptStrings.saved(values.amountKurus)).isSaved;
+      const proposals = isOn ? review.proposals.filter(isIncluded) : [];
+      return executeCommand(stockReceipt, { receipt: input, proposals, initialDrafts }, () =>
+        receiptStrings.saved(values.amountKurus, proposals.length),
+      ).isSaved;
     },
     onSaved: (): void => returnToExpenses(form.getValues(), today),
   });
-  return form;
+  const duplicate = useDuplicateExpense(receipt, form.control);
+  const stocking = useReceiptStocking(receipt, form.control, duplicate?.source === 'receipt');
+  return { form, duplicate, stocking };
 }

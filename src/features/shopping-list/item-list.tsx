@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { checkShoppingItem } from '../../commands/check-shopping-item';
 import { removeShoppingItems } from '../../commands/remove-shopping-items';
 import type { PurchasePrice } from '../../domain/prices/purchase-price';
 import { CATEGORIES } from '../../domain/product/category';
 import { shoppingListStrings } from '../../i18n/shopping-list';
+import { stockingStrings } from '../../i18n/stocking';
 import { categoryNames } from '../../i18n/vocabulary';
 import { useServices } from '../../services/services-context';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { useExecuteCommand, useToday } from '../data-access';
@@ -43,7 +46,7 @@ export function ItemList({ items, lastPrices }: ItemListProps) {
   }));
   const checkedGroup = {
     title: shoppingListStrings.checkedGroup(checkedItems.length),
-    action: { label: shoppingListStrings.clearChecked, onPress: clearCheckedItems },
+    action: { label: stockingStrings.moveToPantry, onPress: () => router.navigate('/stock-list') },
     items: checkedItems,
   };
 
@@ -55,6 +58,11 @@ export function ItemList({ items, lastPrices }: ItemListProps) {
         <ItemRow item={item} lastPrice={lastPrices[item.id]} today={today} onToggle={toggleItem} />
       )}
       header={<RunningOutStrip items={items} />}
+      footer={
+        checkedItems.length > 0 ? (
+          <Button variant="text" label={shoppingListStrings.clearChecked} onPress={clearCheckedItems} />
+        ) : undefined
+      }
       emptyState={
         <EmptyState
           icon={ShoppingBasket}

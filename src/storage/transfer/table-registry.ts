@@ -3,6 +3,8 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 import { DIETS } from '../../domain/diet/diet';
 import { SERVING_UNITS } from '../../domain/health/food';
+import { MAX_PACKAGE_COUNT } from '../../domain/limits';
+import { STOCKING_SOURCES } from '../../domain/stocking/stocking-draft';
 import { backupState } from '../schema/backup-state';
 import { deviceState } from '../schema/device-state';
 import { dietProfiles } from '../schema/diet-profiles';
@@ -18,6 +20,7 @@ import { homeProducts, homeShares } from '../schema/sharing';
 import { shoppingItems } from '../schema/shopping-items';
 import { packages, stockEvents } from '../schema/stock';
 import { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
+import { packageSources, productAliases, scanDrafts } from '../schema/stocking';
 import { defineTable } from './table-definition';
 import {
   allergensSchema,
@@ -84,6 +87,16 @@ export const USER_TABLES = [
   defineTable(expenses, 'financial', { fieldSchemas: { items: z.array(expenseItemSchema) } }),
   defineTable(budgets, 'financial', { fieldSchemas: { monthlyKurus: z.int().nonnegative() } }),
   defineTable(itemCategoryCorrections, 'personal'),
+  defineTable(scanDrafts, 'personal', {
+    fieldSchemas: {
+      size: quantitySchema,
+      gramsPerPiece: z.number().positive(),
+      packageCount: z.int().min(1).max(MAX_PACKAGE_COUNT),
+      expiry: expirySchema,
+    },
+  }),
+  defineTable(productAliases, 'personal', { fieldSchemas: { size: quantitySchema } }),
+  defineTable(packageSources, 'personal', { fieldSchemas: { sources: z.array(z.enum(STOCKING_SOURCES)) } }),
   defineTable(homeShares, 'personal', {
     fieldSchemas: { pairingCode: transferCodeSchema, versionVector: versionVectorSchema },
   }),

@@ -1,1 +1,1 @@
-export { AddByNameScreen as default } from '../../../features/packages/add-by-name-screen';
+export { AddByNameScreen as default } from '../../../features/stocking/add-by-name-screen';

@@ -1,0 +1,1 @@
+export { AssignBarcodeScreen as default } from '../../../features/stocking/assign-barcode-screen';

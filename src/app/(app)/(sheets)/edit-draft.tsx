@@ -1,0 +1,1 @@
+export { EditDraftScreen as default } from '../../../features/stocking/edit-draft-screen';

@@ -1,0 +1,1 @@
+export { StockListScreen as default } from '../../../features/stocking/stock-list-screen';

@@ -1,0 +1,50 @@
+import { addDays, countDaysBetween, type LocalDate } from '../calendar/local-date';
+import { findGenericFood } from '../catalogue/generic-foods';
+import { isShopAssigned } from '../open-food-facts/is-shop-assigned';
+import type { Category } from '../product/category';
+import type { Product } from '../product/product';
+import type { Expiry } from '../stock/expiry';
+
+const RECENT_PURCHASE_COUNT = 5;
+const PERISHABLE_CATEGORIES: Category[] = ['produce', 'dairy', 'meat', 'bakery'];
+
+export type DatedPurchase = { purchasedOn: LocalDate; expiry: Expiry };
+
+export type EstimatedProduct = Pick<Product, 'id' | 'barcode' | 'genericFoodId' | 'category'>;
+
+function findShortestShelfLifeDays(purchases: DatedPurchase[]): number | null {
+  const dayCounts = purchases
+    .map(({ purchasedOn, expiry }) => countDaysBetween(purchasedOn, expiry.date))
+    .filter((dayCount) => dayCount > 0)
+    .slice(0, RECENT_PURCHASE_COUNT);
+  return dayCounts.length > 0 ? Math.min(...dayCounts) : null;
+}
+
+function findCatalogueShelfLifeDays({ genericFoodId, category }: EstimatedProduct): number | null {
+  const food = findGenericFood(genericFoodId ?? '');
+  // The food is guessed from the name, and a perishable product must not get the date of a preserved one.
+  if (!food || (PERISHABLE_CATEGORIES.includes(category) && food.category !== category)) return null;
+  return food.shelfLifeDays[food.storageLocation];
+}
+
+function estimateShelfLifeDays(product: EstimatedProduct, purchases: DatedPurchase[]): number | null {
+  const printedDays = findShortestShelfLifeDays(
+    purchases.filter(({ expiry }) => expiry.kind !== 'estimated'),
+  );
+  const catalogueDays = findCatalogueShelfLifeDays(product);
+  if (printedDays === null) return catalogueDays ?? findShortestShelfLifeDays(purchases);
+
+  // Only a maker's barcode says that this is the same article: the last `Süt` may have been long-life milk.
+  const isSameArticle = product.barcode !== null && !isShopAssigned(product.barcode);
+  return isSameArticle ? printedDays : Math.min(printedDays, catalogueDays ?? Infinity);
+}
+
+/** Returns a conservative date for a package bought on `purchasedOn`. `purchases` are the latest first. */
+export function estimateExpiry(
+  product: EstimatedProduct,
+  purchases: DatedPurchase[],
+  purchasedOn: LocalDate,
+): Expiry | null {
+  const dayCount = estimateShelfLifeDays(product, purchases);
+  return dayCount === null ? null : { date: addDays(purchasedOn, dayCount), kind: 'estimated' };
+}

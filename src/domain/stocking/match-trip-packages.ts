@@ -1,0 +1,121 @@
+import type { LocalDate } from '../calendar/local-date';
+import type { Quantity } from '../quantity/quantity';
+import { createItemMatcher } from '../shopping/create-item-matcher';
+import type { Expiry } from '../stock/expiry';
+import { listNameWords, listProductWords, subtractPrintedWords } from './receipt-name';
+import type { StockingProduct, StockingSource } from './stocking-draft';
+
+/** A shorter name is the beginning of too many others. */
+const MIN_PARTIAL_NAME_LENGTH = 5;
+
+type TripProduct = Pick<
+  StockingProduct,
+  'id' | 'name' | 'brand' | 'barcode' | 'genericFoodId' | 'packageSize'
+>;
+
+/** A package that was already stocked from the same shopping trip. */
+export type TripPackage = {
+  id: string;
+  product: TripProduct;
+  size: Quantity;
+  remainingMilli: number;
+  expiry: Expiry | null;
+  priceKurus: number | null;
+  purchasedOn: LocalDate;
+  /** The sources that have reported this package. */
+  sources: StockingSource[];
+};
+
+export type TripMatch = {
+  stock: TripPackage;
+  /** Whether a new package replaces `stock`, because the new report is the more exact one. */
+  isReplaced: boolean;
+  /** How many of the reported packages `stock` stands for. */
+  packageCount: number;
+  /** What `stock` holds beyond them, as when one of `3 litre süt` is scanned. */
+  surplusMilli: number;
+};
+
+type ReportedPackages = { product: TripProduct; size: Quantity; packageCount: number };
+
+function canBeReportedBy(source: StockingSource, { sources, remainingMilli }: TripPackage): boolean {
+  if (sources.includes(source)) return false;
+  if (source === 'receipt') return true;
+  // A scan removes the list items that it fulfils, so an item that is still listed is another purchase.
+  return remainingMilli > 0 && (source === 'manual' || sources.includes('receipt'));
+}
+
+/** Whether `general`, a product without a barcode, can be another name of `specific`. */
+function describesProduct(general: TripProduct, specific: TripProduct): boolean {
+  if (general.barcode !== null) return false;
+  if (general.genericFoodId !== null) {
+    return (
+      general.genericFoodId === specific.genericFoodId ||
+      createItemMatcher(specific)({ ...general, productId: general.id })
+    );
+  }
+  const words = listNameWords(general.name);
+  return (
+    words.join('').length >= MIN_PARTIAL_NAME_LENGTH &&
+    subtractPrintedWords(listProductWords(specific), words) !== null
+  );
+}
+
+function isSameProduct(left: TripProduct, right: TripProduct): boolean {
+  return left.id === right.id;
+}
+
+function isSimilarProduct(left: TripProduct, right: TripProduct): boolean {
+  return describesProduct(left, right) || describesProduct(right, left);
+}
+
+/** A barcode is more exact than a receipt, and a receipt's amount is more exact than the list's. */
+function shouldReplace(stock: TripPackage, product: TripProduct, source: StockingSource): boolean {
+  if (stock.remainingMilli !== stock.size.amountMilli || stock.sources.includes('manual')) return false;
+  if (source === 'manual') return product.barcode !== null;
+  return source === 'receipt' && isSameProduct(product, stock.product);
+}
+
+/** A stated total can be several packages. A scanned size, or the catalogue's default, is one. */
+function countCoveredPackages(stock: TripPackage, size: Quantity): number {
+  const { barcode, packageSize } = stock.product;
+  const isOnePackage = barcode !== null || stock.size.amountMilli === packageSize?.amountMilli;
+  if (isOnePackage || stock.size.unit !== size.unit) return 1;
+  return Math.max(Math.round(stock.size.amountMilli / size.amountMilli), 1);
+}
+
+export function countMatchedPackages(matches: TripMatch[]): number {
+  return matches.reduce((sum, match) => sum + match.packageCount, 0);
+}
+
+/** Returns, for each of `reports`, the packages of the trip that are the same purchase. Each is used once. */
+export function matchTripPackages(
+  reports: ReportedPackages[],
+  tripPackages: TripPackage[],
+  source: StockingSource,
+): TripMatch[][] {
+  const unmatchedPackages = new Set(tripPackages.filter((stock) => canBeReportedBy(source, stock)));
+  const results = reports.map((report) => ({ ...report, matches: [] as TripMatch[] }));
+
+  for (const isMatch of [isSameProduct, isSimilarProduct]) {
+    for (const { product, size, packageCount, matches } of results) {
+      for (const stock of unmatchedPackages) {
+        const unmatchedCount = packageCount - countMatchedPackages(matches);
+        if (unmatchedCount === 0) break;
+        if (!isMatch(product, stock.product)) continue;
+
+        const coveredCount = countCoveredPackages(stock, size);
+        // A receipt lists the whole purchase, and a scan can be a part of it.
+        const hasSurplus = source === 'manual' && coveredCount > unmatchedCount;
+        matches.push({
+          stock,
+          isReplaced: shouldReplace(stock, product, source),
+          packageCount: Math.min(coveredCount, unmatchedCount),
+          surplusMilli: hasSurplus ? stock.size.amountMilli - unmatchedCount * size.amountMilli : 0,
+        });
+        unmatchedPackages.delete(stock);
+      }
+    }
+  }
+  return results.map(({ matches }) => matches);
+}

@@ -1,0 +1,33 @@
+import type { LocalDate } from '../calendar/local-date';
+import { convertQuantity, type Quantity } from '../quantity/quantity';
+import type { Expiry } from '../stock/expiry';
+import type { TripMatch } from './match-trip-packages';
+import type { StockingDraft, StockingProduct } from './stocking-draft';
+
+/** A draft with its open values filled in. The review shows it, and the command stores it. */
+export type StockingProposal = {
+  draft: StockingDraft;
+  product: StockingProduct;
+  size: Quantity;
+  purchasedOn: LocalDate;
+  estimatedExpiry: Expiry | null;
+  tripMatches: TripMatch[];
+};
+
+export function getProposedExpiry({ draft, estimatedExpiry }: StockingProposal): Expiry | null {
+  return draft.expiry ?? (draft.usesEstimate ? estimatedExpiry : null);
+}
+
+export function isIncluded({ draft }: StockingProposal): boolean {
+  return draft.packageCount > 0;
+}
+
+export function countPackages(proposals: StockingProposal[]): number {
+  return proposals.reduce((sum, { draft }) => sum + draft.packageCount, 0);
+}
+
+/** Whether the size is a positive amount in the unit in which the product is stocked. */
+export function hasConvertibleSize({ draft, product, size }: StockingProposal): boolean {
+  const gramsPerPiece = draft.gramsPerPiece ?? product.gramsPerPiece;
+  return (convertQuantity(size, product.stockedUnit ?? size.unit, gramsPerPiece) ?? 0) > 0;
+}

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { takeStock } from '../../commands/take-stock';
+import { sumRemainingMilli } from '../../domain/stock/package-order';
+import { consumeStrings } from '../../i18n/consume';
+import { formatQuantity } from '../../i18n/format-quantity';
+import { joinDetails } from '../../i18n/join-text';
+import { packageStrings } from '../../i18n/packages';
+import { pantryStrings } from '../../i18n/pantry';
+import { scanStrings } from '../../i18n/scan';
+import { scannedProductQuery } from '../../storage/queries/product-aliases';
+import type { ProductStock } from '../../storage/queries/product-stock';
+import { BadgeRow } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Box, Text } from '../../ui/primitives';
+import { ConsumeBar, useDoubleTapFilter, useExpiryQuestion } from '../consume';
+import { useActiveHome, useExecuteCommand, useProductStock, useStorageQuery } from '../data-access';
+import { DietBadge } from '../diet';
+
+/** An empty package was used over days and by anyone, so it is not logged as one meal of the user's. */
+function FinishPackageButton({ stock, packageId }: { stock: ProductStock; packageId: string }) {
+  const homeId = useActiveHome().id;
+  const executeCommand = useExecuteCommand();
+  const askExpiryQuestion = useExpiryQuestion();
+  const acceptTap = useDoubleTapFilter();
+  const { id: productId, name, unit } = stock.product;
+
+  async function finishPackage(): Promise<void> {
+    if (!acceptTap()) return;
+    const consumption = await askExpiryQuestion(stock, { packageId, amountMilli: 'all', outcome: 'used' });
+    if (!consumption) return;
+    executeCommand(takeStock, { homeId, productId, ...consumption }, (action) => {
+      const amountMilli = action?.takenMilli ?? 0;
+      const isUsedUp = amountMilli === sumRemainingMilli(stock.packages);
+      return consumeStrings.saved(name, formatQuantity({ amountMilli, unit }), consumption.outcome, isUsedUp);
+    });
+  }
+
+  return (
+    <Button variant="secondary" label={scanStrings.finishPackage} onPress={() => void finishPackage()} />
+  );
+}
+
+/** The stock of the last scanned barcode, with the ways to consume it. */
+export function ConsumePanel({ barcode }: { barcode: string }) {
+  const product = useStorageQuery(scannedProductQuery, barcode);
+  const stock = useProductStock(product?.id ?? '');
+  const firstPackage = stock?.packages[0];
+
+  if (!stock || !firstPackage) {
+    return (
+      <Box padding="l">
+        <Banner
+          title={scanStrings.notInPantry}
+          message={product?.name ?? barcode}
+          action={{
+            label: packageStrings.addPackage,
+            onPress: () => router.navigate({ pathname: '/add-package', params: { barcode } }),
+          }}
+        />
+      </Box>
+    );
+  }
+
+  const { name, unit, id } = stock.product;
+  return (
+    <Box padding="l" gap="s">
+      <Box flexDirection="row" alignItems="center" gap="m">
+        <Box flex={1} accessible aria-live="polite">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption">
+            {joinDetails([
+              formatQuantity({ amountMilli: sumRemainingMilli(stock.packages), unit }),
+              pantryStrings.packageCount(stock.packages.length),
+            ])}
+          </Text>
+        </Box>
+        <FinishPackageButton stock={stock} packageId={firstPackage.id} />
+      </Box>
+      <BadgeRow>
+        <DietBadge productId={id} />
+      </BadgeRow>
+      <ConsumeBar key={id} stock={stock} />
+    </Box>
+  );
+}

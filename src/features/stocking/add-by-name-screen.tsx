@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { ensureProduct, type ProductReference } from '../../commands/ensure-product';
+import { stockingStrings } from '../../i18n/stocking';
+import { voiceStrings } from '../../i18n/voice';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Box } from '../../ui/primitives';
+import { SheetScreen } from '../../ui/sheet-screen';
+import { useExecuteCommand } from '../data-access';
+import { FormTextField, useAppForm } from '../forms';
+import { useVoiceInput, VoiceButton } from '../voice';
+import { productNameSchema } from './product-search-sheet';
+import { ProductSuggestions } from './product-suggestions';
+import { ProposalCard } from './proposal-card';
+import { StockButton } from './stock-button';
+import { useSentenceReview } from './use-sentence-review';
+
+/** One name continues to Add Package. A sentence with amounts or several products is stocked from here. */
+export function AddByNameScreen() {
+  const executeCommand = useExecuteCommand();
+
+  function chooseProduct(reference: ProductReference): boolean {
+    const outcome = executeCommand(ensureProduct, reference);
+    if (outcome.isSaved) router.replace({ pathname: '/add-package', params: { productId: outcome.result } });
+    return outcome.isSaved;
+  }
+
+  const { control, submitForm, getValues, setValue } = useAppForm({
+    schema: productNameSchema,
+    defaultValues: { name: '' },
+    saveValues: ({ name }) => chooseProduct({ kind: 'name', name }),
+  });
+  const text = useWatch({ control, name: 'name' });
+  const { review, error } = useSentenceReview(text);
+  const isSentence = review.proposals.length > 0;
+  const voice = useVoiceInput((transcript) => {
+    Keyboard.dismiss();
+    setValue('name', [getValues('name').trim(), transcript].filter(Boolean).join(', '));
+  });
+
+  return (
+    <SheetScreen
+      title={stockingStrings.addByName}
+      footer={
+        isSentence ? (
+          <StockButton source="manual" review={review} />
+        ) : (
+          <Button label={stockingStrings.continue} onPress={submitForm} />
+        )
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={stockingStrings.productName}
+        placeholder={stockingStrings.namePlaceholder}
+        hint={
+          voice.isListening ? voice.partialTranscript || voiceStrings.listening : stockingStrings.nameHint
+        }
+        autoFocus
+        returnKeyType={isSentence ? 'done' : 'next'}
+        onSubmitEditing={isSentence ? undefined : submitForm}
+        trailing={
+          <Box padding="xs">
+            <VoiceButton voice={voice} />
+          </Box>
+        }
+      />
+      {error ? <Banner tone="warning" title={error} /> : null}
+      {isSentence ? (
+        <>
+          <ProposalCard review={review} />
+          <Button variant="text" label={stockingStrings.addAsOneProduct} onPress={submitForm} />
+        </>
+      ) : (
+        <ProductSuggestions text={text} onChoose={chooseProduct} />
+      )}
+    </SheetScreen>
+  );
+}

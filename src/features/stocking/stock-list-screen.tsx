@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { stockingStrings } from '../../i18n/stocking';
+import { listShoppingItems } from '../../storage/queries/shopping-items';
+import { listItemDrafts } from '../../storage/queries/stocking-drafts';
+import { NotFoundScreen } from '../../ui/not-found-screen';
+import { SheetScreen } from '../../ui/sheet-screen';
+import { useActiveHome, useConnection, useToday } from '../data-access';
+import { ProposalCard } from './proposal-card';
+import { StockButton } from './stock-button';
+import { useDraftReview } from './use-draft-review';
+
+/** Moves the checked items of the shopping list into the pantry. */
+export function StockListScreen() {
+  const connection = useConnection();
+  const homeId = useActiveHome().id;
+  const today = useToday();
+  const [drafts] = useState(() => {
+    const checkedItems = listShoppingItems(connection, { homeId, today }).filter((item) => item.isChecked);
+    return listItemDrafts(connection, checkedItems);
+  });
+  const review = useDraftReview('list', drafts);
+  if (drafts.length === 0) return <NotFoundScreen />;
+
+  return (
+    <SheetScreen title={stockingStrings.moveToPantry} footer={<StockButton source="list" review={review} />}>
+      <ProposalCard review={review} />
+    </SheetScreen>
+  );
+}

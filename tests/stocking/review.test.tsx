@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../dev/fakes/create-fake-services';
+import { packages } from '../../src/storage/schema/stock';
+import { scanReceipt } from '../support/receipt-actions';
+import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
+import { buildReceiptItem, listStock, stockFromReceipt } from '../support/stocking-builders';
+import { createTestApp, launchApp } from '../support/test-app';
+import type { TestHome } from '../support/test-database';
+import { pressButton, pressControl, scanBarcode, typeText } from '../support/user-actions';
+
+const MILK = buildProductRecord({ name: 'Tam yağlı süt' });
+
+let services: FakeServices;
+let home: TestHome;
+beforeEach(async () => {
+  ({ services, home } = await createTestApp());
+  services.productDatabase.addRecord(MILK);
+});
+
+function listExpiries() {
+  return listRows(home, packages).map((row) => row.expiry);
+}
+
+async function typeSentence(text: string) {
+  await launchApp(services);
+  await pressButton('Barkodsuz ürün ekle');
+  await typeText('Ürün adı', text);
+}
+
+async function photographDate(text: string) {
+  services.textRecognizer.setResult(text);
+  await pressButton('Tarihi kamerayla oku');
+  await pressButton('Fotoğraf çek');
+}
+
+describe('Add Package', () => {
+  test('it proposes a date from the earlier package, as an estimate', async () => {
+    stockProduct(home.afterDays(-7), {
+      product: { kind: 'record', record: MILK },
+      expiry: { date: '2027-01-21', kind: 'useBy' },
+    });
+    await launchApp(services);
+
+    await scanBarcode(services, MILK.barcode);
+    expect(screen.getByRole('switch', { name: /^Tahmini 28 Oca/ })).toBeChecked();
+    await pressButton('Kilere ekle');
+
+    expect(listExpiries().at(-1)).toEqual({ date: '2027-01-28', kind: 'estimated' });
+  });
+
+  test('the estimate can be declined', async () => {
+    await launchApp(services);
+    await scanBarcode(services, MILK.barcode);
+
+    await pressControl('switch', /^Tahmin/);
+    await pressButton('Kilere ekle');
+
+    expect(listExpiries()).toEqual([null]);
+  });
+
+  test('a photographed date replaces the estimate', async () => {
+    await launchApp(services);
+    await scanBarcode(services, MILK.barcode);
+
+    await photographDate('Üretim Tarihi: 02.01.2027\nTETT: 02.05.2027\nParti No: 120127');
+    await pressButton('Kilere ekle');
+
+    expect(listExpiries()).toEqual([{ date: '2027-05-02', kind: 'bestBefore' }]);
+  });
+
+  test("a package from today's receipt is not stocked again", async () => {
+    stockFromReceipt(home, [buildReceiptItem('SUT 1L')]);
+    await launchApp(services);
+
+    await scanBarcode(services, MILK.barcode);
+    expect(screen.getByRole('switch', { name: /^Aynı alışveriş/ })).toBeChecked();
+    await pressButton('Kilere ekle');
+
+    expect(listStock(home)).toEqual(['Tam yağlı süt 1 L']);
+  });
+});
+
+test('a row takes a photographed date', async () => {
+  await typeSentence('1 kilo yoğurt');
+
+  await pressButton(/^Yoğurt, 1 kg, Tahmin/);
+  await photographDate('S.T.T. 20.01.2027');
+  await pressButton('Tamam');
+  await pressButton('1 ürünü kilere ekle');
+
+  expect(listExpiries()).toEqual([{ date: '2027-01-20', kind: 'useBy' }]);
+});
+
+test('saving asks for the piece weight that an amount needs, and then stocks everything', async () => {
+  stockProduct(home, { name: 'Kömbe', size: { amountMilli: 4000, unit: 'pcs' } });
+  await typeSentence('1 kilo elma, yarım kilo kömbe');
+
+  await pressButton('2 ürünü kilere ekle');
+  await typeText('Bir adedi kaç gram?', '50');
+  await pressButton('Tamam');
+  await pressButton('2 ürünü kilere ekle');
+
+  expect(listStock(home)).toEqual(['Kömbe 4 adet', 'Elma 1 kg', 'Kömbe 10 adet']);
+});
+
+test('the product of a receipt row is corrected, and another row is skipped', async () => {
+  await launchApp(services, '/expenses');
+  await scanReceipt(services);
+
+  await pressButton(/^Süt, 1 L/);
+  await pressButton('Ürünü değiştir');
+  await typeText('Ürün adı', 'kefi');
+  await pressButton(/^Kefir/);
+  await pressButton('Tamam');
+  await pressButton('Bulaşık deterjanı, paket sayısı: azalt');
+  await pressButton('Kaydet');
+
+  expect(listStock(home)).toEqual(['Kefir 1 L', 'Domates 1,25 kg']);
+});
+
+test('a receipt that is saved twice is stocked once', async () => {
+  await launchApp(services, '/expenses');
+  await scanReceipt(services);
+  await pressButton('Kaydet');
+
+  await scanReceipt(services);
+  await pressButton('Yine de kaydet');
+
+  expect(listStock(home)).toHaveLength(3);
+});
