@@ -298,4 +298,46 @@ CREATE TABLE `stock_events` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `stock_events_by_product` ON `stock_events` (`home_id`,`product_id`,`created_timestamp`);
+CREATE INDEX `stock_events_by_product` ON `stock_events` (`home_id`,`product_id`,`created_timestamp`);--> statement-breakpoint
+CREATE TABLE `package_sources` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`sources` text NOT NULL,
+	`reported_on` text NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `product_aliases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`size` text,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `scan_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_timestamp` text NOT NULL,
+	`field_timestamps` text NOT NULL,
+	`is_deleted` integer NOT NULL,
+	`home_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`barcode` text NOT NULL,
+	`scanned_timestamp` text NOT NULL,
+	`scanned_on` text NOT NULL,
+	`size` text,
+	`grams_per_piece` real,
+	`package_count` integer NOT NULL,
+	`expiry` text,
+	`uses_estimate` integer NOT NULL,
+	`is_separate_purchase` integer NOT NULL,
+	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `scan_drafts_by_home` ON `scan_drafts` (`home_id`,`is_deleted`);
