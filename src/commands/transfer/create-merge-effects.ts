@@ -9,6 +9,7 @@ import { homes } from '../../storage/schema/homes';
 import { productCorrections, products } from '../../storage/schema/products';
 import { packages, stockEvents } from '../../storage/schema/stock';
 import { separateUnitConflicts } from '../../storage/transfer/separate-unit-conflicts';
+import { synchronizeUnitVariants } from '../../storage/transfer/unit-variants';
 import type { RowChange } from '../../storage/write-rows';
 import type { CommandContext } from '../command';
 import { reconcileAllHomes } from '../reconcile-automatic-items';
@@ -47,6 +48,7 @@ export function createMergeEffects(context: CommandContext) {
         for (const home of allHomes) separateUnitConflicts({ ...context, recordChange }, home.id, batch);
       },
     );
+    synchronizeUnitVariants({ ...context, recordChange }, [...changedProductIds]);
 
     await processInBatches(
       [...changedProductIds],

@@ -1,32 +1,13 @@
 import { and, eq, ne } from 'drizzle-orm';
-import type { Unit } from '../../domain/quantity/quantity';
 import { matchAnyValue } from '../bulk-statements';
-import type { MergeableTable } from '../schema/mergeable-columns';
-import { productCorrections, products } from '../schema/products';
+import { products } from '../schema/products';
 import { packages, stockEvents } from '../schema/stock';
-import { findRow, insertRow, updateRow, type WriteContext } from '../write-rows';
-
-function copyRow(context: WriteContext, table: MergeableTable, sourceId: string, targetId: string): void {
-  const sourceRow = findRow(context.transaction, table, sourceId);
-  if (sourceRow && !findRow(context.transaction, table, targetId))
-    insertRow(context, table, { ...sourceRow, id: targetId });
-}
-
-/** Returns the id of the product's copy in `unit`. It is derived, so that every phone creates the same one. */
-function ensureUnitVariant(context: WriteContext, productId: string, unit: Unit): string {
-  const variantId = `${unit}:${productId}`;
-  const storedUnit = findRow(context.transaction, products, variantId)?.unit ?? unit;
-  // A variant without packages can have been stocked in yet another unit.
-  if (storedUnit !== unit) return ensureUnitVariant(context, variantId, unit);
-  copyRow(context, products, productId, variantId);
-  copyRow(context, productCorrections, productId, variantId);
-  updateRow(context, products, variantId, { unit });
-  return variantId;
-}
+import { updateRow, type WriteContext } from '../write-rows';
+import { ensureUnitVariant } from './unit-variants';
 
 /**
  * Two phones can stock one product in different units, and the merged product has only one. Packages in another
- * unit move with their events to a copy of the product, because converting needs a weight that may be unknown.
+ * unit move with their events to a unit variant, because converting needs a weight that may be unknown.
  */
 export function separateUnitConflicts(context: WriteContext, homeId: string, productIds: string[]): void {
   const conflictingPackages = context.transaction
