@@ -4,7 +4,6 @@ import { createVersionVector } from '../../domain/sync/version-vector';
 import { scaleProgress } from '../../domain/transfer/progress';
 import { upsertBatch } from '../../storage/bulk-statements';
 import { getVersionVector } from '../../storage/queries/home-shares';
-import { productCorrections } from '../../storage/schema/products';
 import { homeShares } from '../../storage/schema/sharing';
 import {
   type HomeTransfer,
@@ -36,7 +35,7 @@ export async function mergeHome(
   const effects = createMergeEffects(context);
   context.advanceClock(senderVector);
 
-  function applyMerges({ table }: TableDefinition, merges: RowMerge[]): void {
+  function applyMerges({ table, scope }: TableDefinition, merges: RowMerge[]): void {
     context.advanceClock(merges.flatMap((merge) => listTimestamps(merge.receivedRow)));
     const changes = merges.filter(isRowChanged);
     upsertBatch(
@@ -46,8 +45,9 @@ export async function mergeHome(
     );
     for (const { storedRow, mergedRow } of changes)
       effects.recordChange({ table, row: mergedRow, previousValues: storedRow ?? {} });
-    if (table === productCorrections) {
-      for (const merge of merges) uniteConcurrentAllergens(context, merge, { ownVector, senderVector });
+    if (scope === 'product') {
+      for (const merge of merges)
+        uniteConcurrentAllergens(context, table, merge, { homeId, ownVector, senderVector });
     }
   }
 

@@ -9,6 +9,10 @@ import type { WriteContext } from '../write-rows';
 import { getRowsById } from './get-rows-by-id';
 import { USER_TABLES } from './table-registry';
 
+export function getHomeProductId(homeId: string, productId: string): string {
+  return `${homeId}:${productId}`;
+}
+
 export function listReferencedProductIds(connection: Connection, homeId: string): string[] {
   const rows = USER_TABLES.flatMap(({ table, scope, columns }) =>
     scope === 'home' && columns.homeId && columns.productId
@@ -25,7 +29,7 @@ export function listReferencedProductIds(connection: Connection, homeId: string)
 /** Writes the `home_products` row of each product that is new to the home or has changed, so that it is sent. */
 export function updateHomeProducts(context: WriteContext, homeId: string, productIds: string[]): void {
   const { transaction } = context;
-  const getRowId = (productId: string) => `${homeId}:${productId}`;
+  const getRowId = (productId: string) => getHomeProductId(homeId, productId);
   const storedRows = getRowsById(transaction, homeProducts, productIds.map(getRowId));
   const productRows = USER_TABLES.filter(({ scope }) => scope === 'product').flatMap(
     ({ table, localFields }) =>
