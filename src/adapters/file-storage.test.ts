@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { fileStorage } from './file-storage';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -20,8 +20,7 @@ async function pickFile({ uri } = createCacheFile('DocumentPicker')) {
   return (await fileStorage.pickFile())!;
 }
 
-test('writeExport concatenates the chunks and replaces an earlier export', async () => {
-  await fileStorage.writeExport(metadata, (writeChunk) => writeChunk(Uint8Array.of(9)));
+test('writeExport concatenates the chunks', async () => {
   const { uri } = await fileStorage.writeExport(metadata, (writeChunk) => {
     writeChunk(Uint8Array.of(1, 2));
     writeChunk(Uint8Array.of(3));
@@ -29,11 +28,19 @@ test('writeExport concatenates the chunks and replaces an earlier export', async
   expect([...new File(uri).bytesSync()]).toEqual([1, 2, 3]);
 });
 
+test('writeExport does not change an earlier export with the same name', async () => {
+  const { uri } = await fileStorage.writeExport(metadata, (writeChunk) => writeChunk(Uint8Array.of(1)));
+  await fileStorage.writeExport(metadata, (writeChunk) => writeChunk(Uint8Array.of(2)));
+  expect([...new File(uri).bytesSync()]).toEqual([1]);
+});
+
 test('writeExport leaves no file after a failure', async () => {
+  fileStorage.deleteTemporaryFiles();
   await expect(
     fileStorage.writeExport(metadata, () => Promise.reject(new Error('disk is full'))),
   ).rejects.toThrow('disk is full');
-  expect(new File(Paths.cache, 'Exports', metadata.name).exists).toBe(false);
+  const directories = new Directory(Paths.cache, 'Exports').list() as Directory[];
+  expect(directories.map((directory) => directory.list())).toEqual([[]]);
 });
 
 test('pickFile returns null when the user cancels', async () => {

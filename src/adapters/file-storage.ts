@@ -19,9 +19,13 @@ function readFileRange(file: File, offset: number, byteCount: number): Uint8Arra
   }
 }
 
+let exportCount = 0;
+
 export const fileStorage: FileStorage = {
   async writeExport(metadata, writeContent) {
-    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, metadata.name);
+    // The receiving app can read its URI late, when a later export has the same name and other contents.
+    exportCount += 1;
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, String(exportCount), metadata.name);
     file.create({ intermediates: true, overwrite: true });
     try {
       await writeContent((chunk) => file.write(chunk, { append: true }));
