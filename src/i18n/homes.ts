@@ -39,6 +39,8 @@ export const homesStrings = {
   sharingSection: 'Ailenizle birlikte kullanın',
   share: (name: string) => ({ title: 'Evi paylaş', subtitle: `${name} için davet gönderin, eşitleyin` }),
   join: { title: 'Bir eve katıl', subtitle: 'Başka telefondaki evi buraya ekleyin' },
+  needsPremium: (name: string) => `“${name}” evine geçmek için Premium gerekir`,
+  showPremium: 'İncele',
   premiumNotice: {
     title: 'Birden fazla ev ve paylaşım Premium’da',
     message: 'Açık olan evi kullanmaya devam edebilirsiniz; hiçbir eviniz silinmez.',

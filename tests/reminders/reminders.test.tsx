@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { addDays, getInstant } from '../../src/domain/calendar/local-date';
 import { findActiveHome } from '../../src/storage/queries/homes';
+import { expirePremium, grantPremium } from '../support/premium';
 import { stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp, restartApp } from '../support/test-app';
 import { addTestHome } from '../support/test-database';
@@ -139,6 +140,8 @@ describe('the permission', () => {
 });
 
 describe('a tap', () => {
+  beforeEach(() => grantPremium(services));
+
   test.each(['/', '/shopping-list', getProductUrl('generic:sut'), '/add-by-name'])(
     'on %s opens the expiring products of its home',
     async (url) => {
@@ -162,6 +165,17 @@ describe('a tap', () => {
 
     expect(screen.getByRole('radio', { name: 'Tarihi yakın 1' })).toBeChecked();
     expect(router.canGoBack()).toBe(false);
+  });
+
+  test('for another home keeps the active home after Premium has ended', async () => {
+    await expirePremium(services);
+    const activeHome = addTestHome(home.connection, { name: 'Yazlık' });
+    await launchApp(services);
+
+    await emitDeviceEvent(() => scheduler.tapNotification({ homeId: home.homeId }));
+
+    expect(findActiveHome(home.connection).id).toBe(activeHome.homeId);
+    expect(screen.getByText('“Ev” evine geçmek için Premium gerekir')).toBeOnTheScreen();
   });
 
   test('for a deleted home keeps the active home', async () => {
