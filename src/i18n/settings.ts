@@ -60,6 +60,7 @@ export const settingsStrings = {
   title: 'Ayarlar',
   sections: { preferences: 'Tercihler', data: 'Veriler ve paylaşım', app: 'Uygulama' },
   rows: {
+    profile: { title: 'Profil', subtitle: 'Boy, kilo ve günlük kalori hedefi' },
     diet: { title: 'Diyet ve alerjiler', subtitle: 'Size uymayan ürünlerde uyarı' },
     appearance: { title: appearanceStrings.title, subtitle: 'Tema, açık ve koyu mod' },
     accessibility: { title: appearanceStrings.accessibility, subtitle: 'Renk körlüğü, büyük düğmeler' },

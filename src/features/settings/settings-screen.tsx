@@ -8,6 +8,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { ScrollView } from 'react-native';
 import { backupStrings } from '../../i18n/backup';
 import { homesStrings } from '../../i18n/homes';
@@ -39,6 +40,7 @@ export function SettingsScreen() {
           <Section title={sections.preferences}>
             <RowCard>
               <RemindersRow />
+              <SettingsRow icon={UserRound} {...rows.profile} href="/profile" />
               <SettingsRow icon={Leaf} {...rows.diet} href="/diet" />
               <SettingsRow icon={Palette} {...rows.appearance} href="/appearance" />
               <SettingsRow icon={PersonStanding} {...rows.accessibility} href="/accessibility" />
