@@ -78,7 +78,7 @@ test('a home of 150 packages moves by file and typed code', async ({ page }) => 
 
 test('a home of 150 packages moves by QR, and a consumption comes back in a few frames', async ({ page }) => {
   await pressButton(partnerPage, 'Karekodu okut');
-  await scanQrFrames(page, partnerPage, { hasPairingFrame: true });
+  await scanQrFrames(page, partnerPage);
   await acceptHome(partnerPage);
 
   await pressButton(partnerPage, 'Süt 1: tüket');

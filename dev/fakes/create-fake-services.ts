@@ -18,6 +18,7 @@ import { createFakeSecretStore } from './fake-secret-store';
 import { createFakeSharing } from './fake-sharing';
 import { createFakeSpeechRecognizer } from './fake-speech-recognizer';
 import { createFakeTextRecognizer } from './fake-text-recognizer';
+import { createFakeWakeLock } from './fake-wake-lock';
 
 type FakeServicesOptions = {
   sqlJs: SqlJsStatic;
@@ -54,5 +55,6 @@ export function createFakeServices({ sqlJs, now, databaseFile }: FakeServicesOpt
     sharing: createFakeSharing(fileStorage),
     speechRecognizer: createFakeSpeechRecognizer(),
     textRecognizer: createFakeTextRecognizer(),
+    wakeLock: createFakeWakeLock(),
   } satisfies Services;
 }

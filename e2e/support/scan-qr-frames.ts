@@ -1,32 +1,26 @@
 import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { createFrameCollector, parsePairingFrame } from '../../src/domain/transfer/qr-frames';
+import { createFrameCollector } from '../../src/domain/transfer/qr-frames';
 import { getDevPanel } from './dev-panel';
 
 /** Decodes screenshots of the QR loop on `sourcePage`, and shows each frame to the camera of `cameraPage`. */
-export async function scanQrFrames(
-  sourcePage: Page,
-  cameraPage: Page,
-  { hasPairingFrame = false } = {},
-): Promise<number> {
+export async function scanQrFrames(sourcePage: Page, cameraPage: Page): Promise<number> {
   const image = sourcePage.getByRole('img', { name: 'Karekod' }).last();
   await image.waitFor();
   const collectFrame = createFrameCollector();
   const dataFrames: string[] = [];
-  const pairingFrames = new Set<string>();
   let isComplete = false;
-  while (!isComplete || (hasPairingFrame && pairingFrames.size === 0)) {
+  while (!isComplete) {
     const { data, width, height } = PNG.sync.read(
       await sourcePage.screenshot({ clip: (await image.boundingBox())! }),
     );
     const text = jsQR(new Uint8ClampedArray(data), width, height)?.data ?? '';
-    if (parsePairingFrame(text)) pairingFrames.add(text);
     const progress = collectFrame(text);
     if (progress) dataFrames.push(text);
     isComplete ||= Boolean(progress?.containerBytes);
   }
 
-  for (const text of [...pairingFrames, ...dataFrames]) await getDevPanel(cameraPage).scanQrCode(text);
+  for (const text of dataFrames) await getDevPanel(cameraPage).scanQrCode(text);
   return dataFrames.length;
 }

@@ -20,6 +20,7 @@ import { secretStore } from './secret-store';
 import { sharing } from './sharing';
 import { speechRecognizer } from './speech-recognizer';
 import { textRecognizer } from './text-recognizer';
+import { createWakeLock } from './wake-lock';
 
 type AppConfig = { appName: string; appVersion: string; settings: PublisherSettings };
 
@@ -78,5 +79,6 @@ export function createNativeServices(): Services {
     sharing,
     speechRecognizer,
     textRecognizer,
+    wakeLock: createWakeLock(),
   };
 }

@@ -47,8 +47,9 @@ export const sharingStrings = {
   scanRequestInstruction: 'Diğer telefonda “Karekodla al”ı seçin ve çıkan karekodu okutun',
   framesInstruction: 'Şimdi diğer telefon bu karekodu okutsun. Okuma bitene kadar ekranı açık tutun.',
   wrongRequest: {
-    title: 'Bu karekod bu evin isteği değil',
-    message: 'Diğer telefonda aynı evi açıp “Karekodla al”ı seçin.',
+    title: 'Bu karekod bu ev için değil',
+    message:
+      'Diğer telefonda aynı evi açıp “Karekodla al”ı seçin. O telefon bu eve katılmadıysa önce davet edin.',
   },
   notPrepared: { title: 'Karekod hazırlanmadı', message: 'Diğer telefonun karekodunu yeniden okutun.' },
   wrongFrames: {
@@ -57,7 +58,7 @@ export const sharingStrings = {
   },
   scan: 'Karekodu okut',
   scanInstruction: 'Diğer telefondaki karekodu çerçevede tutun',
-  codeScanned: 'Ev kodu alındı',
+  codeScanned: 'Ev kodu alındı. Şimdi diğer telefonun gönderdiği dosyayı seçin.',
   frameProgress: (receivedCount: number, frameCount: number) =>
     `${receivedCount} / ${frameCount} parça okundu`,
   cameraReason: 'Diğer telefondaki karekodu okumak için kamera gerekir. Görüntü kaydedilmez.',

@@ -17,6 +17,7 @@ import type { SecretStore } from './secret-store';
 import type { Sharing } from './sharing';
 import type { SpeechRecognizer } from './speech-recognizer';
 import type { TextRecognizer } from './text-recognizer';
+import type { WakeLock } from './wake-lock';
 
 /** Everything that the app needs from the device or the network. The entry point supplies it. */
 export type Services = {
@@ -39,4 +40,5 @@ export type Services = {
   sharing: Sharing;
   speechRecognizer: SpeechRecognizer;
   textRecognizer: TextRecognizer;
+  wakeLock: WakeLock;
 };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import {
-  addPairingFrames,
+  createPairingFrames,
   createDataFrames,
   createFrameCollector,
 } from '../../src/domain/transfer/qr-frames';
@@ -62,11 +62,21 @@ describe('joining from onboarding', () => {
 
   test('one scan of the invitation adds the home in place of the empty one', async () => {
     await pressWhenShown('Karekodu okut');
-    await scanFrames(addPairingFrames(createDataFrames(file.bytes), file.code));
+    await scanFrames(createPairingFrames(createDataFrames(file.bytes), file.code));
     await pressWhenShown('Eve katıl');
 
     expect(await waitForRole('button', /^Süt, 1 L/)).toBeVisible();
     expect(listHomeNames()).toEqual(['Yuva']);
+  });
+
+  test('an invitation with only the code asks for the file, which then opens without typing', async () => {
+    await pressWhenShown('Karekodu okut');
+    await scanFrames(createPairingFrames([], file.code));
+    expect(screen.getByText(/gönderdiği dosyayı seçin/)).toBeVisible();
+
+    await pickFile(services, 'Dosyadan al', file.bytes);
+
+    expect(await waitForRole('button', 'Eve katıl')).toBeVisible();
   });
 
   test('the empty home can be kept', async () => {
@@ -136,12 +146,23 @@ describe('paired phones', () => {
     expect(listRemainingAmounts(partner, productId)).toEqual([700_000]);
   });
 
+  test('the screen stays on only while a QR code is shown', async () => {
+    await launchApp(services, '/share-home');
+    await pressButton(/^Birini davet et/);
+    await waitForRole('img', 'Karekod');
+    expect(services.wakeLock.isHeld()).toBe(true);
+
+    await pressWhenShown('Geri');
+
+    expect(services.wakeLock.isHeld()).toBe(false);
+  });
+
   test('the sender refuses the request of another home', async () => {
     await launchApp(services, '/send-qr');
 
     await scanFrames(createDataFrames((await writeRequest(partner, createTransferCode(crypto))).bytes));
 
-    expect(await waitForRole('heading', 'Bu karekod bu evin isteği değil')).toBeVisible();
+    expect(await waitForRole('heading', 'Bu karekod bu ev için değil')).toBeVisible();
   });
 
   test('the sender offers the file when the frames would take over 30 seconds', async () => {

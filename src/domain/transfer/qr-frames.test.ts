@@ -1,4 +1,4 @@
-import { createDataFrames, createFrameCollector } from './qr-frames';
+import { createDataFrames, createFrameCollector, createPairingFrames, parsePairingFrame } from './qr-frames';
 
 const bytes = Uint8Array.from({ length: 1000 }, (_, index) => index % 251);
 const [firstFrame, secondFrame, thirdFrame] = createDataFrames(bytes);
@@ -24,4 +24,17 @@ test('a frame of another transfer starts over', () => {
   const [otherFrame] = createDataFrames(bytes.toReversed());
   const results = [firstFrame, secondFrame, otherFrame].map(createFrameCollector());
   expect(results.at(-1)).toEqual({ receivedCount: 1, frameCount: 3, containerBytes: null });
+});
+
+describe('an invitation', () => {
+  const code = '0123456789ABCDEFGHJKMNPQRS';
+  const frames = createPairingFrames(createDataFrames(bytes), code);
+
+  test('has the code in every frame', () => {
+    expect(frames.map((frame) => parsePairingFrame(frame)?.code)).toEqual([code, code, code]);
+  });
+
+  test('carries the container', () => {
+    expect(frames.map(createFrameCollector()).at(-1)?.containerBytes).toEqual(bytes);
+  });
 });

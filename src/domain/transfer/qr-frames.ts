@@ -1,6 +1,5 @@
 import { base32nopad, hex } from '@scure/base';
 import { concatenateBytes } from './bytes';
-import { splitIntoBatches } from './process-in-batches';
 import { parseTransferCode, type TransferCode } from './transfer-code';
 
 // Frames use only the characters of QR's alphanumeric mode, which every scanner returns unchanged.
@@ -15,24 +14,24 @@ const EXPECTED_LOOP_COUNT = 2;
 export const MAX_QR_TRANSFER_BYTES =
   (MAX_TRANSFER_DURATION_MS / FRAME_DURATION_MS / EXPECTED_LOOP_COUNT) * FRAME_BYTE_COUNT;
 
-const DATA_FRAMES_PER_PAIRING_FRAME = 8;
-const PAIRING_PREFIX = 'AK:P:';
+const PAIRING_FRAME_PATTERN = /^AK:P:([0-9A-Z]{26})(?::(.+))?$/;
 const DATA_FRAME_PATTERN = /^AK:D:([0-9A-F]{8}):(\d{1,3}):(\d{1,3}):([A-Z2-7]+)$/;
+
+/** `dataFrame` is `null` when the home is too large for QR frames. */
+export type PairingFrame = { code: TransferCode; dataFrame: string | null };
 
 type DataFrame = { transferId: string; index: number; frameCount: number; bytes: Uint8Array };
 
-/** Repeats the pairing frame, so that a camera has seen it by the time that it has all of `dataFrames`. */
-export function addPairingFrames(dataFrames: string[], code: TransferCode): string[] {
-  const pairingFrame = PAIRING_PREFIX + code;
-  if (dataFrames.length === 0) return [pairingFrame];
-  return splitIntoBatches(dataFrames, DATA_FRAMES_PER_PAIRING_FRAME).flatMap((frames) => [
-    pairingFrame,
-    ...frames,
-  ]);
+/** Every frame carries `code`, so that a camera cannot read all of `dataFrames` and miss it. */
+export function createPairingFrames(dataFrames: string[], code: TransferCode): string[] {
+  const prefix = `AK:P:${code}`;
+  return dataFrames.length === 0 ? [prefix] : dataFrames.map((dataFrame) => `${prefix}:${dataFrame}`);
 }
 
-export function parsePairingFrame(text: string): TransferCode | null {
-  return text.startsWith(PAIRING_PREFIX) ? parseTransferCode(text.slice(PAIRING_PREFIX.length)) : null;
+export function parsePairingFrame(text: string): PairingFrame | null {
+  const [, codeText = '', dataFrame = null] = PAIRING_FRAME_PATTERN.exec(text) ?? [];
+  const code = parseTransferCode(codeText);
+  return code === null ? null : { code, dataFrame };
 }
 
 export function createDataFrames(containerBytes: Uint8Array): string[] {
@@ -74,7 +73,7 @@ export type FrameProgress = {
 export function createFrameCollector(): (text: string) => FrameProgress | null {
   let frames: DataFrame[] = [];
   return (text) => {
-    const frame = parseDataFrame(text);
+    const frame = parseDataFrame(parsePairingFrame(text)?.dataFrame ?? text);
     if (!frame) return null;
     const { transferId, frameCount } = frame;
     frames = frames.filter((other) => other.transferId === transferId && other.frameCount === frameCount);

@@ -1,13 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { type ByteSource, createByteSource } from '../../domain/transfer/bytes';
-import { createFrameCollector, type FrameProgress, parsePairingFrame } from '../../domain/transfer/qr-frames';
-import type { TransferCode } from '../../domain/transfer/transfer-code';
+import {
+  createFrameCollector,
+  type FrameProgress,
+  type PairingFrame,
+  parsePairingFrame,
+} from '../../domain/transfer/qr-frames';
 import { sharingStrings } from '../../i18n/sharing';
 import { useServices } from '../../services/services-context';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/primitives';
 import { ProgressBar } from '../../ui/progress-bar';
 import { CameraScreen, Viewfinder } from '../camera';
+import { useWakeLock } from '../transfer';
 
 type FrameScannerProps = {
   instruction: string;
@@ -15,7 +20,7 @@ type FrameScannerProps = {
   footer: ReactNode;
   onContainerScanned: (source: ByteSource) => void;
   /** Called for every camera frame with a pairing code. */
-  onCodeScanned?: (code: TransferCode) => void;
+  onCodeScanned?: (frame: PairingFrame) => void;
   onClose?: () => void;
 };
 
@@ -26,13 +31,14 @@ export function FrameScanner({
   onCodeScanned,
   onClose,
 }: FrameScannerProps) {
+  useWakeLock();
   const { camera, haptics } = useServices();
   const [collectFrame] = useState(createFrameCollector);
   const [progress, setProgress] = useState<FrameProgress | null>(null);
 
   function handleQrCode(text: string): void {
-    const code = parsePairingFrame(text);
-    if (code) onCodeScanned?.(code);
+    const pairingFrame = parsePairingFrame(text);
+    if (pairingFrame) onCodeScanned?.(pairingFrame);
     const newProgress = collectFrame(text);
     if (!newProgress) return;
     const { containerBytes } = newProgress;

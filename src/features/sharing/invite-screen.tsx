@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { addPairingFrames } from '../../domain/transfer/qr-frames';
+import { createPairingFrames } from '../../domain/transfer/qr-frames';
 import { commonStrings } from '../../i18n/common';
 import { sharingStrings } from '../../i18n/sharing';
 import type { HomeShare } from '../../storage/queries/home-shares';
@@ -38,7 +38,7 @@ function Invitation({ share }: { share: HomeShare }) {
     >
       <Text color="muted">{sharingStrings.inviteInstruction}</Text>
       {dataFrames ? (
-        <QrSequence frames={addPairingFrames(dataFrames, share.pairingCode)} />
+        <QrSequence frames={createPairingFrames(dataFrames, share.pairingCode)} />
       ) : (
         <Button variant="text" label={commonStrings.retry} onPress={prepareFrames} />
       )}

@@ -4,11 +4,13 @@ import QRCode from 'react-native-qrcode-svg';
 import { FRAME_DURATION_MS } from '../../domain/transfer/qr-frames';
 import { sharingStrings } from '../../i18n/sharing';
 import { Box, useAppTheme } from '../../ui/primitives';
+import { useWakeLock } from '../transfer';
 
 const MAX_CODE_SIZE = 360;
 
 /** Shows `frames` in a loop. They are black on white in every theme, which scanners need. */
 export function QrSequence({ frames }: { frames: string[] }) {
+  useWakeLock();
   const { spacing } = useAppTheme();
   const size = Math.min(useWindowDimensions().width - 4 * spacing.l, MAX_CODE_SIZE);
   const [shownFrameCount, setShownFrameCount] = useState(0);

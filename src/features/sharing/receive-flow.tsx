@@ -11,7 +11,8 @@ type ReceiveActions = { startScanning: () => void; receiveFile: () => void };
 
 /** `children` renders the screen on which the flow starts. */
 export function ReceiveFlow({ children }: { children: (actions: ReceiveActions) => ReactNode }) {
-  const { step, progress, setStep, receiveFile, receiveFrames, receiveCode } = useHomeReceiver();
+  const { step, progress, setStep, receiveFile, receiveFrames, receiveCode, receivePairingFrame } =
+    useHomeReceiver();
   const returnToStart = () => setStep(START_STEP);
   if (progress) return <ProgressScreen {...progress} />;
 
@@ -24,7 +25,7 @@ export function ReceiveFlow({ children }: { children: (actions: ReceiveActions) 
           instruction={sharingStrings.scanInstruction}
           footer={
             <>
-              {step.hasCode && (
+              {step.needsFile && (
                 <Text variant="label" color="primary" textAlign="center">
                   {sharingStrings.codeScanned}
                 </Text>
@@ -33,7 +34,7 @@ export function ReceiveFlow({ children }: { children: (actions: ReceiveActions) 
             </>
           }
           onContainerScanned={receiveFrames}
-          onCodeScanned={(code) => receiveCode(code, step.container)}
+          onCodeScanned={receivePairingFrame}
           onClose={returnToStart}
         />
       );

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ByteSource } from '../../domain/transfer/bytes';
 import { type LockedContainer, openContainer, unlockContainer } from '../../domain/transfer/container-header';
+import type { PairingFrame } from '../../domain/transfer/qr-frames';
 import type { TransferCode } from '../../domain/transfer/transfer-code';
 import { catchFailure } from '../../domain/transfer/transfer-error';
 import { sharingStrings } from '../../i18n/sharing';
@@ -15,8 +16,8 @@ import { type TaskContext, useFilePicker, useTransferTask } from '../transfer';
 
 type ReceiveStep =
   | { name: 'start' }
-  /** With `container`, only its code is missing. */
-  | { name: 'scan'; container?: LockedContainer; hasCode?: boolean }
+  /** With `container`, only its code is missing. With `needsFile`, the invitation had only the code. */
+  | { name: 'scan'; container?: LockedContainer; needsFile?: boolean }
   | { name: 'code'; container: LockedContainer }
   | { name: 'preview'; transfer: HomeTransfer; preview: MergePreview };
 
@@ -64,11 +65,13 @@ export function useHomeReceiver() {
   function receiveCode(code: TransferCode, container: LockedContainer | undefined): void {
     enteredCodes.current.add(code);
     if (container) void runStep((task) => readContainer(task, container));
-    else
-      setStep((current) =>
-        current.name === 'scan' && !current.hasCode ? { ...current, hasCode: true } : current,
-      );
   }
 
-  return { step, progress, setStep, receiveFile, receiveFrames, receiveCode };
+  function receivePairingFrame({ code, dataFrame }: PairingFrame): void {
+    if (step.name !== 'scan') return;
+    if (!dataFrame && !step.container && !step.needsFile) setStep({ ...step, needsFile: true });
+    receiveCode(code, step.container);
+  }
+
+  return { step, progress, setStep, receiveFile, receiveFrames, receiveCode, receivePairingFrame };
 }

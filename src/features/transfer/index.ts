@@ -5,3 +5,4 @@ export { StepScreen } from './step-screen';
 export { useFileExport } from './use-file-export';
 export { useFilePicker } from './use-file-picker';
 export { type TaskContext, useTransferTask } from './use-transfer-task';
+export { useWakeLock } from './use-wake-lock';

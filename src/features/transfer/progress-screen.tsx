@@ -6,9 +6,11 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import type { TaskProgress } from './use-transfer-task';
+import { useWakeLock } from './use-wake-lock';
 
 export function ProgressScreen({ label, fraction, onCancel }: TaskProgress) {
   useAnnouncement(label);
+  useWakeLock();
   const percentText = transferStrings.percent(fraction);
   return (
     <Screen>

@@ -16,13 +16,16 @@ export function useFilePicker(): () => Promise<PickedFile | null> {
   return async () => {
     if (isPickerOpen.current) return null;
     isPickerOpen.current = true;
-    pickedFile.current?.close();
-    pickedFile.current = await fileStorage.pickFile().catch((error: unknown) => {
+    const file = await fileStorage.pickFile().catch((error: unknown) => {
       console.error('pickFile failed', error);
       showMessage(transferStrings.failures.unknown);
       return null;
     });
     isPickerOpen.current = false;
-    return pickedFile.current;
+    if (file) {
+      pickedFile.current?.close();
+      pickedFile.current = file;
+    }
+    return file;
   };
 }
