@@ -26,6 +26,7 @@ test('changes the given fields only', () => {
     ...previousPackage,
     priceKurus: 4250,
     expiry: null,
+    enteredExpiry: null,
   });
 });
 
@@ -53,7 +54,7 @@ test('undo of a size below the consumed amount restores the consumption', () => 
   expect(getRemainingAmounts()).toEqual([300_000, 1_000_000]);
 });
 
-test('a correction does not count as consumption', () => {
+test('a correction is not listed among the logged amounts', () => {
   home.run(editPackage, { packageId, remainingMilli: 100_000 });
   const stock = findProductStock(home.connection, { homeId: home.homeId, productId, today: home.today });
   expect(stock.recentConsumption).toEqual([{ date: home.today, amountMilli: 700_000 }]);

@@ -1,6 +1,6 @@
 import type { DateKind } from '../domain/calendar/date-kind';
 import { countDaysBetween, type LocalDate } from '../domain/calendar/local-date';
-import type { Expiry } from '../domain/stock/expiry';
+import { type Expiry, getDisplayedExpiry } from '../domain/stock/expiry';
 import { formatRelativeDate, formatShortDate } from './format-date';
 
 /** A date up to this many days away is shown as a day count. */
@@ -21,7 +21,8 @@ function formatEstimate(date: LocalDate, today: LocalDate): string {
 }
 
 /** `SKT yarın`, `TETT 29 Oca`, `Tahminen 5 gün dayanır` */
-export function formatExpiry({ date, kind }: Expiry, today: LocalDate): string {
+export function formatExpiry(expiry: Expiry, today: LocalDate): string {
+  const { date, kind } = getDisplayedExpiry(expiry, today);
   if (kind === 'estimated') return formatEstimate(date, today);
   const dayCount = countDaysBetween(today, date);
   if (dayCount < 0) return `${dateKindNames[kind]} ${-dayCount} gün geçti`;

@@ -1,6 +1,10 @@
 import type { LocalDate } from '../domain/calendar/local-date';
 import type { StockForecast } from '../domain/stock/forecast-stock';
 import { formatRelativeDate } from './format-date';
+import { locationNames } from './package-storage';
+
+const INTERVAL_NAMES: Record<number, string> = { 1: 'her gün', 7: 'haftada bir', 14: 'iki haftada bir' };
+const LOCATION_HINT = 'Bir paketin yerini ürün sayfasından değiştirebilirsiniz.';
 
 function formatForecast(forecast: StockForecast, today: LocalDate): string | null {
   switch (forecast.kind) {
@@ -25,10 +29,11 @@ export const pantryStrings = {
   closeSearch: 'Aramayı kapat',
   searchField: 'Kilerde ara',
   filter: 'Gösterilen ürünler',
-  filters: { all: 'Tümü', expiring: 'Tarihi yakın', finished: 'Bitenler' },
-  appendCount: (label: string, itemCount: number | null) => (itemCount ? `${label} ${itemCount}` : label),
+  filters: { all: 'Tümü', expiring: 'Tarihi yakın', finished: 'Bitenler', ...locationNames },
+  appendCount: (label: string, itemCount?: number) => (itemCount ? `${label} ${itemCount}` : label),
   packageCount: (packageCount: number) => `${packageCount} paket`,
   forecast: formatForecast,
+  purchaseInterval: (dayCount: number) => `${INTERVAL_NAMES[dayCount] ?? `${dayCount} günde bir`} alınıyor`,
   consume: (name: string) => `${name}: tüket`,
   finished: 'Bitti',
   restock: (name: string) => `${name}: paket ekle`,
@@ -40,6 +45,9 @@ export const pantryStrings = {
       message: 'Tarihi yaklaşan ya da geçen ürünler burada görünür.',
     },
     finished: { title: 'Biten ürün yok', message: 'Biten ürünleri buradan yeniden ekleyebilirsiniz.' },
+    fridge: { title: 'Buzdolabında ürün yok', message: LOCATION_HINT },
+    freezer: { title: 'Dondurucuda ürün yok', message: LOCATION_HINT },
+    pantry: { title: 'Dolapta ürün yok', message: LOCATION_HINT },
     search: { title: 'Sonuç bulunamadı', message: 'Başka bir ad ya da marka deneyin.' },
   },
 };

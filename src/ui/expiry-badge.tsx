@@ -1,5 +1,5 @@
-import type { LocalDate } from '../domain/calendar/local-date';
-import { type Expiry, isExpiringWithin } from '../domain/stock/expiry';
+import { addDays, type LocalDate } from '../domain/calendar/local-date';
+import { type Expiry, isExpiringWithin, isPastUseBy } from '../domain/stock/expiry';
 import { formatExpiry } from '../i18n/format-expiry';
 import { Badge } from './badge';
 import type { Tone } from './theme/tones';
@@ -7,7 +7,8 @@ import type { Tone } from './theme/tones';
 type ExpiryBadgeProps = { expiry: Expiry; today: LocalDate; reminderDays: number };
 
 function getTone({ expiry, today, reminderDays }: ExpiryBadgeProps): Tone {
-  if (expiry.kind === 'useBy' && isExpiringWithin(expiry, 1, today)) return 'danger';
+  const dayAfterTomorrow = addDays(today, 2);
+  if (isPastUseBy(expiry, dayAfterTomorrow)) return 'danger';
   return isExpiringWithin(expiry, reminderDays, today) ? 'warning' : 'neutral';
 }
 

@@ -4,6 +4,7 @@ import { toggleRestriction } from '../../src/commands/diet-profiles';
 import { queueLookup } from '../../src/commands/lookup-queue';
 import { saveReminderSettings } from '../../src/commands/save-reminder-settings';
 import { addScan, assignInStoreBarcode } from '../../src/commands/scan-batch';
+import { movePackage, setPackageOpened } from '../../src/commands/store-package';
 import { updateBackupState } from '../../src/commands/update-backup-state';
 import { budgets, itemCategoryCorrections } from '../../src/storage/schema/expenses';
 import { PROFILE_ROW_ID, profiles } from '../../src/storage/schema/profiles';
@@ -17,7 +18,7 @@ import { writeHome } from '../support/transfer';
 /** Writes at least one row to every user table, a tombstone and a second home included. */
 export async function fillEveryTable(home: TestHome): Promise<void> {
   const { homeId } = home;
-  const { productId } = stockProduct(home, {
+  const { productId, packageId } = stockProduct(home, {
     product: {
       kind: 'record',
       record: buildProductRecord({ ingredientsText: 'İnek sütü "pastörize" \\ 🥛' }),
@@ -25,6 +26,9 @@ export async function fillEveryTable(home: TestHome): Promise<void> {
     expiry: { date: '2027-01-20', kind: 'useBy' },
     priceKurus: 4250,
   });
+  home.run(setPackageOpened, { packageId, isOpened: true });
+  home.run(movePackage, { packageId, location: 'freezer' });
+  home.run(movePackage, { packageId, location: 'fridge' });
   home.run(correctProduct, {
     productId,
     correction: { gramsPerPiece: 1000 / 3, per100: { kcal: 64 } },

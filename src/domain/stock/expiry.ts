@@ -2,11 +2,31 @@ import type { DateKind } from '../calendar/date-kind';
 import { countDaysBetween, type LocalDate } from '../calendar/local-date';
 import { compareCodeUnits } from '../text/compare-text';
 
-export type Expiry = { date: LocalDate; kind: DateKind };
+export type Expiry = {
+  date: LocalDate;
+  kind: DateKind;
+  /** The printed use-by date, when `date` is an estimate from opening, freezing or thawing. */
+  useByDate?: LocalDate;
+};
 
-/** Food past its use-by date is unsafe. A passed best-before or estimated date says nothing about safety. */
+/**
+ * Food past its use-by date is unsafe; freezing suspends that date only until the estimate passes.
+ * A passed best-before or estimated date alone says nothing about safety.
+ */
 export function isPastUseBy(expiry: Expiry | null, today: LocalDate): boolean {
-  return expiry?.kind === 'useBy' && expiry.date < today;
+  if (expiry === null || expiry.date >= today) return false;
+  return expiry.kind === 'useBy' || (expiry.useByDate !== undefined && expiry.useByDate < today);
+}
+
+/** Once a package is past its use-by date, that date shows instead of an estimate. */
+export function getDisplayedExpiry(expiry: Expiry, today: LocalDate): Expiry {
+  return expiry.useByDate && isPastUseBy(expiry, today) ? { date: expiry.useByDate, kind: 'useBy' } : expiry;
+}
+
+/** An earlier estimate adds to the reminders of the use-by date and does not replace them. */
+export function listReminderExpiries(expiry: Expiry): Expiry[] {
+  const { date, useByDate } = expiry;
+  return useByDate && useByDate > date ? [expiry, { date: useByDate, kind: 'useBy' }] : [expiry];
 }
 
 /** Includes dates that have passed. */

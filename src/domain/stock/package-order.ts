@@ -1,15 +1,17 @@
 import { compareCodeUnits } from '../text/compare-text';
 import { compareExpiries, type Expiry } from './expiry';
+import type { StorageChange } from './package-storage';
 
 export type PackageStock = {
   id: string;
   initialMilli: number;
   remainingMilli: number;
   expiry: Expiry | null;
+  opening?: StorageChange | null;
 };
 
 function isOpened(stock: PackageStock): boolean {
-  return stock.remainingMilli < stock.initialMilli;
+  return Boolean(stock.opening) || stock.remainingMilli < stock.initialMilli;
 }
 
 /** Earliest expiry first and undated last; on a tie the opened package, then the older one. */

@@ -6,18 +6,48 @@ const MAX_PREDICTION_DAYS = 3650;
 
 export type ConsumptionEvent = { date: LocalDate; amountMilli: number };
 
-type RateInput = { events: ConsumptionEvent[]; today: LocalDate; outOfStockDayCount?: number };
+/** Unlogged consumption after `previousKnownOn`, up to `date`. It is negative when too much was logged. */
+export type Correction = ConsumptionEvent & { previousKnownOn: LocalDate };
+
+type DailyAmount = { ageDays: number; amountMilli: number };
+
+type RateInput = {
+  events: ConsumptionEvent[];
+  corrections?: Correction[];
+  today: LocalDate;
+  outOfStockDayCount?: number;
+};
 
 /** Returns the first day whose events count toward the rate. */
 export function getRateWindowStart(today: LocalDate): LocalDate {
   return addDays(today, 1 - RATE_WINDOW_DAYS);
 }
 
+/** Returns an equal share of `correction` for each of its days within the rate window. */
+function spreadCorrection(
+  { previousKnownOn, date, amountMilli }: Correction,
+  today: LocalDate,
+): DailyAmount[] {
+  const dayCount = countDaysBetween(previousKnownOn, date);
+  const ageDays = countDaysBetween(date, today);
+  return Array.from({ length: Math.min(dayCount, RATE_WINDOW_DAYS - ageDays) }, (_, index) => ({
+    ageDays: ageDays + index,
+    amountMilli: amountMilli / dayCount,
+  }));
+}
+
 /** Returns the amount consumed per day, or `null` while there are too few events. */
-export function calculateDailyRateMilli({ events, today, outOfStockDayCount = 0 }: RateInput): number | null {
-  const recentEvents = events
+export function calculateDailyRateMilli({
+  events,
+  corrections = [],
+  today,
+  outOfStockDayCount = 0,
+}: RateInput): number | null {
+  const recentAmounts = events
     .map(({ date, amountMilli }) => ({ ageDays: countDaysBetween(date, today), amountMilli }))
-    .filter(({ ageDays, amountMilli }) => ageDays >= 0 && ageDays < RATE_WINDOW_DAYS && amountMilli > 0);
+    .concat(corrections.flatMap((correction) => spreadCorrection(correction, today)))
+    .filter(({ ageDays }) => ageDays >= 0 && ageDays < RATE_WINDOW_DAYS);
+  const recentEvents = recentAmounts.filter(({ amountMilli }) => amountMilli > 0);
   if (recentEvents.length < MIN_EVENT_COUNT) return null;
 
   const eventAges = [...new Set(recentEvents.map((event) => event.ageDays))];
@@ -27,8 +57,9 @@ export function calculateDailyRateMilli({ events, today, outOfStockDayCount = 0 
   const meanIntervalDays = eventAges.length > 1 ? eventSpanDays / (eventAges.length - 1) : 1;
   const dayCount = Math.max(eventSpanDays + meanIntervalDays, daysSinceFirstEvent) - outOfStockDayCount;
 
-  const totalMilli = recentEvents.reduce((sum, event) => sum + event.amountMilli, 0);
-  return totalMilli / Math.max(dayCount, 1);
+  const totalMilli = recentAmounts.reduce((sum, event) => sum + event.amountMilli, 0);
+  // Corrections can cancel the events, up to a rounding error of their shares.
+  return Math.round(totalMilli) > 0 ? totalMilli / Math.max(dayCount, 1) : null;
 }
 
 /** Returns the day on which `remainingMilli` is used up, or `null` while there are too few events. */

@@ -18,7 +18,10 @@ type StockEvent = {
 
 type ReplayPackage = PackageStock & { createdTimestamp: HybridTimestamp };
 
-/** The effect of an event on one package. `amountMilli` is negative when a correction adds stock. */
+/**
+ * The effect of an event on one package.
+ * `amountMilli` is negative when a correction adds stock, and 0 when it confirms the amount.
+ */
 type StockMovement<Event> = { event: Event; packageId: string; amountMilli: number; remainingMilli: number };
 
 function allocateEvent(packages: ReplayPackage[], target: ReplayPackage, event: StockEvent) {
@@ -42,7 +45,8 @@ export function replayStockEvents<Event extends StockEvent>(
   packages: ReplayPackage[],
   events: Event[],
 ): StockMovement<Event>[] {
-  const currentPackages = packages.map((stock) => ({ ...stock }));
+  // Opening a package later must not move an earlier overflow into it.
+  const currentPackages = packages.map((stock) => ({ ...stock, opening: null }));
   const packagesById = new Map(currentPackages.map((stock) => [stock.id, stock]));
   const orderedEvents = [...events].sort((left, right) =>
     compareCodeUnits(left.createdTimestamp, right.createdTimestamp),
@@ -53,7 +57,8 @@ export function replayStockEvents<Event extends StockEvent>(
     const target = packagesById.get(event.packageId);
     if (!target) continue;
     for (const { stock, amountMilli } of allocateEvent(currentPackages, target, event)) {
-      if (amountMilli === 0) continue;
+      const isConfirmation = event.kind === 'corrected' && stock.remainingMilli > 0;
+      if (amountMilli === 0 && !isConfirmation) continue;
       stock.remainingMilli -= amountMilli;
       movements.push({ event, packageId: stock.id, amountMilli, remainingMilli: stock.remainingMilli });
     }

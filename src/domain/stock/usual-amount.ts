@@ -1,3 +1,4 @@
+import { getLowerMedian } from '../collections/lower-median';
 import type { ConsumptionEvent } from './predict-run-out-date';
 
 const RECENT_EVENT_COUNT = 5;
@@ -7,9 +8,5 @@ const RECENT_EVENT_COUNT = 5;
  * Of two middle values it takes the lower, so that the result is an amount that the user has entered.
  */
 export function getUsualAmountMilli(events: Pick<ConsumptionEvent, 'amountMilli'>[]): number | null {
-  const amountsMilli = events
-    .slice(-RECENT_EVENT_COUNT)
-    .map((event) => event.amountMilli)
-    .sort((left, right) => left - right);
-  return amountsMilli[Math.floor((amountsMilli.length - 1) / 2)] ?? null;
+  return getLowerMedian(events.slice(-RECENT_EVENT_COUNT).map((event) => event.amountMilli));
 }

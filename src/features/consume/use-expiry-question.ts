@@ -27,7 +27,7 @@ export function useExpiryQuestion() {
       const expiredPackage = planConsumption(packages, consumption)
         .map(({ stock }) => stock)
         .find(({ expiry }) => isPastUseBy(expiry, today));
-      if (consumption.outcome === 'discarded' || !expiredPackage?.expiry) return consumption;
+      if (consumption.outcome === 'discarded' || !expiredPackage?.enteredExpiry) return consumption;
 
       const strings = consumeStrings.pastUseBy;
       const options: DialogOption<Consumption>[] = [
@@ -40,7 +40,7 @@ export function useExpiryQuestion() {
       const packageId = findUnexpiredPackage(packages, consumption, today)?.id;
       if (packageId) options.unshift({ label: strings.useUnexpired, value: { ...consumption, packageId } });
 
-      const message = strings.message(product.name, formatFullDate(expiredPackage.expiry.date));
+      const message = strings.message(product.name, formatFullDate(expiredPackage.enteredExpiry.date));
       return askChoice({ title: strings.title, message, options });
     },
     [askChoice, today],

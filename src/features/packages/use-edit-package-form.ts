@@ -66,12 +66,12 @@ export function useEditPackageForm(stock: Package, product: Product) {
     defaultValues: {
       size: createQuantityInput({ amountMilli: stock.initialMilli, unit: product.unit }),
       remaining: createQuantityInput({ amountMilli: stock.remainingMilli, unit: product.unit }),
-      expiry: createExpiryInput(stock.expiry),
+      expiry: createExpiryInput(stock.enteredExpiry),
       priceKurus: stock.priceKurus === null ? '' : formatMoneyInput(stock.priceKurus),
       purchasedOn: formatDateInput(stock.purchasedOn),
     },
     async saveValues(values) {
-      const isExpiryEdited = values.expiry?.date !== stock.expiry?.date;
+      const isExpiryEdited = values.expiry?.date !== stock.enteredExpiry?.date;
       if (isExpiryEdited && !(await checkExpiry(values.expiry))) return false;
       return executeCommand(editPackage, values, () => packageStrings.edited).isSaved;
     },

@@ -4,9 +4,16 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { pantryStrings } from '../../i18n/pantry';
 import { EmptyState } from '../../ui/empty-state';
+import { LOCATION_ICONS } from '../../ui/location-icons';
 import type { PantryFilter } from './pantry-filter';
 
-const ICONS = { all: Refrigerator, expiring: CalendarCheck, finished: PackageCheck, search: SearchX };
+const ICONS = {
+  all: Refrigerator,
+  expiring: CalendarCheck,
+  finished: PackageCheck,
+  search: SearchX,
+  ...LOCATION_ICONS,
+};
 
 export function PantryEmptyState({ filter, searchText }: { filter: PantryFilter; searchText: string }) {
   const cause = searchText.trim() === '' ? filter : 'search';

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { homesStrings } from '../../i18n/homes';
 import { pantryStrings } from '../../i18n/pantry';
+import { stockCheckStrings } from '../../i18n/stock-check';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Box } from '../../ui/primitives';
@@ -26,6 +28,11 @@ export function PantryHeader({ searchText, onSearchTextChange }: PantryHeaderPro
         overlineAction={{ label: homesStrings.switcher(home.name), onPress: () => router.navigate('/homes') }}
         title={pantryStrings.title}
       >
+        <IconButton
+          icon={ClipboardCheck}
+          label={stockCheckStrings.title}
+          onPress={() => router.navigate('/stock-check')}
+        />
         {searchText === null ? (
           <IconButton icon={Search} label={pantryStrings.search} onPress={() => onSearchTextChange('')} />
         ) : (

@@ -13,24 +13,33 @@ import { Screen } from '../../ui/screen';
 import { BackupPrompt } from '../backup';
 import { useQuickConsume } from '../consume';
 import { useActiveHome, useStorageQuery, useToday } from '../data-access';
+import { StockCheckOffer } from '../stock-check';
 import { FinishedList } from './finished-list';
 import { groupPantryItems } from './group-pantry-items';
+import { LeftoversNotice } from './leftovers-notice';
 import { PantryEmptyState } from './pantry-empty-state';
-import { PANTRY_FILTERS, usePantryFilter } from './pantry-filter';
+import { isLocationFilter, PANTRY_FILTERS, type PantryFilter, usePantryFilter } from './pantry-filter';
 import { PantryHeader } from './pantry-header';
 import { PantryRow } from './pantry-row';
 import { PendingLookupsNotice } from './pending-lookups-notice';
 
 export function PantryScreen() {
   const today = useToday();
-  const items = useStorageQuery(pantryQuery, { homeId: useActiveHome().id, today });
-  const { reminderDays } = useStorageQuery(settingsQuery);
+  const homeId = useActiveHome().id;
   const [filter, setFilter] = usePantryFilter();
+  const location = isLocationFilter(filter) ? filter : undefined;
+  const items = useStorageQuery(pantryQuery, { homeId, today });
+  // Without a location this is the same query, which runs once.
+  const locationItems = useStorageQuery(pantryQuery, { homeId, today, location });
+  const { reminderDays } = useStorageQuery(settingsQuery);
   const [searchText, setSearchText] = useState<string | null>(null);
-  const consumeUsualAmount = useQuickConsume();
+  const consumeUsualAmount = useQuickConsume(location);
 
   const expiringItems = items.filter(({ expiry }) => isExpiringWithin(expiry, reminderDays, today));
-  const itemCounts = { all: items.length, expiring: expiringItems.length, finished: null };
+  const itemCounts: Partial<Record<PantryFilter, number>> = {
+    all: items.length,
+    expiring: expiringItems.length,
+  };
 
   return (
     <Screen>
@@ -52,7 +61,7 @@ export function PantryScreen() {
       ) : (
         <GroupedList
           key={filter}
-          groups={groupPantryItems(filter === 'expiring' ? expiringItems : items, searchText ?? '')}
+          groups={groupPantryItems(filter === 'expiring' ? expiringItems : locationItems, searchText ?? '')}
           getItemKey={({ product }) => product.id}
           renderItem={(item) => (
             <PantryRow item={item} today={today} reminderDays={reminderDays} onConsume={consumeUsualAmount} />
@@ -61,6 +70,12 @@ export function PantryScreen() {
             <>
               <PendingLookupsNotice />
               <BackupPrompt />
+              {filter === 'all' && searchText === null && (
+                <>
+                  <StockCheckOffer />
+                  <LeftoversNotice />
+                </>
+              )}
             </>
           }
           emptyState={<PantryEmptyState filter={filter} searchText={searchText ?? ''} />}

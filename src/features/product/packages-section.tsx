@@ -6,10 +6,11 @@ import type { Action } from '../../ui/button';
 import { RowCard } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { PackageRow } from './package-row';
+import { useStorageActions } from './use-storage-actions';
 
 /** Packages with the same key are interchangeable, and share a row. */
-function getGroupKey({ initialMilli, remainingMilli, expiry, priceKurus, purchasedOn }: Package): string {
-  return [initialMilli, remainingMilli, expiry?.date, expiry?.kind, priceKurus, purchasedOn].join('|');
+function getGroupKey(stock: Package): string {
+  return JSON.stringify({ ...stock, id: null });
 }
 
 export function PackagesSection({
@@ -19,13 +20,20 @@ export function PackagesSection({
   stock: ProductStock;
   action: Action;
 }) {
+  const storageActions = useStorageActions();
   return (
     <Section title={productStrings.packages} action={action}>
       <RowCard>
-        {[...groupBy(packages, getGroupKey)].map(
-          ([key, group]) =>
+        {[...groupBy(packages, getGroupKey).values()].map(
+          (group) =>
             group[0] && (
-              <PackageRow key={key} stock={group[0]} packageCount={group.length} unit={product.unit} />
+              <PackageRow
+                key={group[0].id}
+                stock={group[0]}
+                packageCount={group.length}
+                product={product}
+                storageActions={storageActions}
+              />
             ),
         )}
       </RowCard>

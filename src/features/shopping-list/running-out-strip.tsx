@@ -3,6 +3,7 @@ import { createItemMatcher } from '../../domain/shopping/create-item-matcher';
 import { createProductDraft } from '../../domain/shopping/shopping-item';
 import { formatRelativeDate } from '../../i18n/format-date';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
+import { pantryStrings } from '../../i18n/pantry';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import { runningOutQuery } from '../../storage/queries/running-out';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
@@ -29,13 +30,15 @@ export function RunningOutStrip({ items }: { items: ShoppingItem[] }) {
       <ChipRow isScrollable>
         {products.map((product) => {
           const dateText = formatRelativeDate(product.runOutDate, today);
+          const intervalText =
+            product.intervalDays === null ? null : pantryStrings.purchaseInterval(product.intervalDays);
           return (
             <Chip
               key={product.id}
               icon={Plus}
-              label={joinDetails([product.name, dateText])}
+              label={joinDetails([product.name, intervalText ?? dateText])}
               screenReaderLabel={shoppingListStrings.addNamed(
-                joinSpokenParts([product.name, shoppingListStrings.runsOut(dateText)]),
+                joinSpokenParts([product.name, intervalText ?? shoppingListStrings.runsOut(dateText)]),
               )}
               onPress={() => addItems([createProductDraft(product)])}
             />

@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
 import { groupBy } from '../../domain/collections/group-by';
-import { getRateWindowStart } from '../../domain/stock/predict-run-out-date';
 import { compareCodeUnits } from '../../domain/text/compare-text';
 import { processInBatches, splitIntoBatches } from '../../domain/transfer/process-in-batches';
 import { type ReportProgress, scaleProgress } from '../../domain/transfer/progress';
@@ -39,12 +38,12 @@ function projectProducts(transaction: Connection, homeId: string, productIds: st
 
   const stocks = [...groupBy(allPackages, (row) => row.productId)].map(([productId, packageRows]) => {
     const { movements, balances } = projectStockEvents(packageRows, eventsByProduct.get(productId) ?? []);
-    const latestMovement = movements.at(-1);
-    const summary = summarizeStock(
+    const summary = summarizeStock({
       balances,
       movements,
-      latestMovement && getRateWindowStart(latestMovement.date),
-    );
+      lastMovedOn: movements.at(-1)?.date ?? null,
+      purchaseDates: packageRows.map(({ purchasedOn }) => purchasedOn),
+    });
     return { movements, balances, summaries: summary ? [{ homeId, productId, ...summary }] : [] };
   });
   insertInBatches(

@@ -1,42 +1,100 @@
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { RecentStock } from '../../domain/stock/forecast-stock';
-import type { ConsumptionEvent } from '../../domain/stock/predict-run-out-date';
+import {
+  type ConsumptionEvent,
+  type Correction,
+  getRateWindowStart,
+} from '../../domain/stock/predict-run-out-date';
+import { getPurchaseCycle } from '../../domain/stock/purchase-cycle';
 import { compareCodeUnits } from '../../domain/text/compare-text';
-import type { stockMovements, stockSummaries } from '../schema/stock-projection';
+import type { packages } from '../schema/stock';
+import type { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
+import type { StockKey } from '../stock-key';
 
-type Movement = Pick<typeof stockMovements.$inferSelect, 'actionId' | 'kind' | 'date' | 'amountMilli'>;
+type Movement = Pick<
+  typeof stockMovements.$inferSelect,
+  'actionId' | 'kind' | 'date' | 'amountMilli' | 'previousKnownOn'
+>;
+
+type Balance = Pick<typeof packageBalances.$inferSelect, 'remainingMilli' | 'effectiveExpiry' | 'endedOn'> &
+  Pick<typeof packages.$inferSelect, 'purchasedOn' | 'placement' | 'opening'>;
+
+type SummaryInput = {
+  /** Oldest first. */
+  balances: Balance[];
+  movements: Movement[];
+  /** The day of the latest movement, on which the summarized rate window ends. */
+  lastMovedOn: LocalDate | null;
+  purchaseDates: LocalDate[];
+};
+
+function listValuesByKey<Value>(values: Map<string, Value>): Value[] {
+  return [...values].sort(([left], [right]) => compareCodeUnits(left, right)).map(([, value]) => value);
+}
 
 /** An action that spans several packages counts as one consumption. */
-function listConsumptionSince(movements: Movement[], startDate: LocalDate): ConsumptionEvent[] {
+function listConsumption(movements: Movement[]): ConsumptionEvent[] {
   const events = new Map<string, ConsumptionEvent>();
   for (const { actionId, kind, date, amountMilli } of movements) {
-    if (kind !== 'consumed' || date < startDate) continue;
+    if (kind !== 'consumed') continue;
     const key = date + actionId;
     events.set(key, { date, amountMilli: amountMilli + (events.get(key)?.amountMilli ?? 0) });
   }
-  return [...events].sort(([left], [right]) => compareCodeUnits(left, right)).map(([, event]) => event);
+  return listValuesByKey(events);
 }
 
-/**
- * Summarizes the active packages, and the ended packages and the consumption from `startDate` on.
- * `packages` are oldest first. Returns `null` when none of them counts.
- */
-export function summarizeStock(
-  packages: RecentStock['packages'],
-  movements: Movement[],
-  startDate: LocalDate | undefined,
-): Pick<typeof stockSummaries.$inferSelect, 'status' | 'recentStock'> | null {
-  const activePackages = packages.filter(({ endedOn }) => endedOn === null);
-  const endedPackages = packages.filter(({ endedOn }) => endedOn && startDate && endedOn >= startDate);
-  const recentPackages = [...endedPackages, ...activePackages].map(
-    ({ remainingMilli, expiry, purchasedOn, endedOn }) => ({ remainingMilli, expiry, purchasedOn, endedOn }),
-  );
-  if (recentPackages.length === 0) return null;
+/** Corrections that cover the same days count as one, so a changed answer replaces the first. */
+function listCorrections(movements: Movement[]): Correction[] {
+  const corrections = new Map<string, Correction>();
+  for (const { previousKnownOn, date, amountMilli } of movements) {
+    if (previousKnownOn === null) continue;
+    const key = date + previousKnownOn;
+    corrections.set(key, {
+      previousKnownOn,
+      date,
+      amountMilli: amountMilli + (corrections.get(key)?.amountMilli ?? 0),
+    });
+  }
+  return listValuesByKey(corrections).filter(({ amountMilli }) => amountMilli !== 0);
+}
+
+/** Unset storage fields are left out, because the pantry parses every summary. */
+function summarizePackage(balance: Balance): RecentStock['packages'][number] {
+  const { remainingMilli, effectiveExpiry, purchasedOn, endedOn, placement, opening } = balance;
   return {
-    status: activePackages.length > 0 ? 'inStock' : 'usedUp',
+    remainingMilli,
+    expiry: effectiveExpiry,
+    purchasedOn,
+    endedOn,
+    placement: placement ?? undefined,
+    opening: opening ?? undefined,
+  };
+}
+
+/** Summarizes the active packages and the rate window. Returns `null` when no package counts. */
+export function summarizeStock({
+  balances,
+  movements,
+  lastMovedOn,
+  purchaseDates,
+}: SummaryInput): Omit<typeof stockSummaries.$inferSelect, keyof StockKey> | null {
+  const startDate = lastMovedOn && getRateWindowStart(lastMovedOn);
+  const isRecent = (date: LocalDate | null) => date !== null && startDate !== null && date >= startDate;
+  const activeBalances = balances.filter(({ endedOn }) => endedOn === null);
+  const recentBalances = [...balances.filter(({ endedOn }) => isRecent(endedOn)), ...activeBalances];
+  if (recentBalances.length === 0) return null;
+
+  const recentMovements = movements.filter(({ date }) => isRecent(date));
+  const checkDates = recentMovements.filter(({ kind }) => kind === 'corrected').map(({ date }) => date);
+  return {
+    status: activeBalances.length > 0 ? 'inStock' : 'usedUp',
     recentStock: {
-      packages: recentPackages,
-      events: startDate ? listConsumptionSince(movements, startDate) : [],
+      packages: recentBalances.map(summarizePackage),
+      events: listConsumption(recentMovements),
+      corrections: listCorrections(recentMovements),
     },
+    lastMovedOn,
+    lastCheckedOn: checkDates.sort().at(-1) ?? null,
+    purchaseCycle: getPurchaseCycle(purchaseDates),
   };
 }

@@ -2,10 +2,14 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { consumeStock, listRows, stockProduct } from '../../../tests/support/stock-builders';
 import { createTestHome } from '../../../tests/support/test-database';
+import { checkStock } from '../../commands/check-stock';
 import { deletePackage } from '../../commands/delete-package';
 import { editPackage } from '../../commands/edit-package';
+import { movePackage, setPackageOpened } from '../../commands/store-package';
+import { STORAGE_LOCATIONS } from '../../domain/catalogue/storage-location';
 import { CONSUMPTION_OUTCOMES } from '../../domain/stock/consumption';
 import { replayStockEvents } from '../../domain/stock/replay-stock-events';
+import { STOCK_LEVELS } from '../../domain/stock/stock-check';
 import { findPackage } from '../queries/packages';
 import { products } from '../schema/products';
 import { packages, stockEvents } from '../schema/stock';
@@ -22,6 +26,9 @@ const stepArbitrary = fc.record({
     'resize',
     'changeExpiry',
     'correct',
+    'check',
+    'move',
+    'open',
     'delete',
     'undo',
   ),
@@ -35,11 +42,17 @@ const stepArbitrary = fc.record({
     { date: '2027-01-10', kind: 'useBy' },
     { date: '2027-03-01', kind: 'bestBefore' },
   ),
+  location: fc.constantFrom(...STORAGE_LOCATIONS),
+  answer: fc.constantFrom(...STOCK_LEVELS, 'unchanged'),
   elapsedDays: fc.constantFrom(-1, 0, 1, 20),
 });
 
 /** Returns the command's changes, or `null` when the step does not apply to the current stock. */
-function runStep(home, history, { action, targetIndex, amountMilli, name, outcome, expiry }) {
+function runStep(
+  home,
+  history,
+  { action, targetIndex, amountMilli, name, outcome, expiry, location, answer },
+) {
   const packageRows = listRows(home, packages);
   if (action === 'add' || packageRows.length === 0) {
     return stockProduct(home, { name, expiry, size: { amountMilli, unit: 'ml' }, packageCount: 3 });
@@ -62,6 +75,13 @@ function runStep(home, history, { action, targetIndex, amountMilli, name, outcom
       return home.run(editPackage, { packageId, expiry });
     case 'correct':
       return home.run(editPackage, { packageId, remainingMilli: amountMilli % (initialMilli + 1) });
+    case 'check':
+      if (remainingMilli === 0) return null;
+      return home.run(checkStock, { homeId: home.homeId, productId, packageIds: [packageId], answer });
+    case 'move':
+      return home.run(movePackage, { packageId, location });
+    case 'open':
+      return home.run(setPackageOpened, { packageId, isOpened: true });
     case 'delete':
       return home.run(deletePackage, { packageId });
     case 'undo':

@@ -1,10 +1,9 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
-import type { Expiry } from '../../domain/stock/expiry';
+import { type Expiry, listReminderExpiries } from '../../domain/stock/expiry';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { homes } from '../schema/homes';
 import { products } from '../schema/products';
-import { packages } from '../schema/stock';
 import { packageBalances, stockSummaries } from '../schema/stock-projection';
 import { type Home, listHomes } from './homes';
 import { STOCK_TABLES } from './packages';
@@ -16,31 +15,34 @@ export type DatedPackage = { id: string; expiry: Expiry; productName: string; ho
 function listHomePackages(connection: Connection, home: Home): DatedPackage[] {
   // `crossJoin` fixes SQLite's join order, so that the index skips ended packages.
   const rows = connection
-    .select({ id: packages.id, productId: packages.productId, expiry: packages.expiry })
+    .select({
+      id: packageBalances.packageId,
+      productId: packageBalances.productId,
+      effectiveExpiry: packageBalances.effectiveExpiry,
+    })
     .from(stockSummaries)
     .crossJoin(packageBalances)
-    .crossJoin(packages)
     .where(
       and(
         eq(stockSummaries.homeId, home.id),
         eq(packageBalances.homeId, home.id),
         eq(packageBalances.productId, stockSummaries.productId),
         isNull(packageBalances.endedOn),
-        eq(packages.id, packageBalances.packageId),
-        isNotNull(packages.expiry),
+        isNotNull(packageBalances.effectiveExpiry),
       ),
     )
     .all();
   const productIds = [...new Set(rows.map((row) => row.productId))];
   const summaries = selectProductSummaries(connection).where(matchAnyValue(products.id, productIds)).all();
   const productNames = new Map(summaries.map(({ id, name }) => [id, name]));
-  return rows.flatMap(({ id, productId, expiry }) => {
+  return rows.flatMap(({ id, productId, effectiveExpiry }) => {
     const productName = productNames.get(productId);
-    return expiry && productName ? { id, expiry, productName, home } : [];
+    if (!effectiveExpiry || !productName) return [];
+    return listReminderExpiries(effectiveExpiry).map((expiry) => ({ id, expiry, productName, home }));
   });
 }
 
-/** Returns the active packages that have a date, in all homes. */
+/** Returns the active packages that have a date, in all homes, once for each date to announce. */
 export function listDatedPackages(connection: Connection): { packages: DatedPackage[]; homeCount: number } {
   const allHomes = listHomes(connection);
   return {

@@ -1,10 +1,10 @@
-import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { getMonthRange, type LocalMonth } from '../../domain/calendar/local-month';
 import { type PartialTotal, sumKnownCosts } from '../../domain/prices/purchase-price';
 import { isFoodCategory } from '../../domain/product/category';
 import type { Connection } from '../connection';
 import { packages } from '../schema/stock';
-import { stockMovements, stockSummaries } from '../schema/stock-projection';
+import { stockMovements } from '../schema/stock-projection';
 import { STOCK_TABLES } from './packages';
 import { getProductSummaries } from './product-summaries';
 import { PRODUCT_TABLES } from './products';
@@ -16,11 +16,6 @@ export function getDiscardedCost(
   { homeId, month }: { homeId: string; month: LocalMonth },
 ): PartialTotal {
   const { startDate, endDate } = getMonthRange(month);
-  // Naming the products lets SQLite seek the month in `stock_movements_by_date` instead of scanning the history.
-  const homeProductIds = connection
-    .select({ productId: stockSummaries.productId })
-    .from(stockSummaries)
-    .where(eq(stockSummaries.homeId, homeId));
   const discardedPackages = connection
     .select({
       productId: packages.productId,
@@ -33,7 +28,6 @@ export function getDiscardedCost(
     .where(
       and(
         eq(stockMovements.homeId, homeId),
-        inArray(stockMovements.productId, homeProductIds),
         between(stockMovements.date, startDate, endDate),
         eq(stockMovements.kind, 'discarded'),
       ),

@@ -16,18 +16,16 @@ function matchSummary(table: Record<keyof StockKey, SQLiteColumn>) {
   return and(eq(table.homeId, stockSummaries.homeId), eq(table.productId, stockSummaries.productId));
 }
 
-/** `crossJoin` fixes SQLite's join order, so that the index skips ended packages. */
 function selectFreshPackages(connection: Connection, lastExpiringDate: LocalDate) {
+  const { effectiveExpiry } = packageBalances;
   return connection
-    .select({ id: packages.id })
+    .select({ id: packageBalances.packageId })
     .from(packageBalances)
-    .crossJoin(packages)
     .where(
       and(
         matchSummary(packageBalances),
         isNull(packageBalances.endedOn),
-        eq(packages.id, packageBalances.packageId),
-        or(isNull(packages.expiry), gt(sql`json_extract(${packages.expiry}, '$.date')`, lastExpiringDate)),
+        or(isNull(effectiveExpiry), gt(sql`json_extract(${effectiveExpiry}, '$.date')`, lastExpiringDate)),
       ),
     );
 }

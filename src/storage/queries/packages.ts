@@ -1,6 +1,8 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
+import type { Expiry } from '../../domain/stock/expiry';
 import { compareConsumptionOrder, type PackageStock } from '../../domain/stock/package-order';
+import type { PackageStorage } from '../../domain/stock/package-storage';
 import type { Connection } from '../connection';
 import { packages, stockEvents } from '../schema/stock';
 import { packageBalances } from '../schema/stock-projection';
@@ -8,7 +10,10 @@ import { matchStockKey, type StockKey } from '../stock-key';
 
 export const STOCK_TABLES = [packages, stockEvents];
 
-export type Package = PackageStock & StockKey & { priceKurus: number | null; purchasedOn: LocalDate };
+/** `expiry` is the date in effect, and `enteredExpiry` the one that the package was stocked or edited with. */
+export type Package = PackageStock &
+  PackageStorage &
+  StockKey & { enteredExpiry: Expiry | null; priceKurus: number | null; purchasedOn: LocalDate };
 
 function selectPackages(connection: Connection) {
   return connection
@@ -18,9 +23,14 @@ function selectPackages(connection: Connection) {
       productId: packages.productId,
       initialMilli: packages.initialMilli,
       remainingMilli: packageBalances.remainingMilli,
-      expiry: packages.expiry,
+      expiry: packageBalances.effectiveExpiry,
+      enteredExpiry: packages.expiry,
       priceKurus: packages.priceKurus,
       purchasedOn: packages.purchasedOn,
+      placement: packages.placement,
+      opening: packages.opening,
+      freezing: packages.freezing,
+      thawing: packages.thawing,
     })
     .from(packageBalances)
     .innerJoin(packages, eq(packages.id, packageBalances.packageId));

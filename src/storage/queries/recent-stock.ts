@@ -4,7 +4,6 @@ import type { RecentStock } from '../../domain/stock/forecast-stock';
 import { getRateWindowStart } from '../../domain/stock/predict-run-out-date';
 import type { Connection } from '../connection';
 import { stockSummaries } from '../schema/stock-projection';
-import { matchStockKey, type StockKey } from '../stock-key';
 
 /** Without `productId` the scope is every product that the home has in stock. */
 type StockScope = { homeId: string; productId?: string; today: LocalDate };
@@ -28,18 +27,8 @@ export function getRecentStocks(
   const startDate = getRateWindowStart(today);
   const stocks = new Map<string, RecentStock>();
   for (const row of rows) {
-    const { packages, events } = row.recentStock;
-    stocks.set(row.productId, { packages, events: events.filter(({ date }) => date >= startDate) });
+    const events = row.recentStock.events.filter(({ date }) => date >= startDate);
+    stocks.set(row.productId, { ...row.recentStock, events });
   }
   return stocks;
-}
-
-/** Returns `null` when the home has no package of the product, active or ended. */
-export function findStockStatus(connection: Connection, key: StockKey) {
-  const [row] = connection
-    .select({ status: stockSummaries.status })
-    .from(stockSummaries)
-    .where(matchStockKey(stockSummaries, key))
-    .all();
-  return row?.status ?? null;
 }

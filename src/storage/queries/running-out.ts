@@ -1,28 +1,23 @@
-import { addDays, type LocalDate } from '../../domain/calendar/local-date';
-import { forecastStock } from '../../domain/stock/forecast-stock';
+import type { LocalDate } from '../../domain/calendar/local-date';
+import { type PurchaseSuggestion, suggestPurchase } from '../../domain/stock/suggest-purchase';
 import { compareCodeUnits } from '../../domain/text/compare-text';
 import type { Connection } from '../connection';
 import { STOCK_TABLES } from './packages';
 import { getProductSummaries, type LinkedProductSummary } from './product-summaries';
 import { PRODUCT_TABLES } from './products';
-import { getRecentStocks } from './recent-stock';
+import { listStockHistories } from './stock-histories';
 import { defineQuery } from './storage-query';
 
-const HORIZON_DAYS = 7;
+type RunningOutProduct = LinkedProductSummary & PurchaseSuggestion;
 
-type RunningOutProduct = LinkedProductSummary & { runOutDate: LocalDate };
-
-/** Returns the products predicted to run out within a week, soonest first. */
+/** Returns the products that will run out soon by their rate or their purchase cycle, soonest first. */
 function listRunningOutProducts(
   connection: Connection,
   { homeId, today }: { homeId: string; today: LocalDate },
 ): RunningOutProduct[] {
-  const lastDate = addDays(today, HORIZON_DAYS);
-  const runOuts = [...getRecentStocks(connection, { homeId, today })].flatMap(([productId, stock]) => {
-    const forecast = forecastStock(stock, today);
-    return forecast.kind === 'runsOut' && forecast.date <= lastDate
-      ? { productId, runOutDate: forecast.date }
-      : [];
+  const runOuts = listStockHistories(connection, homeId).flatMap((history) => {
+    const suggestion = suggestPurchase(history, today);
+    return suggestion ? { productId: history.productId, ...suggestion } : [];
   });
   const summaries = getProductSummaries(
     connection,
@@ -30,9 +25,9 @@ function listRunningOutProducts(
   );
   return runOuts
     .sort((left, right) => compareCodeUnits(left.runOutDate, right.runOutDate))
-    .flatMap(({ productId, runOutDate }) => {
+    .flatMap(({ productId, ...suggestion }) => {
       const product = summaries.get(productId);
-      return product ? { ...product, runOutDate } : [];
+      return product ? { ...product, ...suggestion } : [];
     });
 }
 

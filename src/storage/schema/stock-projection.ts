@@ -1,5 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Expiry } from '../../domain/stock/expiry';
 import type { RecentStock } from '../../domain/stock/forecast-stock';
+import type { PurchaseCycle } from '../../domain/stock/purchase-cycle';
 import { STOCK_EVENT_KINDS } from '../../domain/stock/replay-stock-events';
 import { createStockKeyColumns } from './stock';
 
@@ -15,6 +17,8 @@ export const packageBalances = sqliteTable(
     status: text('status', { enum: ['active', 'finished', 'discarded'] }).notNull(),
     /** The day on which the package became empty; `null` exactly while it is active. */
     endedOn: text('ended_on'),
+    /** The result of `getEffectiveExpiry`, which every reader of a package's date uses. */
+    effectiveExpiry: text('effective_expiry', { mode: 'json' }).$type<Expiry>(),
   },
   (table) => [index('package_balances_by_product').on(table.homeId, table.productId, table.endedOn)],
 );
@@ -31,11 +35,14 @@ export const stockMovements = sqliteTable(
     date: text('date').notNull(),
     amountMilli: integer('amount_milli').notNull(),
     remainingMilli: integer('remaining_milli').notNull(),
+    /** For a correction, the earlier day on which the package's amount was last known. */
+    previousKnownOn: text('previous_known_on'),
   },
   (table) => [
     primaryKey({ columns: [table.packageId, table.eventTimestamp] }),
     index('stock_movements_by_product').on(table.homeId, table.productId, table.eventTimestamp),
     index('stock_movements_by_date').on(table.homeId, table.productId, table.date),
+    index('stock_movements_by_kind').on(table.homeId, table.kind, table.date),
   ],
 );
 
@@ -47,6 +54,9 @@ export const stockSummaries = sqliteTable(
     status: text('status', { enum: ['inStock', 'usedUp'] }).notNull(),
     /** As of the latest movement. On a later day, some events have left the rate window. */
     recentStock: text('recent_stock', { mode: 'json' }).$type<RecentStock>().notNull(),
+    lastMovedOn: text('last_moved_on'),
+    lastCheckedOn: text('last_checked_on'),
+    purchaseCycle: text('purchase_cycle', { mode: 'json' }).$type<PurchaseCycle>(),
   },
   (table) => [primaryKey({ columns: [table.homeId, table.productId] })],
 );

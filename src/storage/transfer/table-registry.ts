@@ -32,7 +32,9 @@ import {
   novaGroupSchema,
   nutrientsSchema,
   partialNutrientsSchema,
+  placementSchema,
   quantitySchema,
+  storageChangeSchema,
   transferCodeSchema,
   versionVectorSchema,
 } from './value-schemas';
@@ -73,6 +75,10 @@ export const USER_TABLES = [
     fieldSchemas: {
       initialMilli: z.int().positive(),
       expiry: expirySchema,
+      placement: placementSchema,
+      opening: storageChangeSchema,
+      freezing: storageChangeSchema,
+      thawing: storageChangeSchema,
       priceKurus: z.int().nonnegative(),
     },
     financialFields: ['priceKurus'],

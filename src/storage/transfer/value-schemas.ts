@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DATE_KINDS } from '../../domain/calendar/date-kind';
+import { STORAGE_LOCATIONS } from '../../domain/catalogue/storage-location';
 import { EXPENSE_CATEGORIES } from '../../domain/expenses/expense';
 import type { ContributionFailure } from '../../domain/open-food-facts/contribution-failure';
 import { ALLERGENS } from '../../domain/product/allergen';
@@ -19,6 +20,13 @@ export const localDateSchema = z.iso.date();
 export const quantitySchema = z.object({ amountMilli: z.number().nonnegative(), unit: z.enum(UNITS) });
 
 export const expirySchema = z.object({ date: localDateSchema, kind: z.enum(DATE_KINDS) });
+
+export const placementSchema = z.object({ location: z.enum(STORAGE_LOCATIONS), date: localDateSchema });
+
+export const storageChangeSchema = z.object({
+  date: localDateSchema,
+  estimatedDate: localDateSchema.nullable(),
+});
 
 export const allergensSchema = z.array(z.enum(ALLERGENS));
 

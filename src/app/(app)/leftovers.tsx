@@ -1,0 +1,1 @@
+export { LeftoversScreen as default } from '../../features/pantry/leftovers-screen';

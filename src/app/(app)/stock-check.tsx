@@ -1,0 +1,1 @@
+export { StockCheckScreen as default } from '../../features/stock-check/stock-check-screen';

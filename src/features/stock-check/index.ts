@@ -1,0 +1,1 @@
+export { StockCheckOffer } from './stock-check-offer';
