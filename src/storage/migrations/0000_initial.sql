@@ -231,6 +231,7 @@ CREATE TABLE `package_balances` (
 	`remaining_milli` integer NOT NULL,
 	`status` text NOT NULL,
 	`ended_on` text,
+	`effective_expiry` text,
 	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
@@ -246,6 +247,7 @@ CREATE TABLE `stock_movements` (
 	`date` text NOT NULL,
 	`amount_milli` integer NOT NULL,
 	`remaining_milli` integer NOT NULL,
+	`previous_known_on` text,
 	PRIMARY KEY(`package_id`, `event_timestamp`),
 	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
@@ -253,11 +255,15 @@ CREATE TABLE `stock_movements` (
 --> statement-breakpoint
 CREATE INDEX `stock_movements_by_product` ON `stock_movements` (`home_id`,`product_id`,`event_timestamp`);--> statement-breakpoint
 CREATE INDEX `stock_movements_by_date` ON `stock_movements` (`home_id`,`product_id`,`date`);--> statement-breakpoint
+CREATE INDEX `stock_movements_by_kind` ON `stock_movements` (`home_id`,`kind`,`date`);--> statement-breakpoint
 CREATE TABLE `stock_summaries` (
 	`home_id` text NOT NULL,
 	`product_id` text NOT NULL,
 	`status` text NOT NULL,
 	`recent_stock` text NOT NULL,
+	`last_moved_on` text,
+	`last_checked_on` text,
+	`purchase_cycle` text,
 	PRIMARY KEY(`home_id`, `product_id`),
 	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
@@ -275,11 +281,16 @@ CREATE TABLE `packages` (
 	`expiry` text,
 	`price_kurus` integer,
 	`purchased_on` text NOT NULL,
+	`placement` text,
+	`opening` text,
+	`freezing` text,
+	`thawing` text,
 	FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE INDEX `packages_by_product` ON `packages` (`product_id`,`home_id`,`created_timestamp`);--> statement-breakpoint
+CREATE INDEX `packages_by_purchase_date` ON `packages` (`product_id`,`home_id`,`purchased_on`);--> statement-breakpoint
 CREATE INDEX `priced_packages_by_date` ON `packages` (`product_id`,`home_id`,`purchased_on`,`created_timestamp`) WHERE "packages"."price_kurus" is not null;--> statement-breakpoint
 CREATE TABLE `stock_events` (
 	`id` text PRIMARY KEY NOT NULL,

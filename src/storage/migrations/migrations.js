@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL checksum, which invalidates the Babel caches: fa569ae3cbd8
+// SQL checksum, which invalidates the Babel caches: b0898c37a359
