@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
+import { formStrings } from '../../src/i18n/forms';
 import { packages } from '../../src/storage/schema/stock';
 import { scanReceipt } from '../support/receipt-actions';
 import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
@@ -78,6 +79,22 @@ describe('Add Package', () => {
 
     expect(listStock(home)).toEqual(['Tam yağlı süt 1 L']);
   });
+});
+
+test('closing asks before a sentence is lost', async () => {
+  await typeSentence('1 kilo yoğurt');
+
+  await pressButton('Kapat');
+
+  expect(screen.getByText(formStrings.discardConfirmation.title)).toBeOnTheScreen();
+});
+
+test('a stocked sentence leads to the pantry', async () => {
+  await typeSentence('1 kilo yoğurt');
+
+  await pressButton('1 ürünü kilere ekle');
+
+  expect(screen.getByRole('button', { name: 'Yoğurt: tüket' })).toBeVisible();
 });
 
 test('a row takes a photographed date', async () => {

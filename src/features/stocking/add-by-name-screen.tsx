@@ -1,11 +1,16 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ensureProduct, type ProductReference } from '../../commands/ensure-product';
+import { formStrings } from '../../i18n/forms';
 import { stockingStrings } from '../../i18n/stocking';
 import { voiceStrings } from '../../i18n/voice';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { closeScreen } from '../../ui/close-screen';
+import { useDialogs } from '../../ui/dialog/dialog-context';
 import { Box } from '../../ui/primitives';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { useExecuteCommand } from '../data-access';
@@ -20,9 +25,13 @@ import { useSentenceReview } from './use-sentence-review';
 /** One name continues to Add Package. A sentence with amounts or several products is stocked from here. */
 export function AddByNameScreen() {
   const executeCommand = useExecuteCommand();
+  const navigation = useNavigation();
+  const { askConfirmation } = useDialogs();
+  const isSaved = useRef(false);
 
   function chooseProduct(reference: ProductReference): boolean {
     const outcome = executeCommand(ensureProduct, reference);
+    isSaved.current = outcome.isSaved;
     if (outcome.isSaved) router.replace({ pathname: '/add-package', params: { productId: outcome.result } });
     return outcome.isSaved;
   }
@@ -40,12 +49,22 @@ export function AddByNameScreen() {
     setValue('name', [getValues('name').trim(), transcript].filter(Boolean).join(', '));
   });
 
+  function closeAfterSaving(): void {
+    isSaved.current = true;
+    closeScreen();
+  }
+
+  usePreventRemove(isSentence, async ({ data }) => {
+    if (isSaved.current || (await askConfirmation(formStrings.discardConfirmation)))
+      navigation.dispatch(data.action);
+  });
+
   return (
     <SheetScreen
       title={stockingStrings.addByName}
       footer={
         isSentence ? (
-          <StockButton source="manual" review={review} />
+          <StockButton source="manual" review={review} onSaved={closeAfterSaving} />
         ) : (
           <Button label={stockingStrings.continue} onPress={submitForm} />
         )

@@ -3,12 +3,13 @@ import { stockListItems, stockProposals } from '../../commands/stock-proposals';
 import { isIncluded } from '../../domain/stocking/stocking-proposal';
 import { stockingStrings } from '../../i18n/stocking';
 import { Button } from '../../ui/button';
-import { closeScreen } from '../../ui/close-screen';
 import { useActiveHome, useExecuteCommand } from '../data-access';
 import { checkSizes, type DraftReview } from './edit-request';
 
-/** Stocks the reviewed proposals once, and closes the screen. */
-export function StockButton({ source, review }: { source: 'manual' | 'list'; review: DraftReview }) {
+type StockButtonProps = { source: 'manual' | 'list'; review: DraftReview; onSaved: () => void };
+
+/** Stocks the reviewed proposals once, however often it is pressed. */
+export function StockButton({ source, review, onSaved }: StockButtonProps) {
   const homeId = useActiveHome().id;
   const executeCommand = useExecuteCommand();
   const isSaved = useRef(false);
@@ -22,7 +23,7 @@ export function StockButton({ source, review }: { source: 'manual' | 'list'; rev
       { homeId, source, proposals },
       () => stockingStrings.productsAdded(productCount),
     ).isSaved;
-    if (isSaved.current) closeScreen();
+    if (isSaved.current) onSaved();
   }
 
   return (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { stockingStrings } from '../../i18n/stocking';
 import { listShoppingItems } from '../../storage/queries/shopping-items';
 import { listItemDrafts } from '../../storage/queries/stocking-drafts';
+import { closeScreen } from '../../ui/close-screen';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { useActiveHome, useConnection, useToday } from '../data-access';
@@ -22,7 +23,10 @@ export function StockListScreen() {
   if (drafts.length === 0) return <NotFoundScreen />;
 
   return (
-    <SheetScreen title={stockingStrings.moveToPantry} footer={<StockButton source="list" review={review} />}>
+    <SheetScreen
+      title={stockingStrings.moveToPantry}
+      footer={<StockButton source="list" review={review} onSaved={closeScreen} />}
+    >
       <ProposalCard review={review} />
     </SheetScreen>
   );
