@@ -1,12 +1,8 @@
 import type { LocalDate } from '../calendar/local-date';
 import type { Quantity } from '../quantity/quantity';
-import { createItemMatcher } from '../shopping/create-item-matcher';
 import type { Expiry } from '../stock/expiry';
-import { listNameWords, listProductWords, subtractPrintedWords } from './receipt-name';
+import { createSimilarityCheck } from './create-similarity-check';
 import type { StockingProduct, StockingSource } from './stocking-draft';
-
-/** A shorter name is the beginning of too many others. */
-const MIN_PARTIAL_NAME_LENGTH = 5;
 
 type TripProduct = Pick<
   StockingProduct,
@@ -45,28 +41,8 @@ function canBeReportedBy(source: StockingSource, { sources, remainingMilli }: Tr
   return remainingMilli > 0 && (source === 'manual' || sources.includes('receipt'));
 }
 
-/** Whether `general`, a product without a barcode, can be another name of `specific`. */
-function describesProduct(general: TripProduct, specific: TripProduct): boolean {
-  if (general.barcode !== null) return false;
-  if (general.genericFoodId !== null) {
-    return (
-      general.genericFoodId === specific.genericFoodId ||
-      createItemMatcher(specific)({ ...general, productId: general.id })
-    );
-  }
-  const words = listNameWords(general.name);
-  return (
-    words.join('').length >= MIN_PARTIAL_NAME_LENGTH &&
-    subtractPrintedWords(listProductWords(specific), words) !== null
-  );
-}
-
 function isSameProduct(left: TripProduct, right: TripProduct): boolean {
   return left.id === right.id;
-}
-
-function isSimilarProduct(left: TripProduct, right: TripProduct): boolean {
-  return describesProduct(left, right) || describesProduct(right, left);
 }
 
 /** A barcode is more exact than a receipt, and a receipt's amount is more exact than the list's. */
@@ -97,7 +73,7 @@ export function matchTripPackages(
   const unmatchedPackages = new Set(tripPackages.filter((stock) => canBeReportedBy(source, stock)));
   const results = reports.map((report) => ({ ...report, matches: [] as TripMatch[] }));
 
-  for (const isMatch of [isSameProduct, isSimilarProduct]) {
+  for (const isMatch of [isSameProduct, createSimilarityCheck()]) {
     for (const { product, size, packageCount, matches } of results) {
       for (const stock of unmatchedPackages) {
         const unmatchedCount = packageCount - countMatchedPackages(matches);
