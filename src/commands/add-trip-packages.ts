@@ -11,7 +11,7 @@ import {
 } from '../domain/stocking/stocking-draft';
 import { packages } from '../storage/schema/stock';
 import { packageSources } from '../storage/schema/stocking';
-import { deleteRow, excludeFromUndo, updateRow, upsertRow } from '../storage/write-rows';
+import { deleteRow, excludeFromUndo, getRow, updateRow, upsertRow } from '../storage/write-rows';
 import { addPackages, type AddPackagesInput } from './add-packages';
 import type { CommandContext } from './command';
 import { queueContribution } from './contribution-queue';
@@ -57,7 +57,11 @@ export function addTripPackages(
         input.priceKurus ??
         (stock.priceKurus && Math.round((stock.priceKurus - surplusKurus) / packageCount)),
     });
-    for (const packageId of packageIds) saveSources(packageId, [...stock.sources, source]);
+    const { placement, opening, freezing, thawing } = getRow(context.transaction, packages, stock.id);
+    for (const packageId of packageIds) {
+      updateRow(context, packages, packageId, { placement, opening, freezing, thawing });
+      saveSources(packageId, [...stock.sources, source]);
+    }
 
     if (surplusMilli === 0) deleteRow(context, packages, stock.id);
     else

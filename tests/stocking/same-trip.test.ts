@@ -1,4 +1,5 @@
 import { saveProductRecord } from '../../src/commands/save-product-record';
+import { setPackageOpened } from '../../src/commands/store-package';
 import { packages } from '../../src/storage/schema/stock';
 import { buildProductRecord, consumeStock, listRows } from '../support/stock-builders';
 import {
@@ -88,6 +89,17 @@ test('a scan keeps a package from the receipt that is partly used', () => {
   stockFromScans(home, [MILK.barcode]);
 
   expect(listStock(home)).toEqual(['Süt 800 ml']);
+});
+
+test('an opened package stays opened when a scan replaces it', () => {
+  stockFromReceipt(home, [buildReceiptItem('SUT 1L')]);
+  home.run(setPackageOpened, { packageId: listRows(home, packages)[0]!.id, isOpened: true });
+  const { opening } = listRows(home, packages)[0]!;
+
+  stockFromScans(home, [MILK.barcode]);
+
+  expect(opening).not.toBeNull();
+  expect(listRows(home, packages)).toMatchObject([{ productId: `barcode:${MILK.barcode}`, opening }]);
 });
 
 test('a printed date survives the replacement of its package', () => {
