@@ -119,7 +119,6 @@ describe('a used-up product', () => {
 describe('an expiring product', () => {
   test.each([
     [[{ date: '2027-01-11' }], ['expiring']],
-    [[{ date: '2027-01-11', kind: 'estimated' }], ['expiring']],
     [[{ date: '2026-12-01' }], ['expiring']],
     [[{ date: '2027-01-09' }, { date: '2027-01-11' }], ['expiring']],
     [[{ date: '2027-01-12' }], []],
@@ -129,6 +128,21 @@ describe('an expiring product', () => {
     packages.forEach(stockMilk);
     expect(listReasons()).toEqual(expectedReasons);
   });
+
+  test.each([
+    ['2027-01-11', 0, []],
+    ['2027-01-11', 2, []],
+    ['2027-01-11', 3, ['expiring']],
+    ['2027-01-15', 3, []],
+    ['2027-01-15', 4, ['expiring']],
+  ])(
+    'bought on 8 January with the estimate %s has after %i days the reasons %j',
+    (date, dayCount, expectedReasons) => {
+      stockMilk({ date, kind: 'estimated' });
+      home.afterDays(dayCount).run(reconcileAllHomes);
+      expect(listReasons()).toEqual(expectedReasons);
+    },
+  );
 
   test('gets its item on the reminder day, also in a home that is not active', () => {
     stockMilk({ date: '2027-01-12' });

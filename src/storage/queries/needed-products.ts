@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, isNull, lte, notExists, or, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { addDays, type LocalDate } from '../../domain/calendar/local-date';
 import type { AutomaticReason } from '../../domain/shopping/shopping-item';
@@ -16,16 +16,28 @@ function matchSummary(table: Record<keyof StockKey, SQLiteColumn>) {
   return and(eq(table.homeId, stockSummaries.homeId), eq(table.productId, stockSummaries.productId));
 }
 
-function selectFreshPackages(connection: Connection, lastExpiringDate: LocalDate) {
+function selectFreshPackages(connection: Connection, today: LocalDate) {
+  const { reminderDays } = getSettings(connection);
   const { effectiveExpiry } = packageBalances;
+  const expiryDate = sql`json_extract(${effectiveExpiry}, '$.date')`;
+  // Minced meat is within `reminderDays` of its estimate when it is bought. It counts as fresh until its last day.
+  const hasShortEstimate = and(
+    eq(sql`json_extract(${effectiveExpiry}, '$.kind')`, 'estimated'),
+    lte(expiryDate, sql`date(${packages.purchasedOn}, ${`+${reminderDays} days`})`),
+  );
   return connection
     .select({ id: packageBalances.packageId })
     .from(packageBalances)
+    .innerJoin(packages, eq(packages.id, packageBalances.packageId))
     .where(
       and(
         matchSummary(packageBalances),
         isNull(packageBalances.endedOn),
-        or(isNull(effectiveExpiry), gt(sql`json_extract(${effectiveExpiry}, '$.date')`, lastExpiringDate)),
+        or(
+          isNull(effectiveExpiry),
+          gt(expiryDate, addDays(today, reminderDays)),
+          and(hasShortEstimate, gt(expiryDate, today)),
+        ),
       ),
     );
 }
@@ -50,14 +62,13 @@ function selectActiveDismissals(connection: Connection) {
 }
 
 /**
- * Returns the products that are used up or whose packages are all within `reminderDays` of their date,
- * except those dismissed since they were last stocked. Without `productId` the scope is the whole home.
+ * Returns the products that have no fresh package, except those dismissed since they were last stocked.
+ * Without `productId` the scope is the whole home.
  */
 export function listNeededProducts(
   connection: Connection,
   { homeId, productId, today }: { homeId: string; productId?: string; today: LocalDate },
 ): NeededProduct[] {
-  const lastExpiringDate = addDays(today, getSettings(connection).reminderDays);
   const stocks = connection
     .select({ id: stockSummaries.productId, status: stockSummaries.status })
     .from(stockSummaries)
@@ -65,7 +76,7 @@ export function listNeededProducts(
       and(
         eq(stockSummaries.homeId, homeId),
         productId ? eq(stockSummaries.productId, productId) : undefined,
-        notExists(selectFreshPackages(connection, lastExpiringDate)),
+        notExists(selectFreshPackages(connection, today)),
         notExists(selectActiveDismissals(connection)),
       ),
     )
