@@ -2,15 +2,11 @@ import { expect } from '@playwright/test';
 import { pressButton, startWithHome, typeText } from './support/actions';
 import { test } from './support/test';
 
-test('a batch of weighed goods is kept across a reload, named and stocked', async ({ page }) => {
+test('a batch of weighed goods is kept across a reload, named and stocked', async ({ page, devPanel }) => {
   await startWithHome(page);
   await pressButton(page, 'Tara');
   await page.getByRole('radio', { name: 'Seri' }).click();
-  for (const barcode of ['2812345007501', '2812345012000']) {
-    await pressButton(page, 'Barkodu yaz');
-    await typeText(page, 'Barkod', barcode);
-    await pressButton(page, 'Ürünü bul');
-  }
+  for (const barcode of ['2812345007501', '2812345012000']) await devPanel.scanBarcode(barcode);
   await expect(page.getByRole('button', { name: '2 paketi kilere ekle' })).toBeVisible();
 
   await page.reload();

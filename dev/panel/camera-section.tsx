@@ -13,6 +13,8 @@ export function CameraSection({ camera, onDone }: { camera: FakeCamera; onDone: 
 
   function scanBarcode(barcode: string) {
     onDone();
+    // The continuous modes count a barcode on its second frame.
+    camera.scanBarcode(barcode);
     camera.scanBarcode(barcode);
   }
 

@@ -44,6 +44,16 @@ test('a barcode that is shown again adds a package', async () => {
   expect(services.productDatabase.requestedBarcodes).toEqual([MILK.barcode]);
 });
 
+test('a held barcode counts once although the JavaScript thread was blocked', async () => {
+  await openScanner('Seri');
+  await showBarcode(services, MILK.barcode);
+
+  jest.setSystemTime(Date.now() + 2000);
+  await showBarcode(services, MILK.barcode);
+
+  expect(screen.getByRole('button', { name: '1 paketi kilere ekle' })).toBeVisible();
+});
+
 test('the batch, its mode and its unfinished lookup survive a restart', async () => {
   services.productDatabase.forceResult('hang');
   await openScanner('Seri');

@@ -28,7 +28,15 @@ test('a code that is blurred for less than a second counts once', () => {
   expect(listCounted(['A', 'A', ...repeatFrame(null, 8), 'A', 'A'])).toEqual(['A']);
 });
 
-test('two codes in view count once each, whichever the camera reports', () => {
+test('two codes in view count once each when both are reported for every frame, as on iOS', () => {
+  expect(listCounted(['A', 'B', 'A', 'B', 'B', 'A', 'A', 'B'])).toEqual(['A', 'B']);
+});
+
+test('a misread that recurs a few frames later is not counted', () => {
+  expect(listCounted(['A', 'X', 'A', 'A', 'X', 'A'])).toEqual(['A']);
+});
+
+test('two codes in view count once each when only one is reported at a time, as on Android', () => {
   const cycle = [...repeatFrame('A', 30), ...repeatFrame('B', 30)];
   expect(listCounted([...cycle, ...cycle, ...cycle])).toEqual(['A', 'B']);
 });
