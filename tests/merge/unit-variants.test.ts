@@ -2,6 +2,7 @@ import { correctProduct } from '../../src/commands/correct-product';
 import { saveProductRecord } from '../../src/commands/save-product-record';
 import { listPantry } from '../../src/storage/queries/pantry';
 import { getProduct } from '../../src/storage/queries/products';
+import { findScannedStock } from '../../src/storage/queries/scanned-stock';
 import { buildProductRecord, consumeStock, stockProduct } from '../support/stock-builders';
 import { createTestHome, type TestHome } from '../support/test-database';
 import { joinHome, receiveHome, sendFile, sendQrFrames, writeHome } from '../support/transfer';
@@ -45,6 +46,13 @@ test('a consumption from a phone that has not merged yet counts', async () => {
   consumeStock(first, productId, { amountMilli: 200_000 });
   await exchangeFiles();
   for (const phone of [first, second]) expect(listAmounts(phone)).toEqual(['2 pcs', '500 ml']);
+});
+
+test("a scan finds the variant's package when the base product is used up", async () => {
+  await exchangeFiles();
+  consumeStock(first, productId);
+  const stock = findScannedStock(first.connection, { ...first, barcode: buildProductRecord().barcode });
+  expect(stock?.packages).toMatchObject([{ remainingMilli: 700_000 }]);
 });
 
 test('the variant has the allergens of its base product', async () => {

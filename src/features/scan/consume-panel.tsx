@@ -9,12 +9,13 @@ import { pantryStrings } from '../../i18n/pantry';
 import { scanStrings } from '../../i18n/scan';
 import { scannedProductQuery } from '../../storage/queries/product-aliases';
 import type { ProductStock } from '../../storage/queries/product-stock';
+import { scannedStockQuery } from '../../storage/queries/scanned-stock';
 import { BadgeRow } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Box, Text } from '../../ui/primitives';
 import { ConsumeBar, useDoubleTapFilter, useExpiryQuestion } from '../consume';
-import { useActiveHome, useExecuteCommand, useProductStock, useStorageQuery } from '../data-access';
+import { useActiveHome, useExecuteCommand, useStorageQuery, useToday } from '../data-access';
 import { DietBadge } from '../diet';
 
 /** An empty package was used over days and by anyone, so it is not logged as one meal of the user's. */
@@ -44,7 +45,11 @@ function FinishPackageButton({ stock, packageId }: { stock: ProductStock; packag
 /** The stock of the last scanned barcode, with the ways to consume it. */
 export function ConsumePanel({ barcode }: { barcode: string }) {
   const product = useStorageQuery(scannedProductQuery, barcode);
-  const stock = useProductStock(product?.id ?? '');
+  const stock = useStorageQuery(scannedStockQuery, {
+    homeId: useActiveHome().id,
+    today: useToday(),
+    barcode,
+  });
   const firstPackage = stock?.packages[0];
 
   if (!stock || !firstPackage) {

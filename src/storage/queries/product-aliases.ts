@@ -21,9 +21,14 @@ export function findAlias(connection: Connection, aliasId: string) {
   return row?.isDeleted ? null : row;
 }
 
-export function findScannedProduct(connection: Connection, barcode: string): Product | null {
+/** The product may not be stored. */
+export function getScannedProductId(connection: Connection, barcode: string): string {
   const aliasId = getBarcodeAliasId(barcode);
-  return findProduct(connection, findAlias(connection, aliasId)?.productId ?? aliasId);
+  return findAlias(connection, aliasId)?.productId ?? aliasId;
+}
+
+export function findScannedProduct(connection: Connection, barcode: string): Product | null {
+  return findProduct(connection, getScannedProductId(connection, barcode));
 }
 
 export const scannedProductQuery = defineQuery(

@@ -31,6 +31,12 @@ function listVariantIds(connection: Connection): string[] {
   return rows.map(({ id }) => id);
 }
 
+/** Returns the ids of the product's base and of all its variants. */
+export function listUnitProductIds(connection: Connection, productId: string): string[] {
+  const baseId = getBaseProductId(productId);
+  return [baseId, ...listVariantIds(connection).filter((id) => getBaseProductId(id) === baseId)];
+}
+
 /**
  * Gives all of `productIds` the latest write to each field that any of them has. The writes keep their
  * timestamps, so that a copied value never overrides a correction that arrives later.
