@@ -7,7 +7,7 @@ import { listPendingLookups } from '../../src/storage/queries/pending-lookups';
 import { pendingLookups } from '../../src/storage/schema/pending-lookups';
 import { eraseAllData } from '../support/settings-actions';
 import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
-import { createTestApp, launchApp } from '../support/test-app';
+import { createTestApp, launchApp, restartApp } from '../support/test-app';
 import { advanceTime, pressButton, pressControl, scanBarcode, typeText } from '../support/user-actions';
 
 const MILK = buildProductRecord();
@@ -45,6 +45,17 @@ test('a record without a name or size is saved with a name alone and keeps its g
   await pressButton('Kilere ekle');
 
   expect(screen.getByRole('button', { name: /^Kefir, 1 adet.*Nutri-Score B/ })).toBeVisible();
+});
+
+test("a scan's lookup stays queued when it is cancelled", async () => {
+  const { services, home } = await createTestApp();
+  holdLookup(services);
+  await launchApp(services);
+  await scanBarcode(services, MILK.barcode);
+
+  await restartApp(services);
+
+  expect(listPendingLookups(home.connection)).toMatchObject([{ barcode: MILK.barcode }]);
 });
 
 test('a stored product opens without a request', async () => {

@@ -34,7 +34,11 @@ export function useBarcodeLookup(barcode: string) {
   const storeProduct = useEffectEvent(() => {
     if (!product) executeCommand(ensureProduct, { kind: 'barcode', barcode: getProductBarcode(barcode) });
   });
-  const runLookup = useEffectEvent(() => attemptLookup(barcode));
+  const runLookup = useEffectEvent(() => {
+    // It is queued first, so that it continues after a transfer has cancelled it or the app was killed.
+    executeCommand(queueLookup, { barcode, hasFailed: false });
+    return attemptLookup(barcode);
+  });
   const alertConflicts = useEffectEvent(useConflictAlert());
 
   useEffect(() => {
@@ -42,8 +46,7 @@ export function useBarcodeLookup(barcode: string) {
     if (!isLookupNeeded) return;
     let isMounted = true;
     void runLookup().then((finalStatus) => {
-      if (finalStatus === 'cancelled') return;
-      if (isMounted) setStatus(finalStatus);
+      if (isMounted) setStatus(finalStatus === 'cancelled' ? 'queued' : finalStatus);
       // The screen that would show the record's conflicts has closed.
       else if (finalStatus === 'found') alertConflicts(getBarcodeProductId(barcode));
     });

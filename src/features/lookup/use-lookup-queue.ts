@@ -4,7 +4,7 @@ import { getRemainingDelayMs } from '../../domain/lookup/retry-schedule';
 import { getBarcodeProductId } from '../../domain/product/product';
 import { useServices } from '../../services/services-context';
 import { pendingLookupsQuery } from '../../storage/queries/pending-lookups';
-import { useIsOnline, useStorageQuery } from '../data-access';
+import { queryKeys, useIsOnline, useStorageQuery } from '../data-access';
 import { useConflictAlert } from '../diet';
 import { cancelLookups } from './look-up-product';
 import { createLookupPersister } from './lookup-persister';
@@ -21,6 +21,8 @@ export function useLookupQueue(): void {
   const alertConflicts = useEffectEvent(useConflictAlert());
 
   const runLookup = useEffectEvent(async (barcode: string) => {
+    // The scan that queued `barcode` is still waiting for its answer, and will update the queue.
+    if (queryClient.isFetching({ queryKey: queryKeys.productLookup(barcode) }) > 0) return;
     if ((await attemptLookup(barcode)) === 'found') alertConflicts(getBarcodeProductId(barcode));
   });
 
