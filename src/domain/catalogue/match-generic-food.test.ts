@@ -20,6 +20,7 @@ test.each([
   ['DOM.SALCA 830GR', 'domates-salcasi'],
   ['AYCICEK YAG 5L YAYLAM', 'aycicek-yagi'],
   ['500G BURGU MAKARN', 'makarna'],
+  ['YAYLAM 1L SUT', 'sut'],
 ])('the receipt name %j is %s', (name, expectedId) => {
   expect(matchGenericFood(name)?.id).toBe(expectedId);
 });
@@ -34,6 +35,8 @@ test.each([
   ['Domates Fidesi', 'its head noun is unknown'],
   ['Cappy Vişne', 'the fruit is a flavour'],
   ['Çilek Muz', 'it names two foods'],
+  ['YAYLAM MAK.500 GR.KALEM', 'the noun after the size is a variety of an unknown product'],
+  ['OVAM CORB.65G MERCIMEK', 'the noun after the size is a variety of an unknown product'],
   ['Zımbırtı', 'no word is known'],
 ])('%j has no match, because %s', (name) => {
   expect(matchGenericFood(name)).toBeNull();

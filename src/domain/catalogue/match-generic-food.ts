@@ -73,6 +73,20 @@ function isTrailingNoise(word: string): boolean {
 }
 
 /**
+ * Returns the words that can be the real head instead of `head`. After the size a receipt prints the brand or the
+ * variety, so the head precedes the size unless only a brand does: `SAMPUAN 500ML BADEM`, `YAYLA 1L SUT`.
+ */
+function listOtherHeadCandidates(words: string[], head: TermMatch): string[] {
+  const trailingWords = words.slice(head.endIndex);
+  const trailingSizeIndex = trailingWords.findIndex(isNumber);
+  if (trailingSizeIndex !== -1) return trailingWords.slice(0, trailingSizeIndex);
+
+  const sizeIndex = head.startIndex - 1;
+  const wordBeforeSize = sizeIndex > 1 && isNumber(words[sizeIndex] ?? '') ? words[sizeIndex - 1] : undefined;
+  return wordBeforeSize ? [wordBeforeSize, ...trailingWords] : trailingWords;
+}
+
+/**
  * Returns the generic food that a shop title or an abbreviated receipt name stands for.
  * Returns `null` when unsure, because a wrong match gives a wrong shelf life.
  */
@@ -82,17 +96,14 @@ export function matchGenericFood(productName: string): GenericFood | null {
   if (!head) return null;
 
   const { words } = analysis;
-  const trailingWords = words.slice(head.endIndex);
-  const otherWords = [...words.slice(0, head.startIndex).reverse(), ...trailingWords];
+  const otherWords = [...words.slice(0, head.startIndex).reverse(), ...words.slice(head.endIndex)];
   const food = findMostSpecificFood(head, words.slice(head.startIndex, head.endIndex).join(' '), otherWords);
   if (!food) return null;
 
   const foodWords = new Set(splitWords([food.name, ...food.synonyms].join(' ')));
   const isContradicted = otherWords.some((word) => !foodWords.has(word) && contradictsFood(word, food));
-  // After the size a receipt prints the brand, so only the words before it can be the head.
-  const sizeIndex = trailingWords.findIndex(isNumber);
-  const hasUnknownHead = trailingWords
-    .slice(0, sizeIndex === -1 ? undefined : sizeIndex)
-    .some((word) => !foodWords.has(word) && !isTrailingNoise(word));
+  const hasUnknownHead = listOtherHeadCandidates(words, head).some(
+    (word) => !foodWords.has(word) && !isTrailingNoise(word),
+  );
   return isContradicted || hasUnknownHead ? null : food;
 }
