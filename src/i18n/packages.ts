@@ -31,7 +31,7 @@ export const packageStrings = {
   packageCount: 'Paket sayısı',
   expiryDate: 'Son kullanma tarihi',
   expiryPlaceholder: 'İsteğe bağlı: 15.03.27',
-  estimateHint: 'Tarih girmezseniz bu tahmin kullanılır.',
+  estimateHint: 'Tarih girmezseniz bu tahmin kullanılır. Pişirdiyseniz geçerli değildir.',
   readDate: 'Tarihi kamerayla oku',
   dateInstruction: 'Paketteki tarihi çerçeveye getirin',
   dateKind: 'Tarihin türü',

@@ -5,6 +5,10 @@ export const receiptStrings = {
   instruction: 'Fişi çerçeveye sığdırın. Uzunsa üstten başlayıp parça parça çekin.',
   review: 'Fişi kontrol edin',
   totalUnread: 'Toplam güvenle okunamadı; fişten bakıp yazın.',
+  refundWarning: {
+    title: 'Bu bir iade ya da iptal fişine benziyor',
+    message: 'İade harcama sayılmaz. Alışverişi daha önce kaydettiyseniz o kaydın tutarını düzeltin.',
+  },
   duplicateTitle: 'Bu fiş zaten kayıtlı olabilir',
   duplicateMessage: (title: string, amountKurus: number) =>
     `Aynı gün için bir kayıt var: ${title}, ${formatMoney(amountKurus)}.`,

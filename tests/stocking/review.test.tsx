@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import { formStrings } from '../../src/i18n/forms';
 import { packages } from '../../src/storage/schema/stock';
-import { scanReceipt } from '../support/receipt-actions';
+import { addRestriction } from '../support/diet-builders';
+import { grantPremium } from '../support/premium';
+import { RECEIPT_ROWS, scanReceipt } from '../support/receipt-actions';
 import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
 import { buildReceiptItem, listStock, stockFromReceipt } from '../support/stocking-builders';
 import { createTestApp, launchApp } from '../support/test-app';
@@ -97,6 +99,24 @@ test('a stocked sentence leads to the pantry', async () => {
   expect(screen.getByRole('button', { name: 'Yoğurt: tüket' })).toBeVisible();
 });
 
+test.each([
+  ['1 kilo mantı', /^Mantı, .*Tahmini 8 Nis \(dondurucuda\)/],
+  ['1 kilo kuru fasulye', /^Kuru fasulye, .*\(kuru dolapta\)/],
+])('the estimate for "%s" names the storage that it assumes', async (sentence, expectedName) => {
+  await typeSentence(sentence);
+
+  expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
+});
+
+test('each row of a product that was never stored shows its diet conflict', async () => {
+  await grantPremium(services);
+  addRestriction(home, { kind: 'diet', diet: 'vegan' });
+
+  await typeSentence('1 kilo yoğurt, 2 tam yağlı süt, 3 sütlü kömbe');
+
+  expect(screen.getAllByRole('button', { name: /, Vegan değil/ })).toHaveLength(3);
+});
+
 test('a row takes a photographed date', async () => {
   await typeSentence('1 kilo yoğurt');
 
@@ -144,4 +164,13 @@ test('a receipt that is saved twice is stocked once', async () => {
   await pressButton('Yine de kaydet');
 
   expect(listStock(home)).toHaveLength(3);
+});
+
+test('a refund receipt is named as one after one photo, and its items are not stocked', async () => {
+  await launchApp(services, '/expenses');
+
+  await scanReceipt(services, ['İADE FİŞİ', ...RECEIPT_ROWS]);
+
+  expect(screen.getByText('Bu bir iade ya da iptal fişine benziyor')).toBeVisible();
+  expect(screen.getByRole('switch', { name: /^Ürünleri kilere de ekle/ })).not.toBeChecked();
 });

@@ -6,6 +6,7 @@ import { convertKitchenMeasure, KITCHEN_MEASURES } from '../catalogue/kitchen-me
 import type { Nutrients } from '../product/nutrients';
 import { getNutritionUnit } from '../product/nutrition-unit';
 import { getGenericProductId, type Product } from '../product/product';
+import { createUnstoredProduct } from '../product/unstored-product';
 import { MILLI_PER_UNIT } from '../quantity/quantity';
 import { capitalizeText } from '../text/capitalize-text';
 import { normalizeSearchText } from '../text/normalize-search-text';
@@ -93,7 +94,8 @@ export function findBundledProduct(foodKey: string): Product | null {
   const dish = findDish(foodKey);
   const food = dish ?? findCatalogueFood(foodKey);
   if (!food) return null;
-  return {
+  // A recipe is not the ingredient list of what was eaten, so `ingredientsText` stays empty.
+  return createUnstoredProduct({
     id: foodKey,
     name: food.name,
     unit: food.unit,
@@ -101,26 +103,7 @@ export function findBundledProduct(foodKey: string): Product | null {
     gramsPerPiece: food.gramsPerPiece,
     allergens: [...food.allergens],
     traces: dish?.variantAllergens ?? [],
-    // A recipe is not the ingredient list of what was eaten, so the allergens stay unverified.
-    ingredientsText: null,
-    category: 'other',
-    hasName: true,
-    hasTypicalNutrients: true,
-    isNutriScoreCalculated: false,
-    barcode: null,
-    brand: null,
-    genericFoodId: null,
-    packageSize: null,
-    lastPackageSize: null,
-    nutriScore: null,
-    novaGroup: null,
-    usualOutcome: null,
-    fetchedAtMs: null,
-    categoryTags: [],
-    dietTags: [],
-    hiddenAllergens: [],
-    replacedTexts: [],
-  };
+  });
 }
 
 /** A custom food has no weight. Its only unit is the portion, which has the size 100 so that `per100` describes it. */

@@ -7,6 +7,8 @@ import type { Category } from './category';
 import type { Nutrients } from './nutrients';
 import { getGenericProductId, type Product } from './product';
 
+export const NAMED_ID_PREFIX = 'name:';
+
 /** What can be guessed from any product's name. A guess never supplies nutrients or allergens. */
 function guessProductFields(name: string): Pick<Product, 'category' | 'genericFoodId'> {
   return { category: classifyProductName(name), genericFoodId: matchGenericFood(name)?.id ?? null };
@@ -21,7 +23,7 @@ export function describeNamedProduct(
 ): Pick<Product, 'id' | 'name' | 'category' | 'genericFoodId'> &
   Partial<Pick<Product, 'packageSize' | 'gramsPerPiece' | 'per100' | 'allergens'>> {
   const normalizedName = normalizeSearchText(name);
-  const typedIdentity = { id: `name:${normalizedName}`, name: capitalizeText(name.trim()) };
+  const typedIdentity = { id: NAMED_ID_PREFIX + normalizedName, name: capitalizeText(name.trim()) };
   const food = findGenericFoodByName(name);
   if (!food) return { ...typedIdentity, ...guessProductFields(name) };
 

@@ -103,18 +103,25 @@ function findSlipTotal(rows: ReceiptRow[]): number | null {
   return prices.size === 1 && isSale ? (listPrices(rows, 'slip')[0] ?? null) : null;
 }
 
+/** Whether the title names a refund or a cancellation, or the items are the negative of the total. */
+export function isRefundReceipt(sections: ReceiptSections, itemSumKurus: number): boolean {
+  const rows = [...sections.itemRows, ...sections.summaryRows];
+  if (rows.some(({ foldedText }) => REFUND_TITLE.test(foldedText))) return true;
+  return (
+    itemSumKurus < 0 && (findAgreedTotal(sections, itemSumKurus) ?? findSlipTotal(rows)) === -itemSumKurus
+  );
+}
+
 /** Returns the amount that was spent, or `null` when it is doubtful or the receipt is a refund. */
 export function findTotal(sections: ReceiptSections, itemSumKurus: number): number | null {
   const rows = [...sections.itemRows, ...sections.summaryRows];
   const totalKurus = findAgreedTotal(sections, itemSumKurus) ?? findSlipTotal(rows);
-  if (totalKurus === null) return null;
+  if (totalKurus === null || isRefundReceipt(sections, itemSumKurus)) return null;
 
-  const isRefund =
-    itemSumKurus === -totalKurus || rows.some(({ foldedText }) => REFUND_TITLE.test(foldedText));
   // A recognizer that reads the star as a digit can do so in several rows, which then agree.
   const startsWithMisreadStar =
     String(totalKurus).slice(1) === String(itemSumKurus) &&
     sections.itemRows.some(({ hasStar }) => hasStar) &&
     !rows.some(({ hasStar, priceKurus }) => hasStar && priceKurus === totalKurus);
-  return isRefund || startsWithMisreadStar ? null : totalKurus;
+  return startsWithMisreadStar ? null : totalKurus;
 }

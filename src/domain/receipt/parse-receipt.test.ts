@@ -30,6 +30,7 @@ test('reads every field of a grocery receipt', () => {
     time: '18:42',
     receiptNumber: '73',
     totalKurus: 18_090,
+    isRefund: false,
     items: [
       {
         name: 'T.YAĞLI SÜT 1L',
@@ -79,6 +80,12 @@ test('returns empty fields for no lines', () => {
     time: null,
     receiptNumber: null,
     totalKurus: null,
+    isRefund: false,
     items: [],
   });
+});
+
+test('recognizes a refund by its negative items', () => {
+  const lines = ['GÖMLEK %10 *-240,00', 'TOPLAM *-240,00', 'KREDİ *-240,00'].map((text) => ({ text }));
+  expect(parseReceipt(lines, TODAY).isRefund).toBe(true);
 });

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar/local-date';
 import type { TextLine } from '../ocr/text-line';
 import { findDate, findReceiptNumber, findTime } from './find-identifiers';
 import { findMerchant } from './find-merchant';
-import { findTotal } from './find-total';
+import { findTotal, isRefundReceipt } from './find-total';
 import { inferLabels } from './infer-labels';
 import { listJoinedRows } from './join-photos';
 import { readItems } from './read-items';
@@ -24,9 +24,10 @@ function isItemSumEqualToTotal(rows: ReceiptRow[]): boolean {
 }
 
 function parseRows(rows: ReceiptRow[], today: LocalDate): Receipt {
-  const { sections, drafts, totalKurus } = readAmounts(rows);
+  const { sections, drafts, itemSumKurus, totalKurus } = readAmounts(rows);
   return {
     totalKurus,
+    isRefund: isRefundReceipt(sections, itemSumKurus),
     date: findDate(rows, today),
     time: findTime(rows),
     receiptNumber: findReceiptNumber(sections.itemRows),

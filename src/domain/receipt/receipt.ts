@@ -17,6 +17,8 @@ export type ReceiptItem = {
 /** An unread or doubtful value is `null`. */
 export type Receipt = {
   totalKurus: number | null;
+  /** A refund or a cancelled sale. It has no `totalKurus`. */
+  isRefund: boolean;
   date: LocalDate | null;
   /** `HH:mm`. */
   time: string | null;

@@ -25,3 +25,10 @@ test.each([
   const storage = { ...DEFAULT_STORAGE, opening, placement: { location: 'pantry', date: '2027-01-08' } };
   expect(isStoredTooWarm(storage, getStorageProfile({ genericFoodId, category: 'dairy' }))).toBe(expected);
 });
+
+test('a perishable product does not keep like the dry food that its name suggests', () => {
+  expect(getStorageProfile({ genericFoodId: 'makarna', category: 'meat' })).toMatchObject({
+    storageLocation: 'fridge',
+    shelfLifeDays: { opened: 1 },
+  });
+});

@@ -21,15 +21,25 @@ const CATEGORY_LOCATIONS: Partial<Record<Category, StorageLocation>> = {
 
 const CATEGORY_OPENED_DAYS: Partial<Record<Category, number>> = { dairy: 3, meat: 1 };
 
-/** Returns the catalogue's figures, or cautious ones by category for a product that the catalogue lacks. */
-export function getStorageProfile({
-  genericFoodId,
-  category,
-}: Pick<Product, 'genericFoodId' | 'category'>): StorageProfile {
-  const food = genericFoodId === null ? null : findGenericFood(genericFoodId);
-  // A frozen product can be linked to the entry of the fresh food.
-  if (food && (category !== 'frozen' || food.category === 'frozen')) return food;
+const PERISHABLE_CATEGORIES: Category[] = ['produce', 'dairy', 'meat', 'bakery', 'frozen'];
 
+type LinkedProduct = Pick<Product, 'genericFoodId' | 'category'>;
+
+/**
+ * Returns the catalogue food whose storage figures hold for the product. The link is guessed from the name, so it
+ * can join a perishable product to a preserved food, or a frozen product to the fresh food.
+ */
+export function findStorageFood({ genericFoodId, category }: LinkedProduct): GenericFood | null {
+  const food = genericFoodId === null ? null : findGenericFood(genericFoodId);
+  return PERISHABLE_CATEGORIES.includes(category) && food?.category !== category ? null : food;
+}
+
+/** Returns the catalogue's figures, or cautious ones by category for a product that the catalogue lacks. */
+export function getStorageProfile(product: LinkedProduct): StorageProfile {
+  const food = findStorageFood(product);
+  if (food) return food;
+
+  const { category } = product;
   const openedDays = CATEGORY_OPENED_DAYS[category] ?? null;
   return {
     storageLocation: CATEGORY_LOCATIONS[category] ?? 'pantry',

@@ -1,12 +1,10 @@
 import { addDays, countDaysBetween, type LocalDate } from '../calendar/local-date';
-import { findGenericFood } from '../catalogue/generic-foods';
 import { isShopAssigned } from '../open-food-facts/is-shop-assigned';
-import type { Category } from '../product/category';
 import type { Product } from '../product/product';
 import type { Expiry } from '../stock/expiry';
+import { findStorageFood } from '../stock/storage-profile';
 
 const RECENT_PURCHASE_COUNT = 5;
-const PERISHABLE_CATEGORIES: Category[] = ['produce', 'dairy', 'meat', 'bakery'];
 
 export type DatedPurchase = { purchasedOn: LocalDate; expiry: Expiry };
 
@@ -20,11 +18,9 @@ function findShortestShelfLifeDays(purchases: DatedPurchase[]): number | null {
   return dayCounts.length > 0 ? Math.min(...dayCounts) : null;
 }
 
-function findCatalogueShelfLifeDays({ genericFoodId, category }: EstimatedProduct): number | null {
-  const food = findGenericFood(genericFoodId ?? '');
-  // The food is guessed from the name, and a perishable product must not get the date of a preserved one.
-  if (!food || (PERISHABLE_CATEGORIES.includes(category) && food.category !== category)) return null;
-  return food.shelfLifeDays[food.storageLocation];
+function findCatalogueShelfLifeDays(product: EstimatedProduct): number | null {
+  const food = findStorageFood(product);
+  return food && food.shelfLifeDays[food.storageLocation];
 }
 
 function estimateShelfLifeDays(product: EstimatedProduct, purchases: DatedPurchase[]): number | null {

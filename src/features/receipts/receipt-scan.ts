@@ -15,11 +15,10 @@ export function openReceiptScan(today: LocalDate): void {
     aspectRatio: 0.7,
     parsePhotos(photos) {
       const receipt = parseReceiptPhotos(photos, today);
-      return receipt.totalKurus !== null || receipt.date !== null || receipt.items.length > 0
-        ? receipt
-        : null;
+      const { totalKurus, isRefund, date, items } = receipt;
+      return totalKurus !== null || isRefund || date !== null || items.length > 0 ? receipt : null;
     },
-    needsAnotherPhoto: (receipt) => receipt.totalKurus === null,
+    needsAnotherPhoto: (receipt) => receipt.totalKurus === null && !receipt.isRefund,
     onCaptured(receipt) {
       scannedReceipt = receipt;
       router.navigate('/review-receipt');

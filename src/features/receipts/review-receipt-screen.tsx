@@ -22,10 +22,10 @@ function ReceiptForm({ receipt }: { receipt: Receipt }) {
   const { form, duplicate, stocking } = useReceiptForm(receipt);
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
-  const isTotalUnread = receipt.totalKurus === null;
+  const isTotalUnread = receipt.totalKurus === null && !receipt.isRefund;
 
   // The photos are not kept, so leaving loses the receipt even when no field was edited.
-  usePreventRemove(duplicate === null, async ({ data }) => {
+  usePreventRemove(duplicate === null && !receipt.isRefund, async ({ data }) => {
     if (form.isSaved() || (await askConfirmation(receiptStrings.discardConfirmation)))
       navigation.dispatch(data.action);
   });
@@ -42,6 +42,7 @@ function ReceiptForm({ receipt }: { receipt: Receipt }) {
             />
           }
         >
+          {receipt.isRefund && <Banner tone="warning" {...receiptStrings.refundWarning} />}
           {duplicate && (
             <Banner
               tone="warning"

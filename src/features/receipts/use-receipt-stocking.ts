@@ -10,7 +10,7 @@ import { useReceiptDate } from './use-receipt-date';
 
 export type ReceiptStocking = ReturnType<typeof useReceiptStocking>;
 
-/** The receipt's items as stocking proposals. Stocking starts off for a restaurant's bill and for a duplicate. */
+/** The receipt's items as stocking proposals. Stocking starts off for a restaurant's bill, a refund and a duplicate. */
 export function useReceiptStocking(
   receipt: Receipt,
   control: Control<ExpenseInput, unknown, ExpenseFields>,
@@ -23,6 +23,7 @@ export function useReceiptStocking(
   const category = useWatch({ control, name: 'category' });
   const [choice, setIsOn] = useState<boolean | null>(null);
   const hasKnownItem = initialDrafts.some(({ packageCount }) => packageCount > 0);
-  const isOn = choice ?? (hasKnownItem && !isRescanned && category !== 'dining' && category !== 'other');
+  const isNewPurchase = !isRescanned && !receipt.isRefund;
+  const isOn = choice ?? (hasKnownItem && isNewPurchase && category !== 'dining' && category !== 'other');
   return { initialDrafts, review, isOn, setIsOn };
 }

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../domain/calendar/local-date';
 import { isShopAssigned } from '../../domain/open-food-facts/is-shop-assigned';
 import { isFoodCategory } from '../../domain/product/category';
+import { getStorageProfile } from '../../domain/stock/storage-profile';
 import { countMatchedPackages } from '../../domain/stocking/match-trip-packages';
 import {
   getProposedExpiry,
@@ -10,17 +11,29 @@ import {
 } from '../../domain/stocking/stocking-proposal';
 import { formatExpiry } from '../../i18n/format-expiry';
 import { joinDetails } from '../../i18n/join-text';
+import { storageStrings } from '../../i18n/package-storage';
 import { stockingStrings } from '../../i18n/stocking';
 import type { Tone } from '../../ui/theme/tones';
 
 type ProposalBadge = { label: string; tone?: Tone };
+
+function formatProposedExpiry(proposal: StockingProposal, today: LocalDate): string | null {
+  const expiry = getProposedExpiry(proposal);
+  if (!expiry) return null;
+  if (proposal.draft.expiry) return formatExpiry(expiry, today);
+  return storageStrings.estimateAtLocation(
+    expiry,
+    getStorageProfile(proposal.product).storageLocation,
+    today,
+  );
+}
 
 export function listProposalBadges(proposal: StockingProposal, today: LocalDate): ProposalBadge[] {
   if (!isIncluded(proposal)) return [{ label: stockingStrings.skipped }];
 
   const { draft, product, tripMatches } = proposal;
   const matchedCount = countMatchedPackages(tripMatches);
-  const expiry = getProposedExpiry(proposal);
+  const expiryText = formatProposedExpiry(proposal, today);
   const badges: ProposalBadge[] = [];
   if (!product.hasName) badges.push({ label: stockingStrings.giveName, tone: 'primary' });
   if (!hasConvertibleSize(proposal)) badges.push({ label: stockingStrings.fixSize, tone: 'danger' });
@@ -34,7 +47,7 @@ export function listProposalBadges(proposal: StockingProposal, today: LocalDate)
   // A package that stays keeps its own date.
   const addsPackage = matchedCount < draft.packageCount || tripMatches.some(({ isReplaced }) => isReplaced);
   if (!addsPackage && draft.expiry === null) return badges;
-  if (expiry) badges.push({ label: joinDetails([formatExpiry(expiry, today), stockingStrings.change]) });
+  if (expiryText) badges.push({ label: joinDetails([expiryText, stockingStrings.change]) });
   else if (product.hasName && isFoodCategory(product.category))
     badges.push({ label: stockingStrings.addDate });
   return badges;

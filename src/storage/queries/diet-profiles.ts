@@ -3,6 +3,7 @@ import { isDietWarning } from '../../domain/diet/diet-result';
 import { type DietPerson, evaluateForPeople, type PersonResult } from '../../domain/diet/evaluate-for-people';
 import { findBundledProduct } from '../../domain/health/create-food';
 import { isFoodCategory } from '../../domain/product/category';
+import { findUnstoredNamedProduct } from '../../domain/product/unstored-product';
 import type { Connection } from '../connection';
 import { dietProfiles, OWN_DIET_PROFILE_ID } from '../schema/diet-profiles';
 import { findProduct, PRODUCT_TABLES } from './products';
@@ -32,7 +33,10 @@ export function listDietResults(
   { productId, people }: { productId: string; people: DietPerson[] },
 ): PersonResult[] {
   if (people.length === 0) return [];
-  const product = findProduct(connection, productId) ?? findBundledProduct(productId);
+  const product =
+    findProduct(connection, productId) ??
+    findBundledProduct(productId) ??
+    findUnstoredNamedProduct(productId);
   if (!product) return [];
   const results = evaluateForPeople(product, people);
   // A category can be a wrong guess, so evidence counts outside the food categories too.
