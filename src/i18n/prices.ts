@@ -1,12 +1,13 @@
-import type { LocalDate } from '../domain/calendar/local-date';
+import { countDaysBetween, type LocalDate } from '../domain/calendar/local-date';
 import { calculateUnitPriceKurus, type PurchasePrice } from '../domain/prices/purchase-price';
 import type { Unit } from '../domain/quantity/quantity';
-import { formatLongDate, formatRelativeDate } from './format-date';
+import { formatDate, formatLongDate, formatRelativeDate } from './format-date';
 import { formatMoney } from './format-number';
 import { formatQuantity } from './format-quantity';
 import { formatPercent, formatWholeLira } from './format-rounded';
 
 const REFERENCE_UNIT_LABELS: Record<Unit, string> = { g: 'kg', ml: 'L', pcs: 'adet' };
+const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
 
 /** `₺124,94/kg` */
 export function formatUnitPrice(price: PurchasePrice): string {
@@ -16,6 +17,11 @@ export function formatUnitPrice(price: PurchasePrice): string {
 /** `Son fiyat ₺19,99 (160 g, 2 Oca)` */
 export function formatLastPrice({ priceKurus, size, date }: PurchasePrice, today: LocalDate): string {
   return `Son fiyat ${formatMoney(priceKurus)} (${formatQuantity(size)}, ${formatRelativeDate(date, today)})`;
+}
+
+/** `2 Oca`, or `Oca 2026` for an old price: a purchase date for a narrow column. */
+export function formatPriceDate(date: LocalDate, today: LocalDate): string {
+  return formatDate(date, countDaysBetween(date, today) > MAX_AGE_WITHOUT_YEAR_DAYS ? 'MMM yyyy' : 'd MMM');
 }
 
 export const priceStrings = {

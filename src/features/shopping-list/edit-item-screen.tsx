@@ -11,15 +11,18 @@ import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
 import { parseShoppingAmount } from '../../domain/shopping/parse-shopping-amount';
 import { commonStrings } from '../../i18n/common';
 import { formStrings } from '../../i18n/forms';
+import { formatLastPrice } from '../../i18n/prices';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import { categoryNames } from '../../i18n/vocabulary';
+import { lastPricesQuery } from '../../storage/queries/prices';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
 import { Button } from '../../ui/button';
 import { closeScreen } from '../../ui/close-screen';
 import { Disclosure } from '../../ui/disclosure';
 import { NotFoundScreen } from '../../ui/not-found-screen';
+import { Text } from '../../ui/primitives';
 import { SheetScreen } from '../../ui/sheet-screen';
-import { useExecuteCommand } from '../data-access';
+import { useActiveHome, useExecuteCommand, useStorageQuery, useToday } from '../data-access';
 import { allowBlank, ChoiceField, FormTextField, nameSchema, useSheetForm } from '../forms';
 import { useShoppingItems } from './use-shopping-items';
 
@@ -37,6 +40,8 @@ const itemSchema = z.object({
 
 function EditItemForm({ item: { id: itemId, name, amount, note, category } }: { item: ShoppingItem }) {
   const executeCommand = useExecuteCommand();
+  const today = useToday();
+  const lastPrice = useStorageQuery(lastPricesQuery, useActiveHome().id)[itemId];
   const {
     control,
     formState: { isDirty },
@@ -81,6 +86,7 @@ function EditItemForm({ item: { id: itemId, name, amount, note, category } }: { 
         label={shoppingListStrings.note}
         placeholder={shoppingListStrings.notePlaceholder}
       />
+      {lastPrice && <Text variant="caption">{formatLastPrice(lastPrice, today)}</Text>}
       <Disclosure title={shoppingListStrings.selectedCategory(categoryNames[selectedCategory])}>
         <ChoiceField
           control={control}

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { PurchasePrice } from '../../domain/prices/purchase-price';
 import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
 import { formatExpiry } from '../../i18n/format-expiry';
+import { formatMoney } from '../../i18n/format-number';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
-import { formatLastPrice } from '../../i18n/prices';
+import { formatLastPrice, formatPriceDate } from '../../i18n/prices';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import type { ShoppingItem } from '../../storage/queries/shopping-items';
 import { Badge } from '../../ui/badge';
@@ -56,7 +57,6 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
   const { id: itemId, isChecked, automaticReason } = item;
   const name = formatBrandedName(item);
   const details = listDetails(item, today);
-  const priceText = lastPrice && formatLastPrice(lastPrice, today);
 
   return (
     <Box flexDirection="row">
@@ -67,7 +67,7 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
           name,
           ...details,
           automaticReason && shoppingListStrings.automatic,
-          priceText,
+          lastPrice && formatLastPrice(lastPrice, today),
         ])}
         onPress={() => onToggle(item)}
         flex={1}
@@ -95,17 +95,27 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
               </Text>
             </Box>
           )}
-          {priceText ? <Text variant="caption">{priceText}</Text> : null}
         </Box>
       </Touchable>
       <Touchable
         accessibilityRole="button"
         label={shoppingListStrings.editNamed(name)}
         onPress={() => router.navigate({ pathname: '/edit-list-item', params: { itemId } })}
+        flexDirection="row"
         alignItems="center"
-        justifyContent="center"
+        justifyContent="flex-end"
+        paddingLeft="xs"
+        paddingRight="s"
       >
-        <Icon icon={Pencil} color="muted" size={18} />
+        {lastPrice && (
+          <Box alignItems="flex-end" gap="xxs">
+            <Text variant="caption" color="text">
+              {formatMoney(lastPrice.priceKurus)}
+            </Text>
+            <Text variant="caption">{formatPriceDate(lastPrice.date, today)}</Text>
+          </Box>
+        )}
+        <Icon icon={ChevronRight} color="muted" size={18} />
       </Touchable>
     </Box>
   );
