@@ -19,6 +19,11 @@ export function startSharing(
   });
 }
 
+/** Separate from `exportHome`, because an export can be prepared and never leave the device. */
+export function recordHomeSent(context: CommandContext, { homeId }: { homeId: string }): void {
+  updateRow(context, homeShares, homeId, { lastSentAtMs: context.now.getTime() });
+}
+
 /** Like `getVersionVector`, and also covers the writes of the running command. */
 export function getCurrentVector(context: CommandContext, homeId: string): VersionVector {
   return createVersionVector([...getVersionVector(context.transaction, homeId), context.createTimestamp()]);

@@ -16,21 +16,22 @@ export const sharingStrings = {
   },
   introduction: (homeName: string) =>
     `${homeName}, telefonlar arasında şifreli karekod ya da dosyayla eşitlenir. Sağlık verileriniz paylaşılmaz.`,
-  lastSent: (timeText: string) => `Son gönderme: ${timeText}`,
-  lastReceived: (timeText: string) => `Son alma: ${timeText}`,
+  lastSent: (timeText: string) => `Son gönderilen: ${timeText}`,
+  lastReceived: (timeText: string) => `Son alınan: ${timeText}`,
   invite: { title: 'Birini davet et', subtitle: 'Her yeni telefon için bir kez' },
   sendQr: { title: 'Karekodla gönder', subtitle: 'Telefonlar yan yanayken' },
   sendFile: { title: 'Dosyayla gönder', subtitle: 'Mesajla ya da e-postayla' },
   includeFinances: { title: 'Harcamaları ve fiyatları ekle', subtitle: 'Yalnızca dosyayla gider' },
   receiveQr: 'Karekodla al',
   receiveFile: 'Dosyadan al',
-  preparing: 'Ev hazırlanıyor',
+  preparing: 'Kayıtlar hazırlanıyor',
   fileName: (date: string) => `akilli-kiler-ev-${date}`,
   done: 'Bitti',
   qrCode: 'Karekod',
   pairingCode: 'Ev kodu',
   inviteInstruction:
     'Diğer telefonda “Bir eve katıl”ı seçip bu karekodu okutun. İki telefonda da Premium gerekir.',
+  inviteScanned: 'Diğer telefon katıldı',
   remoteInvite: 'Yan yana değilseniz',
   remoteInviteMessage:
     'Dosyayı gönderin, bu ev kodunu da ayrı bir yoldan söyleyin. Kod yalnızca bir kez sorulur.',
@@ -40,7 +41,7 @@ export const sharingStrings = {
   },
   inviteNeedsFile: {
     title: 'Bu karekodda yalnızca ev kodu var',
-    message: 'Eviniz büyük olduğu için kayıtları dosyayla gönderin.',
+    message: 'Kayıtlar karekoda sığmıyor; dosyayla gönderin.',
   },
   requestInstruction:
     'Diğer telefonda “Karekodla gönder”i seçip bu karekodu okutun. Sonra siz onunkini okutun.',
@@ -67,7 +68,7 @@ export const sharingStrings = {
     message:
       'Evin bulunduğu telefonda Kiler’in üstündeki ev adına dokunun; “Evi paylaş”, sonra “Birini davet et”i seçin.',
   },
-  codeRequest: 'Bu ev telefonunuzda yeni. Gönderenin “Birini davet et” ekranındaki kodu bir kez yazın.',
+  codeRequest: 'Bu eve ilk kez katılıyorsunuz. Gönderenin “Birini davet et” ekranındaki kodu bir kez yazın.',
   preview: {
     newHome: 'Bu ev telefonunuza eklenecek.',
     changes: 'Bunlar sizin kayıtlarınızla birleştirilecek.',

@@ -99,6 +99,32 @@ describe('joining from onboarding', () => {
   });
 });
 
+describe('the last sent time', () => {
+  beforeEach(async () => {
+    ({ services } = await createTestApp());
+    await grantPremium(services);
+    await launchApp(services, '/share-home');
+  });
+
+  test.each([
+    ['Geri', 'henüz yok'],
+    ['Diğer telefon katıldı', 'bugün 12:00'],
+  ])('after leaving an invitation with "%s" is "%s"', async (buttonName, expectedTime) => {
+    await pressButton(/^Birini davet et/);
+    await waitForRole('img', 'Karekod');
+
+    await pressWhenShown(buttonName);
+
+    expect(await waitForRole('heading', `Son gönderilen: ${expectedTime}`)).toBeVisible();
+  });
+
+  test('is set by sharing a file', async () => {
+    await pressButton(/^Dosyayla gönder/);
+
+    expect(await waitForRole('heading', 'Son gönderilen: bugün 12:00')).toBeVisible();
+  });
+});
+
 describe('paired phones', () => {
   let home: TestHome, partner: TestHome, productId: string, code: string;
 
@@ -120,7 +146,7 @@ describe('paired phones', () => {
     await pressButton('Birleştir');
     await pressWhenShown('Siz de gönderin');
 
-    expect(screen.getByText('Son alma: bugün 12:00')).toBeVisible();
+    expect(screen.getByText('Son alınan: bugün 12:00')).toBeVisible();
   });
 
   test('the receiver merges the frames that answer its request', async () => {

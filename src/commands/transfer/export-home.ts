@@ -1,13 +1,11 @@
 import { type ContainerOutput, createChunkWriter } from '../../domain/transfer/container-chunks';
 import { processInBatches } from '../../domain/transfer/process-in-batches';
 import { scaleProgress } from '../../domain/transfer/progress';
-import { homeShares } from '../../storage/schema/sharing';
 import type { HomeManifest } from '../../storage/transfer/manifests';
 import { MAX_ROWS_PER_CHUNK } from '../../storage/transfer/row-chunks';
 import { selectHomeRows } from '../../storage/transfer/select-home-rows';
 import { listReferencedProductIds, updateHomeProducts } from '../../storage/transfer/update-home-products';
 import { writeRowBatches } from '../../storage/transfer/write-row-batches';
-import { updateRow } from '../../storage/write-rows';
 import { getCurrentVector } from '../home-shares';
 import type { LongCommandContext } from './run-long-command';
 
@@ -30,5 +28,4 @@ export async function exportHome(
   await writer.writeChunk(manifest);
   await writeRowBatches(transaction, writer, selectHomeRows(manifest), scaleProgress(reportProgress, 0.1, 1));
   await writer.writeEnd();
-  updateRow(context, homeShares, homeId, { lastSentAtMs: context.now.getTime() });
 }

@@ -5,6 +5,7 @@ import { sharingStrings } from '../../i18n/sharing';
 import type { HomeShare } from '../../storage/queries/home-shares';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { closeScreen } from '../../ui/close-screen';
 import { Text } from '../../ui/primitives';
 import { Section } from '../../ui/section';
 import { CodeCard, ProgressScreen } from '../transfer';
@@ -15,13 +16,19 @@ import { useHomeExport } from './use-home-export';
 
 /** A new phone has nothing, so it needs no request: one scan hands over the code and the whole home. */
 function Invitation({ share }: { share: HomeShare }) {
-  const { progress, runTask, shareFile, createFrames } = useHomeExport(share);
+  const { progress, runTask, shareFile, createFrames, recordSent } = useHomeExport(share);
   const [dataFrames, setDataFrames] = useState<string[] | null>(null);
 
   const prepareFrames = () =>
     void runTask(sharingStrings.preparing, (task) => createFrames(task, []).then(setDataFrames));
   const prepareFirstFrames = useEffectEvent(prepareFrames);
   useEffect(() => prepareFirstFrames(), []);
+
+  // This device cannot tell whether its QR code was scanned.
+  function confirmScanned(): void {
+    recordSent();
+    closeScreen();
+  }
 
   if (progress) return <ProgressScreen {...progress} />;
   const needsFile = dataFrames?.length === 0;
@@ -41,6 +48,9 @@ function Invitation({ share }: { share: HomeShare }) {
         <QrSequence frames={createPairingFrames(dataFrames, share.pairingCode)} />
       ) : (
         <Button variant="text" label={commonStrings.retry} onPress={prepareFrames} />
+      )}
+      {dataFrames && !needsFile && (
+        <Button variant="text" label={sharingStrings.inviteScanned} onPress={confirmScanned} />
       )}
       {needsFile && <Banner tone="primary" {...sharingStrings.inviteNeedsFile} />}
       <Section title={sharingStrings.remoteInvite}>

@@ -21,7 +21,7 @@ import { useHomeExport } from './use-home-export';
 
 function SendQrFlow({ share }: { share: HomeShare }) {
   const { crypto } = useServices();
-  const { progress, runTask, shareFile, createFrames } = useHomeExport(share);
+  const { progress, runTask, shareFile, createFrames, recordSent } = useHomeExport(share);
   const [answer, setAnswer] = useState<string[] | 'wrongRequest' | 'notPrepared' | null>(null);
 
   async function createAnswer(task: TaskContext, source: ByteSource) {
@@ -33,7 +33,10 @@ function SendQrFlow({ share }: { share: HomeShare }) {
 
   async function answerRequest(source: ByteSource): Promise<void> {
     const outcome = await runTask(sharingStrings.preparing, (task) => createAnswer(task, source));
-    setAnswer(outcome?.result ?? 'notPrepared');
+    const result = outcome?.result ?? 'notPrepared';
+    setAnswer(result);
+    // The other device asked for these frames, so showing them counts as sending.
+    if (typeof result !== 'string' && result.length > 0) recordSent();
   }
 
   if (progress) return <ProgressScreen {...progress} />;

@@ -1,3 +1,4 @@
+import { recordHomeSent } from '../../commands/home-shares';
 import { exportHome } from '../../commands/transfer/export-home';
 import { runLongCommand } from '../../commands/transfer/run-long-command';
 import type { VersionVector } from '../../domain/sync/version-vector';
@@ -7,7 +8,7 @@ import { catchFailure } from '../../domain/transfer/transfer-error';
 import { sharingStrings } from '../../i18n/sharing';
 import { useServices } from '../../services/services-context';
 import type { HomeShare } from '../../storage/queries/home-shares';
-import { useConnection, useToday } from '../data-access';
+import { useConnection, useExecuteCommand, useToday } from '../data-access';
 import { type TaskContext, useFileExport } from '../transfer';
 
 export function useHomeExport({ homeId, pairingCode: code }: HomeShare) {
@@ -15,10 +16,15 @@ export function useHomeExport({ homeId, pairingCode: code }: HomeShare) {
   const connection = useConnection();
   const today = useToday();
   const { progress, runTask, exportFile } = useFileExport();
+  const executeCommand = useExecuteCommand();
 
-  function shareFile(includesFinances = false): void {
+  function recordSent(): void {
+    executeCommand(recordHomeSent, { homeId });
+  }
+
+  async function shareFile(includesFinances = false): Promise<void> {
     const file = { label: sharingStrings.preparing, baseName: sharingStrings.fileName(today), code };
-    void exportFile(file, (task, output) =>
+    const isShared = await exportFile(file, (task, output) =>
       runLongCommand({ ...task, connection }, exportHome, {
         homeId,
         baseVector: [],
@@ -26,6 +32,7 @@ export function useHomeExport({ homeId, pairingCode: code }: HomeShare) {
         output,
       }),
     );
+    if (isShared) recordSent();
   }
 
   /** Returns no frames when reading them would take too long. */
@@ -43,5 +50,5 @@ export function useHomeExport({ homeId, pairingCode: code }: HomeShare) {
     return bytes ? createDataFrames(bytes) : [];
   }
 
-  return { progress, runTask, shareFile, createFrames };
+  return { progress, runTask, shareFile, createFrames, recordSent };
 }
