@@ -3,7 +3,7 @@ export const backupStrings = {
   neverBackedUp: 'Henüz yedek almadınız',
   lastBackup: (dateText: string) => `Son yedek: ${dateText}`,
   introduction:
-    'Verileriniz yalnızca bu telefonda duruyor. Şifreli yedeği bulutunuza kaydedin ya da kendinize gönderin; telefon kaybolsa da verileriniz kalır.',
+    'Verileriniz yalnızca bu telefonda duruyor. Şifreli yedeği buluta kaydedin ya da kendinize gönderin; telefon kaybolsa da verileriniz kalır.',
   backUp: 'Yedek al',
   writing: 'Yedek hazırlanıyor',
   fileName: (date: string) => `akilli-kiler-yedek-${date}`,

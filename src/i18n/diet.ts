@@ -30,7 +30,7 @@ export const dietStrings = {
   duplicateMember: 'Bu adla bir kişi zaten var.',
   deleteMember: 'Bu kişiyi sil',
   memberDeleted: (name: string) => `${name} silindi`,
-  dietSection: 'Beslenme biçimi ve uyarılacak içerikler',
+  dietSection: 'Diyetler ve kaçınılan içerikler',
   diets,
   allergySection: 'Alerjiler',
   notVerified: 'Tercihleriniz için doğrulanmadı',
@@ -48,5 +48,5 @@ export const allergenStrings = {
     unreadable: 'Alerjenler doğrulanmadı: içindekiler listesi tam okunamadı.',
   },
   hidden: (allergens: Allergen[]) =>
-    `Ürün kaydında olup sizin kaldırdıklarınız: ${allergens.map((allergen) => allergenNames[allergen]).join(', ')}.`,
+    `Ürün kaydından kaldırdığınız alerjenler: ${allergens.map((allergen) => allergenNames[allergen]).join(', ')}.`,
 };

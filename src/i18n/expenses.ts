@@ -29,7 +29,7 @@ export const expenseStrings = {
   categoryChart: (totalKurus: number) =>
     `Kategorilere göre harcama grafiği, toplam ${formatMoney(totalKurus)}`,
   describeChange,
-  emptyTitle: 'Bu ayda harcama yok',
+  emptyTitle: 'Bu aya ait harcama yok',
   emptyMessage: 'Bir fiş tarayın ya da tutarı kendiniz yazın.',
   trend: '12 aylık seyir',
   monthlyAverage: (amountKurus: number) => `Önceki ayların ortalaması ${formatWholeLira(amountKurus)}`,

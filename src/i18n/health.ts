@@ -18,7 +18,7 @@ export function formatReference(nutrient: TrackedNutrient, value: number | null)
 export function formatInsight(insight: Insight): string {
   switch (insight.kind) {
     case 'highSugarDays':
-      return `Şeker ${insight.dayCount} gün ${SUGAR_REFERENCE_GRAMS} g'ın üzerindeydi.`;
+      return `Şeker ${insight.dayCount} gün ${SUGAR_REFERENCE_GRAMS} g’ın üzerindeydi.`;
     case 'sugarSources': {
       const sources = insight.sources.map(({ name, share }) => `${name} (${formatPercent(share)})`);
       return `Başlıca şeker ${sources.length === 1 ? 'kaynağı' : 'kaynakları'}: ${sources.join(', ')}.`;
@@ -58,7 +58,7 @@ export const healthStrings = {
   figuresExplanation: [
     'Protein, karbonhidrat ve yağ, gıda etiketlerindeki referans alım değerleriyle karşılaştırılır. Bu değerler kalori hedefinize oranlanır.',
     `Şekerde ${SUGAR_REFERENCE_GRAMS} g, Dünya Sağlık Örgütü’nün serbest şeker için verdiği değerdir. Buradaki toplama meyve ve sütteki doğal şeker de dahildir.`,
-    'Kayıt olmayan günler ortalamaya katılmaz. Bugün de, tek kayıtlı gün değilse, bitene kadar katılmaz.',
+    'Kayıt olmayan günler ortalamaya katılmaz. Kayıtlı başka gün varsa bugün de ancak bitince katılır.',
   ].join('\n\n'),
 
   preview: {
@@ -76,9 +76,9 @@ export const healthStrings = {
     description: 'Ayın ortalamalarını ve dağılımlarını önceki ayla karşılaştırır.',
     previousMonth: 'Önceki ay',
     nextMonth: 'Sonraki ay',
-    emptyTitle: 'Bu ayda kayıt yok',
+    emptyTitle: 'Bu aya ait kayıt yok',
     emptyMessage: 'Yemek günlüğüne kayıt ekledikçe rapor oluşur.',
-    targetDays: (tolerance: string) => `Hedefe yakın günler (fark en çok ${tolerance})`,
+    targetDays: (tolerance: string) => `Hedefe yakın günler (fark en fazla ${tolerance})`,
     previousValue: (value: string) => `Önceki ay: ${value}`,
     previousShare: (share: string) => `(önceki ay ${share})`,
     dayCount: (dayCount: number) => `${dayCount} gün`,

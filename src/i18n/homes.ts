@@ -3,7 +3,7 @@ import { formatNumber } from './format-number';
 const CONTENT_NOUNS = {
   packageCount: 'paket',
   stockEventCount: 'tüketim kaydı',
-  shoppingItemCount: 'liste maddesi',
+  shoppingItemCount: 'liste kaydı',
   expenseCount: 'harcama',
 };
 

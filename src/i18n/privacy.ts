@@ -32,7 +32,7 @@ export const privacyStrings = {
         'Yalnızca siz seçerseniz ürünün barkodu ve etiket bilgileri Open Food Facts’e gönderilir ve herkese açık olur. Adınız, cihaz kimliğiniz ve fotoğraf gönderilmez.',
     },
     mlKitMetrics: {
-      title: 'Tarayıcı ölçümleri',
+      title: 'Tarama ölçümleri',
       subtitle:
         'Android’de barkod ve yazıları okuyan Google ML Kit; cihaz, uygulama ve kullanım ölçümlerini bir tanımlayıcıyla birlikte Google’a gönderir. Google’ın açıkladığı listede görüntüler yer almaz. Bu gönderim kapatılamaz.',
     },
@@ -48,7 +48,7 @@ export const privacyStrings = {
     ads: {
       title: 'Reklamlar',
       subtitle:
-        'Ücretsiz sürümde Google AdMob kişiselleştirilmemiş reklam gösterir. Google; IP adresinizi, cihaz bilgilerinizi ve tanımlayıcılarını, reklamla etkileşiminizi alır. Kayıtlarınız gönderilmez. Denemede ve Premium’da reklam istenmez.',
+        'Ücretsiz sürümde Google AdMob kişiselleştirilmemiş reklam gösterir. Google; IP adresinizi, cihaz bilgilerinizi ve tanımlayıcılarını, reklamla etkileşiminizi alır. Kayıtlarınız gönderilmez. Denemede ve Premium’da reklam yüklenmez.',
     },
   },
   adOptions: 'Reklam gizlilik seçenekleri',

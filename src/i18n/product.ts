@@ -8,7 +8,7 @@ const EXPIRY_LABELS: Record<DateKind, string> = {
 };
 
 export const forecastStrings = {
-  learning: { label: RUN_OUT_LABEL, value: 'Öğreniyor', caption: 'En az 2 kullanım gerekir' },
+  learning: { label: RUN_OUT_LABEL, value: 'Öğreniyor', caption: '2 kullanım gerekir' },
   noUsableStock: { label: EXPIRY_LABELS.useBy, value: 'Geçti', caption: 'Tüketmeyin' },
   runsOut: (date: string, dailyAmount: string) => ({
     label: RUN_OUT_LABEL,

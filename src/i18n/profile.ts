@@ -48,6 +48,6 @@ export const profileStrings = {
   deficitRestrictions,
   raisedToMinimum: (target: string) => `Günlük hedef en az ${target} olur.`,
   disclaimer:
-    'Hedef, Mifflin–St Jeor formülüyle yapılan bir tahmindir; tıbbi öneri değildir. Bilgileriniz bu telefonda kalır.',
+    'Hedef, Mifflin–St Jeor formülüyle yapılan bir tahmindir; tıbbi tavsiye değildir. Bilgileriniz bu telefonda kalır.',
   saved: (target: string) => `Günlük hedefiniz: ${target}`,
 };

@@ -28,7 +28,7 @@ export const aboutStrings = {
   disclaimer: {
     title: 'Ambalajdaki bilgi esastır',
     message:
-      'Ürün bilgileri eksik veya hatalı olabilir; bazı değerler tahminidir. Uygulama tıbbi tavsiye vermez.',
+      'Ürün bilgileri eksik ya da hatalı olabilir; bazı değerler tahminidir. Uygulama tıbbi tavsiye vermez.',
   },
 };
 
@@ -38,10 +38,10 @@ export const reminderSettingsStrings = {
   leadTime: (dayCount: number) => `Tarihinden ${dayCount} gün önce hatırlat`,
   dayCount: 'Gün sayısı',
   time: 'Bildirim saati',
-  timeHint: 'Örneğin 9, 930 veya 18:30',
+  timeHint: 'Örnek: 9, 930 ya da 18:30',
   suggestedTimes: 'Önerilen saatler',
   timeErrors: {
-    unreadable: 'Saati 9, 930 veya 18:30 gibi yazın.',
+    unreadable: 'Saati 9, 930 ya da 18:30 gibi yazın.',
     outOfRange: 'Saat 00:00 ile 23:59 arasında olmalı.',
   },
   saved: 'Hatırlatma ayarları kaydedildi',

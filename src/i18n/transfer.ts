@@ -1,11 +1,11 @@
 import type { TransferFailure } from '../domain/transfer/transfer-error';
 
 export const transferStrings = {
-  reading: 'Veriler denetleniyor',
+  reading: 'Veriler kontrol ediliyor',
   percent: (fraction: number) => `%${Math.floor(fraction * 100)}`,
   proceed: 'Devam',
-  codeHint: 'Büyük, küçük harf ve boşluk fark etmez.',
-  incompleteCode: 'Kod 26 harf ve rakamdan oluşur. Eksik ya da fazla karakter var mı, bakın.',
+  codeHint: 'Büyük-küçük harf ve boşluklar fark etmez.',
+  incompleteCode: 'Kod 26 harf ve rakamdan oluşur. Eksik ya da fazla yazmış olabilirsiniz.',
   wrongCode: 'Bu kod bu dosyayı açmıyor. Kodu kontrol edip yeniden deneyin.',
   failures: {
     foreignFile: {

@@ -63,7 +63,7 @@ test('an expense deleted from an edited form comes back with undo', async () => 
   await pressButton(/^Kasap/);
   await typeText('Not', 'Kıyma');
   await pressButton('Harcamayı sil');
-  expect(screen.getByText('Bu ayda harcama yok')).toBeVisible();
+  expect(screen.getByText('Bu aya ait harcama yok')).toBeVisible();
 
   await pressButton('Geri al');
 

@@ -66,7 +66,7 @@ test('insights give the days high in sugar, its sources and the change from last
 
   await pressButton('Diğer gözlemler');
 
-  expect(screen.getByText("Şeker 4 gün 50 g'ın üzerindeydi.")).toBeVisible();
+  expect(screen.getByText('Şeker 4 gün 50 g’ın üzerindeydi.')).toBeVisible();
   expect(screen.getByText('Başlıca şeker kaynağı: Baklava (%100).')).toBeVisible();
   expect(screen.getByText('Kalori ortalaması önceki haftaya göre %10 daha düşük.')).toBeVisible();
   expect(screen.getByText('Şeker ortalaması önceki haftayla aynı.')).toBeVisible();
@@ -89,7 +89,7 @@ test('a month without entries says so', async () => {
 
   await pressButton('Önceki ay');
 
-  expect(screen.getByRole('heading', { name: 'Bu ayda kayıt yok' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Bu aya ait kayıt yok' })).toBeVisible();
 });
 
 test('a free user gets the Food Log and a preview without charts', async () => {

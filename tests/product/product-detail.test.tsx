@@ -98,7 +98,7 @@ test("an allergen that the user removes is still named as the record's", async (
   await pressControl('checkbox', 'Yumurta içerir');
   await pressButton('Kaydet');
 
-  expect(screen.getByText('Ürün kaydında olup sizin kaldırdıklarınız: Yumurta.')).toBeVisible();
+  expect(screen.getByText('Ürün kaydından kaldırdığınız alerjenler: Yumurta.')).toBeVisible();
 });
 
 test('a catalogue product shows its nutrients as typical values', async () => {

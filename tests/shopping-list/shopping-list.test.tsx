@@ -42,7 +42,7 @@ test('a paste of 501 items is refused and stays in the field', async () => {
   await typeText('Ürün ekle', text);
   await pressButton('Listeye ekle');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/en çok 500 ürün/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/en fazla 500 ürün/);
   expect(screen.getByLabelText('Ürün ekle')).toHaveDisplayValue(text);
   expect(listItems(home)).toEqual([]);
 });
