@@ -25,7 +25,9 @@ export function runCommand<Input, Result>(
   command: Command<Input, Result>,
   input: Input,
 ): { result: Result; changes: RowChange[] } {
-  return connection.transaction((transaction) => {
+  return connection.transaction(() => {
+    // SQLite's transaction covers the whole connection, for which statements are already prepared.
+    const transaction = connection;
     const changes: RowChange[] = [];
     const { createTimestamp, saveClock } = loadDeviceClock(transaction, now);
     const context: CommandContext = {

@@ -1,7 +1,9 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Row } from '../domain/sync/merge-rows';
 import type { Connection } from './connection';
+import { defineStatement } from './define-statement';
+import { memoizeByObject } from './memoize-by-object';
 import type { MergeableTable } from './schema/mergeable-columns';
 
 // These functions pass many values as one JSON text. SQLite limits the number of bound parameters,
@@ -13,17 +15,22 @@ function encodeValue(column: SQLiteColumn, value: unknown = column.default ?? nu
   return value === null ? null : column.mapToDriverValue(value);
 }
 
-function createInsert(connection: Connection, table: SQLiteTable, rows: Record<string, unknown>[]) {
+function encodeRows(table: SQLiteTable, rows: Record<string, unknown>[]): { rows: string } {
   const columnEntries = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const selection = sql.raw(columnEntries.map((_, index) => `value ->> ${index}`).join(', '));
-  const encodedRows = rows.map((row) =>
-    columnEntries.map(([field, column]) => encodeValue(column, row[field])),
-  );
+  const encodedRows = rows.map((row) => columnEntries.map(([field, column]) => encodeValue(column, row[field])));
+  return { rows: JSON.stringify(encodedRows) };
+}
+
+/** Run the statement with the result of `encodeRows`. */
+function createInsert(connection: Connection, table: SQLiteTable) {
+  const selection = sql.raw(Object.keys(getTableColumns(table)).map((_, index) => `value ->> ${index}`).join(', '));
   // `materialized` parses each row once instead of once for each column.
-  const parsedRows = sql`with rows as materialized (select jsonb(value) as value from json_each(${JSON.stringify(encodedRows)}))`;
+  const parsedRows = sql`with rows as materialized (select jsonb(value) as value from json_each(${sql.placeholder('rows')}))`;
   // Without a `where`, SQLite parses a following `on conflict` as a join constraint.
   return connection.insert(table).select(sql`${parsedRows} select ${selection} from rows where true`);
 }
+
+const defineInsert = memoizeByObject((table: SQLiteTable) => defineStatement((connection) => createInsert(connection, table)));
 
 /** Inserts `rows` as given, without timestamps or undo. An omitted field gets its constant default or `null`. */
 export function insertInBatches<Table extends SQLiteTable>(
@@ -31,8 +38,9 @@ export function insertInBatches<Table extends SQLiteTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ): void {
+  const statement = defineInsert(table)(connection);
   for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) {
-    createInsert(connection, table, rows.slice(index, index + ROWS_PER_INSERT)).run();
+    statement.run(encodeRows(table, rows.slice(index, index + ROWS_PER_INSERT)));
   }
 }
 
@@ -42,15 +50,14 @@ export function upsertBatch(connection: Connection, table: MergeableTable, rows:
   const assignments = Object.entries<SQLiteColumn>(getTableColumns(table))
     .filter(([, column]) => !column.primary)
     .map(([field, column]) => [field, sql`excluded.${sql.identifier(column.name)}`]);
-  createInsert(connection, table, rows)
+  createInsert(connection, table)
     .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) })
-    .run();
+    .run(encodeRows(table, rows));
 }
 
-function selectJsonValue(column: SQLiteColumn): SQL {
-  const name = sql.identifier(column.name);
-  // SQLite's JSON functions can round a real number to 15 digits, and `quote` does not.
-  return column.getSQLType() === 'real' ? sql`json(lower(quote(${name})))` : sql`${name}`;
+/** SQLite's JSON functions can round a real number to 15 digits, and `quote` does not. */
+export function selectExactValue(column: SQLiteColumn, reference: SQLWrapper = column): SQL {
+  return column.getSQLType() === 'real' ? sql`json(lower(quote(${reference})))` : sql`${reference}`;
 }
 
 /** Returns the rows that match `condition`. With `limit`, they are those with the lowest ids, in id order. */
@@ -62,7 +69,7 @@ export function selectBatch<Table extends MergeableTable>(
 ): (Table['$inferSelect'] & Row)[] {
   const columnEntries = Object.entries<SQLiteColumn>(getTableColumns(table));
   const values = sql.join(
-    columnEntries.map(([, column]) => selectJsonValue(column)),
+    columnEntries.map(([, column]) => selectExactValue(column, sql.identifier(column.name))),
     sql`, `,
   );
   const order = limit === undefined ? sql`` : sql`order by id`;
@@ -81,6 +88,7 @@ export function selectBatch<Table extends MergeableTable>(
 }
 
 /** Like drizzle's `inArray`, with one bound parameter for any number of `values`. */
-export function matchAnyValue(column: SQLiteColumn, values: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function matchAnyValue(column: SQLiteColumn, values: string[] | Placeholder): SQL {
+  const json = sql.param<unknown, string>(values, { mapToDriverValue: JSON.stringify });
+  return sql`${column} in (select value from json_each(${json}))`;
 }

@@ -5,6 +5,7 @@ import {
   replaceDeviceId,
 } from '../domain/sync/hybrid-timestamp';
 import type { Connection } from './connection';
+import { defineStatement } from './define-statement';
 import { deviceState } from './schema/device-state';
 
 export function registerDevice(connection: Connection, deviceId: string): void {
@@ -12,8 +13,10 @@ export function registerDevice(connection: Connection, deviceId: string): void {
   connection.insert(deviceState).values({ deviceId, latestTimestamp: MIN_TIMESTAMP }).run();
 }
 
+const selectDeviceState = defineStatement((connection) => connection.select().from(deviceState));
+
 function getDeviceState(connection: Connection) {
-  const [state] = connection.select().from(deviceState).all();
+  const state = selectDeviceState(connection).get();
   if (!state) throw new Error('device_state is empty: prepareDatabase has not run');
   return state;
 }

@@ -1,9 +1,11 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 /** Identifies one product's stock in one home. */
 export type StockKey = { homeId: string; productId: string };
 
-export function matchStockKey(table: Record<keyof StockKey, SQLiteColumn>, key: StockKey): SQL | undefined {
+export const STOCK_KEY_PLACEHOLDERS = { homeId: sql.placeholder('homeId'), productId: sql.placeholder('productId') };
+
+export function matchStockKey(table: Record<keyof StockKey, SQLiteColumn>, key: Record<keyof StockKey, string | Placeholder>): SQL | undefined {
   return and(eq(table.homeId, key.homeId), eq(table.productId, key.productId));
 }

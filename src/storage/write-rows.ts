@@ -1,6 +1,9 @@
-import { eq, getTableName } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import type { HybridTimestamp } from '../domain/sync/hybrid-timestamp';
+import { insertInBatches } from './bulk-statements';
 import type { Connection } from './connection';
+import { defineStatement } from './define-statement';
+import { memoizeByObject } from './memoize-by-object';
 import type { MergeableRow, MergeableTable } from './schema/mergeable-columns';
 
 type FieldValues = Record<string, unknown>;
@@ -28,17 +31,15 @@ export function areValuesEqual(left: unknown, right: unknown): boolean {
   return JSON.stringify(left) === JSON.stringify(right);
 }
 
+const defineRowSelect = memoizeByObject((table: MergeableTable) => defineStatement((connection) => connection.select().from(table).where(eq(table.id, sql.placeholder('id')))));
+
 /** Returns the row even when it is deleted. */
 export function findRow<Table extends MergeableTable>(
   connection: Connection,
   table: Table,
   id: string,
 ): StoredRow<Table> | null {
-  const [row] = connection
-    .select()
-    .from(table as MergeableTable)
-    .where(eq(table.id, id))
-    .all();
+  const row = defineRowSelect(table)(connection).get({ id });
   return (row as StoredRow<Table> | undefined) ?? null;
 }
 
@@ -67,10 +68,7 @@ export function insertRow<Table extends MergeableTable>(
     fieldTimestamps: {},
     isDeleted: false,
   };
-  context.transaction
-    .insert(table as MergeableTable)
-    .values(row)
-    .run();
+  insertInBatches<MergeableTable>(context.transaction, table, [row]);
   context.recordChange({ table, row, previousValues: { isDeleted: true } });
   return row.id;
 }

@@ -1,5 +1,4 @@
 import type { LocalDate } from '../../domain/calendar/local-date';
-import type { RecentStock } from '../../domain/stock/forecast-stock';
 import {
   type ConsumptionEvent,
   type Correction,
@@ -8,8 +7,9 @@ import {
 import { getPurchaseCycle } from '../../domain/stock/purchase-cycle';
 import { compareCodeUnits } from '../../domain/text/compare-text';
 import type { packages } from '../schema/stock';
-import type { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
+import type { packageBalances, stockMovements, stockSummaries, SummarizedPackage } from '../schema/stock-projection';
 import type { StockKey } from '../stock-key';
+import { calculateChecksum } from './calculate-checksum';
 
 type Movement = Pick<
   typeof stockMovements.$inferSelect,
@@ -17,7 +17,7 @@ type Movement = Pick<
 >;
 
 type Balance = Pick<typeof packageBalances.$inferSelect, 'remainingMilli' | 'effectiveExpiry' | 'endedOn'> &
-  Pick<typeof packages.$inferSelect, 'purchasedOn' | 'placement' | 'opening'>;
+  Pick<typeof packages.$inferSelect, 'id' | 'purchasedOn' | 'placement' | 'opening'>;
 
 type SummaryInput = {
   /** Oldest first. */
@@ -59,9 +59,10 @@ function listCorrections(movements: Movement[]): Correction[] {
 }
 
 /** Unset storage fields are left out, because the pantry parses every summary. */
-function summarizePackage(balance: Balance): RecentStock['packages'][number] {
-  const { remainingMilli, effectiveExpiry, purchasedOn, endedOn, placement, opening } = balance;
+function summarizePackage(balance: Balance): SummarizedPackage {
+  const { id, remainingMilli, effectiveExpiry, purchasedOn, endedOn, placement, opening } = balance;
   return {
+    id,
     remainingMilli,
     expiry: effectiveExpiry,
     purchasedOn,
@@ -86,8 +87,7 @@ export function summarizeStock({
 
   const recentMovements = movements.filter(({ date }) => isRecent(date));
   const checkDates = recentMovements.filter(({ kind }) => kind === 'corrected').map(({ date }) => date);
-  return {
-    status: activeBalances.length > 0 ? 'inStock' : 'usedUp',
+  const history = {
     recentStock: {
       packages: recentBalances.map(summarizePackage),
       events: listConsumption(recentMovements),
@@ -97,4 +97,5 @@ export function summarizeStock({
     lastCheckedOn: checkDates.sort().at(-1) ?? null,
     purchaseCycle: getPurchaseCycle(purchaseDates),
   };
+  return { ...history, status: activeBalances.length > 0 ? 'inStock' : 'usedUp', checksum: calculateChecksum(JSON.stringify(history)) };
 }

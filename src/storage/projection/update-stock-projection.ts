@@ -1,45 +1,44 @@
-import { and, gte, isNull } from 'drizzle-orm';
+import { and, gte, isNull, sql } from 'drizzle-orm';
 import { insertInBatches, matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { listStockEventsSince } from '../queries/stock-events';
 import { packages } from '../schema/stock';
 import { packageBalances, stockMovements } from '../schema/stock-projection';
-import { matchStockKey } from '../stock-key';
+import { matchStockKey, STOCK_KEY_PLACEHOLDERS } from '../stock-key';
 import type { StockChange } from './list-stock-changes';
 import { projectStockEvents } from './project-stock-events';
 import { updateStockSummary } from './update-stock-summary';
 
-function deleteMovementsSince(transaction: Connection, change: StockChange) {
-  return transaction
-    .delete(stockMovements)
-    .where(
-      and(matchStockKey(stockMovements, change), gte(stockMovements.eventTimestamp, change.sinceTimestamp)),
-    )
-    .returning({ packageId: stockMovements.packageId })
-    .all();
-}
+const SINCE_TIMESTAMP = sql.placeholder('sinceTimestamp');
+const PACKAGE_IDS = sql.placeholder('packageIds');
 
-function listActiveOrNewPackages(transaction: Connection, change: StockChange) {
-  const newPackages = transaction
+const deleteMovementsSince = defineStatement((connection) => connection
+    .delete(stockMovements)
+    .where(and(matchStockKey(stockMovements, STOCK_KEY_PLACEHOLDERS), gte(stockMovements.eventTimestamp, SINCE_TIMESTAMP)))
+    .returning({ packageId: stockMovements.packageId }));
+
+const selectActiveOrNewPackages = defineStatement((connection) => {
+  const newPackages = connection
     .select({ packageId: packages.id })
     .from(packages)
-    .where(and(matchStockKey(packages, change), gte(packages.createdTimestamp, change.sinceTimestamp)));
-  return transaction
+    .where(and(matchStockKey(packages, STOCK_KEY_PLACEHOLDERS), gte(packages.createdTimestamp, SINCE_TIMESTAMP)));
+  return connection
     .select({ packageId: packageBalances.packageId })
     .from(packageBalances)
-    .where(and(matchStockKey(packageBalances, change), isNull(packageBalances.endedOn)))
-    .union(newPackages)
-    .all();
-}
+    .where(and(matchStockKey(packageBalances, STOCK_KEY_PLACEHOLDERS), isNull(packageBalances.endedOn)))
+    .union(newPackages);
+});
 
-function listMovements(transaction: Connection, packageIds: string[]) {
-  return transaction
+const selectPackages = defineStatement((connection) => connection.select().from(packages).where(matchAnyValue(packages.id, PACKAGE_IDS)));
+
+const deleteBalances = defineStatement((connection) => connection.delete(packageBalances).where(matchAnyValue(packageBalances.packageId, PACKAGE_IDS)));
+
+const selectMovements = defineStatement((connection) => connection
     .select()
     .from(stockMovements)
-    .where(matchAnyValue(stockMovements.packageId, packageIds))
-    .orderBy(stockMovements.eventTimestamp)
-    .all();
-}
+    .where(matchAnyValue(stockMovements.packageId, PACKAGE_IDS))
+    .orderBy(stockMovements.eventTimestamp));
 
 /**
  * Rolls one stock's projection back to `change.sinceTimestamp` and replays the events from there.
@@ -48,27 +47,19 @@ function listMovements(transaction: Connection, packageIds: string[]) {
  */
 export function updateStockProjection(transaction: Connection, change: StockChange): void {
   const events = listStockEventsSince(transaction, change, change.sinceTimestamp);
-  const deletedMovements = deleteMovementsSince(transaction, change);
-  const packageReferences = [...events, ...deletedMovements, ...listActiveOrNewPackages(transaction, change)];
-  const affectedPackages = transaction
-    .select()
-    .from(packages)
-    .where(
-      matchAnyValue(
-        packages.id,
-        packageReferences.map((row) => row.packageId),
-      ),
-    )
-    .all()
+  const deletedMovements = deleteMovementsSince(transaction).all(change);
+  const packageReferences = [...events, ...deletedMovements, ...selectActiveOrNewPackages(transaction).all(change)];
+  const affectedPackages = selectPackages(transaction)
+    .all({ packageIds: packageReferences.map((row) => row.packageId) })
     // An imported event can name a package of another stock.
     .filter(({ homeId, productId }) => homeId === change.homeId && productId === change.productId);
   const packageIds = affectedPackages.map(({ id }) => id);
 
-  transaction.delete(packageBalances).where(matchAnyValue(packageBalances.packageId, packageIds)).run();
+  deleteBalances(transaction).run({ packageIds });
   const { movements, balances } = projectStockEvents(
     affectedPackages.filter((row) => !row.isDeleted),
     events,
-    listMovements(transaction, packageIds),
+    selectMovements(transaction).all({ packageIds }),
   );
   insertInBatches(transaction, stockMovements, movements);
   insertInBatches(transaction, packageBalances, balances);

@@ -1,16 +1,18 @@
-import { and, desc, eq, gte, isNull, type SQL } from 'drizzle-orm';
-import type { LocalDate } from '../../domain/calendar/local-date';
+import { and, desc, eq, gte, isNull, type SQL, sql } from 'drizzle-orm';
 import { getRateWindowStart } from '../../domain/stock/predict-run-out-date';
 import { MAX_PURCHASE_COUNT } from '../../domain/stock/purchase-cycle';
+import { insertInBatches } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { packages } from '../schema/stock';
 import { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
-import { matchStockKey, type StockKey } from '../stock-key';
+import { matchStockKey, STOCK_KEY_PLACEHOLDERS, type StockKey } from '../stock-key';
 import { summarizeStock } from './summarize-stock';
 
-function listPackages(transaction: Connection, key: StockKey, endCondition: SQL) {
-  return transaction
+function definePackageSelect(endCondition: SQL) {
+  return defineStatement((connection) => connection
     .select({
+      id: packages.id,
       remainingMilli: packageBalances.remainingMilli,
       effectiveExpiry: packageBalances.effectiveExpiry,
       purchasedOn: packages.purchasedOn,
@@ -20,53 +22,53 @@ function listPackages(transaction: Connection, key: StockKey, endCondition: SQL)
     })
     .from(packageBalances)
     .innerJoin(packages, eq(packages.id, packageBalances.packageId))
-    .where(and(matchStockKey(packageBalances, key), endCondition))
-    .orderBy(packages.createdTimestamp)
-    .all();
+    .where(and(matchStockKey(packageBalances, STOCK_KEY_PLACEHOLDERS), endCondition))
+    .orderBy(packages.createdTimestamp));
 }
 
-function listMovementsSince(transaction: Connection, key: StockKey, startDate: LocalDate) {
+const selectActivePackages = definePackageSelect(isNull(packageBalances.endedOn));
+
+const selectPackagesEndedSince = definePackageSelect(gte(packageBalances.endedOn, sql.placeholder('startDate')));
+
+const selectMovementsSince = defineStatement((connection) => {
   const { actionId, kind, date, amountMilli, previousKnownOn } = stockMovements;
-  return transaction
+  return connection
     .select({ actionId, kind, date, amountMilli, previousKnownOn })
     .from(stockMovements)
-    .where(and(matchStockKey(stockMovements, key), gte(date, startDate)))
-    .all();
-}
+    .where(and(matchStockKey(stockMovements, STOCK_KEY_PLACEHOLDERS), gte(date, sql.placeholder('startDate'))));
+});
 
-function listLatestPurchaseDates(transaction: Connection, key: StockKey): LocalDate[] {
-  return transaction
+const selectLatestMovement = defineStatement((connection) => connection
+    .select({ date: stockMovements.date })
+    .from(stockMovements)
+    .where(matchStockKey(stockMovements, STOCK_KEY_PLACEHOLDERS))
+    .orderBy(desc(stockMovements.eventTimestamp))
+    .limit(1));
+
+const selectLatestPurchases = defineStatement((connection) => connection
     .selectDistinct({ purchasedOn: packages.purchasedOn })
     .from(packages)
-    .where(and(matchStockKey(packages, key), eq(packages.isDeleted, false)))
+    .where(and(matchStockKey(packages, STOCK_KEY_PLACEHOLDERS), eq(packages.isDeleted, false)))
     .orderBy(desc(packages.purchasedOn))
-    .limit(MAX_PURCHASE_COUNT)
-    .all()
-    .map(({ purchasedOn }) => purchasedOn);
-}
+    .limit(MAX_PURCHASE_COUNT));
+
+const deleteSummary = defineStatement((connection) => connection.delete(stockSummaries).where(matchStockKey(stockSummaries, STOCK_KEY_PLACEHOLDERS)));
 
 /** Reads only the rate window that ends with the latest movement. */
 function getSummary(transaction: Connection, key: StockKey) {
-  const activePackages = listPackages(transaction, key, isNull(packageBalances.endedOn));
-  const [latestMovement] = transaction
-    .select({ date: stockMovements.date })
-    .from(stockMovements)
-    .where(matchStockKey(stockMovements, key))
-    .orderBy(desc(stockMovements.eventTimestamp))
-    .limit(1)
-    .all();
+  const activePackages = selectActivePackages(transaction).all(key);
+  const latestMovement = selectLatestMovement(transaction).get(key);
   const history = {
     lastMovedOn: latestMovement?.date ?? null,
-    purchaseDates: listLatestPurchaseDates(transaction, key),
+    purchaseDates: selectLatestPurchases(transaction).all(key).map(({ purchasedOn }) => purchasedOn),
   };
   if (!latestMovement) return summarizeStock({ ...history, balances: activePackages, movements: [] });
 
-  const startDate = getRateWindowStart(latestMovement.date);
-  const endedPackages = listPackages(transaction, key, gte(packageBalances.endedOn, startDate));
+  const rateWindow = { ...key, startDate: getRateWindowStart(latestMovement.date) };
   return summarizeStock({
     ...history,
-    balances: [...endedPackages, ...activePackages],
-    movements: listMovementsSince(transaction, key, startDate),
+    balances: [...selectPackagesEndedSince(transaction).all(rateWindow), ...activePackages],
+    movements: selectMovementsSince(transaction).all(rateWindow),
   });
 }
 
@@ -74,10 +76,6 @@ function getSummary(transaction: Connection, key: StockKey) {
 export function updateStockSummary(transaction: Connection, { homeId, productId }: StockKey): void {
   const key = { homeId, productId };
   const summary = getSummary(transaction, key);
-  transaction.delete(stockSummaries).where(matchStockKey(stockSummaries, key)).run();
-  if (summary)
-    transaction
-      .insert(stockSummaries)
-      .values({ ...key, ...summary })
-      .run();
+  deleteSummary(transaction).run(key);
+  if (summary) insertInBatches(transaction, stockSummaries, [{ ...key, ...summary }]);
 }

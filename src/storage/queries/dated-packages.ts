@@ -1,44 +1,30 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { type Expiry, listReminderExpiries } from '../../domain/stock/expiry';
-import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { homes } from '../schema/homes';
-import { products } from '../schema/products';
-import { packageBalances, stockSummaries } from '../schema/stock-projection';
 import { type Home, listHomes } from './homes';
 import { STOCK_TABLES } from './packages';
-import { PRODUCT_TABLES, selectProductSummaries } from './products';
+import { defineProductList, PRODUCT_TABLES, SUMMARY_FIELDS } from './products';
+import { listStockSummaries, matchProductStatus, memoizeBySummary } from './stock-summaries';
 import { defineQuery } from './storage-query';
 
 export type DatedPackage = { id: string; expiry: Expiry; productName: string; home: Home };
 
-function listHomePackages(connection: Connection, home: Home): DatedPackage[] {
-  // `crossJoin` fixes SQLite's join order, so that the index skips ended packages.
-  const rows = connection
-    .select({
-      id: packageBalances.packageId,
-      productId: packageBalances.productId,
-      effectiveExpiry: packageBalances.effectiveExpiry,
-    })
-    .from(stockSummaries)
-    .crossJoin(packageBalances)
-    .where(
-      and(
-        eq(stockSummaries.homeId, home.id),
-        eq(packageBalances.homeId, home.id),
-        eq(packageBalances.productId, stockSummaries.productId),
-        isNull(packageBalances.endedOn),
-        isNotNull(packageBalances.effectiveExpiry),
-      ),
-    )
-    .all();
-  const productIds = [...new Set(rows.map((row) => row.productId))];
-  const summaries = selectProductSummaries(connection).where(matchAnyValue(products.id, productIds)).all();
-  const productNames = new Map(summaries.map(({ id, name }) => [id, name]));
-  return rows.flatMap(({ id, productId, effectiveExpiry }) => {
-    const productName = productNames.get(productId);
-    if (!effectiveExpiry || !productName) return [];
+const listProductNames = defineProductList({ id: SUMMARY_FIELDS.id, name: SUMMARY_FIELDS.name }, matchProductStatus);
+
+const listStockPackages = memoizeBySummary(({ homeId, recentStock }, productName: string, homeName: string) => {
+  const home = { id: homeId, name: homeName };
+  return recentStock.packages.flatMap(({ id, expiry: effectiveExpiry, endedOn }) => {
+    if (effectiveExpiry === null || endedOn !== null) return [];
     return listReminderExpiries(effectiveExpiry).map((expiry) => ({ id, expiry, productName, home }));
+  });
+});
+
+function listHomePackages(connection: Connection, home: Home): DatedPackage[] {
+  const rows = listProductNames(connection, { homeId: home.id, status: 'inStock' });
+  const productNames = new Map(rows.map(({ id, name }) => [id, name]));
+  return listStockSummaries(connection, home.id).flatMap((summary) => {
+    const productName = productNames.get(summary.productId);
+    return productName ? listStockPackages(summary, productName, home.name) : [];
   });
 }
 

@@ -6,11 +6,13 @@ import { settings } from '../schema/settings';
 import { STOCK_TABLES } from './packages';
 import { getProductSummaries } from './product-summaries';
 import { PRODUCT_TABLES, type ProductSummary } from './products';
-import { getRecentStocks } from './recent-stock';
 import { getSettings } from './settings';
+import { listStockSummaries, memoizeBySummary } from './stock-summaries';
 import { defineQuery } from './storage-query';
 
 export type ProductLeftover = Leftover & { product: ProductSummary };
+
+const listStockLeftovers = memoizeBySummary(({ productId, recentStock }, today: LocalDate, reminderDays: number) => predictLeftovers(recentStock, today, reminderDays).map((leftover) => ({ productId, leftover })));
 
 /** Returns the packages that will reach their date before they are used, earliest first. */
 export function listLeftovers(
@@ -18,9 +20,7 @@ export function listLeftovers(
   { homeId, today }: { homeId: string; today: LocalDate },
 ): ProductLeftover[] {
   const { reminderDays } = getSettings(connection);
-  const entries = [...getRecentStocks(connection, { homeId, today })].flatMap(([productId, stock]) =>
-    predictLeftovers(stock, today, reminderDays).map((leftover) => ({ productId, leftover })),
-  );
+  const entries = listStockSummaries(connection, homeId).flatMap((stock) => listStockLeftovers(stock, today, reminderDays));
   const summaries = getProductSummaries(
     connection,
     entries.map(({ productId }) => productId),

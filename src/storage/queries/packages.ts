@@ -4,9 +4,10 @@ import type { Expiry } from '../../domain/stock/expiry';
 import { compareConsumptionOrder, type PackageStock } from '../../domain/stock/package-order';
 import type { PackageStorage } from '../../domain/stock/package-storage';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { packages, stockEvents } from '../schema/stock';
 import { packageBalances } from '../schema/stock-projection';
-import { matchStockKey, type StockKey } from '../stock-key';
+import { matchStockKey, STOCK_KEY_PLACEHOLDERS, type StockKey } from '../stock-key';
 
 export const STOCK_TABLES = [packages, stockEvents];
 
@@ -36,12 +37,11 @@ function selectPackages(connection: Connection) {
     .innerJoin(packages, eq(packages.id, packageBalances.packageId));
 }
 
+const selectActivePackages = defineStatement((connection) => selectPackages(connection).where(and(matchStockKey(packageBalances, STOCK_KEY_PLACEHOLDERS), isNull(packageBalances.endedOn))));
+
 /** In consumption order. */
 export function listActivePackages(connection: Connection, key: StockKey): Package[] {
-  return selectPackages(connection)
-    .where(and(matchStockKey(packageBalances, key), isNull(packageBalances.endedOn)))
-    .all()
-    .sort(compareConsumptionOrder);
+  return selectActivePackages(connection).all(key).sort(compareConsumptionOrder);
 }
 
 export function findPackage(connection: Connection, packageId: string): Package | null {

@@ -1,4 +1,3 @@
-import { and, eq } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { StorageLocation } from '../../domain/catalogue/storage-location';
 import { compareExpiries, type Expiry, getMostUrgentExpiry } from '../../domain/stock/expiry';
@@ -7,12 +6,10 @@ import { sumRemainingMilli } from '../../domain/stock/package-order';
 import { getPackageLocation, getStorageProfile } from '../../domain/stock/storage-profile';
 import { compareTurkishText } from '../../domain/text/compare-text';
 import type { Connection } from '../connection';
-import { products } from '../schema/products';
-import { stockSummaries } from '../schema/stock-projection';
 import { STOCK_TABLES } from './packages';
 import { getProductSummaries, type LinkedProductSummary } from './product-summaries';
-import { PRODUCT_TABLES, type ProductSummary, selectProductSummaries } from './products';
-import { getRecentStocks } from './recent-stock';
+import { defineProductList, PRODUCT_TABLES, type ProductSummary, SUMMARY_FIELDS } from './products';
+import { listStockSummaries, matchProductStatus, memoizeBySummary } from './stock-summaries';
 import { defineQuery } from './storage-query';
 
 export type PantryItem = {
@@ -23,16 +20,9 @@ export type PantryItem = {
   forecast: StockForecast;
 };
 
-function listProductsByStatus(
-  connection: Connection,
-  homeId: string,
-  status: typeof stockSummaries.$inferSelect.status,
-) {
-  return selectProductSummaries(connection)
-    .innerJoin(stockSummaries, eq(stockSummaries.productId, products.id))
-    .where(and(eq(stockSummaries.homeId, homeId), eq(stockSummaries.status, status)))
-    .all();
-}
+const listProductsByStatus = defineProductList(SUMMARY_FIELDS, matchProductStatus);
+
+const getForecast = memoizeBySummary(({ recentStock }, today: LocalDate) => forecastStock(recentStock, today));
 
 function listPackagesAt(
   location: StorageLocation,
@@ -51,13 +41,13 @@ export function listPantry(
   connection: Connection,
   { homeId, today, location }: { homeId: string; today: LocalDate; location?: StorageLocation },
 ): PantryItem[] {
-  const stocks = getRecentStocks(connection, { homeId, today });
+  const stocks = new Map(listStockSummaries(connection, homeId).map((stock) => [stock.productId, stock]));
   const linkedProducts = getProductSummaries(connection, location ? [...stocks.keys()] : []);
   const items: PantryItem[] = [];
-  for (const product of listProductsByStatus(connection, homeId, 'inStock')) {
+  for (const product of listProductsByStatus(connection, { homeId, status: 'inStock' })) {
     const stock = stocks.get(product.id);
     if (!stock) continue;
-    const activePackages = stock.packages.filter(({ endedOn }) => endedOn === null);
+    const activePackages = stock.recentStock.packages.filter(({ endedOn }) => endedOn === null);
     const linkedProduct = linkedProducts.get(product.id);
     const packages =
       location && linkedProduct ? listPackagesAt(location, activePackages, linkedProduct) : activePackages;
@@ -70,7 +60,7 @@ export function listPantry(
         packages.map(({ expiry }) => expiry),
         today,
       ),
-      forecast: forecastStock(stock, today),
+      forecast: getForecast(stock, today),
     });
   }
   return items.sort(
@@ -81,7 +71,7 @@ export function listPantry(
 
 /** Returns the products that the home has stocked and no longer has, by name. */
 export function listFinishedProducts(connection: Connection, homeId: string): ProductSummary[] {
-  return listProductsByStatus(connection, homeId, 'usedUp').sort((left, right) =>
+  return listProductsByStatus(connection, { homeId, status: 'usedUp' }).sort((left, right) =>
     compareTurkishText(left.name, right.name),
   );
 }

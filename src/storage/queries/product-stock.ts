@@ -6,7 +6,7 @@ import type { Connection } from '../connection';
 import type { StockKey } from '../stock-key';
 import { listActivePackages, type Package, STOCK_TABLES } from './packages';
 import { findProduct, PRODUCT_TABLES } from './products';
-import { getRecentStocks } from './recent-stock';
+import { getRecentStock } from './recent-stock';
 import { defineQuery } from './storage-query';
 
 export type ProductStock = {
@@ -25,7 +25,7 @@ export function findProductStock(
 ): ProductStock | null {
   const product = findProduct(connection, scope.productId);
   if (!product) return null;
-  const stock = getRecentStocks(connection, scope).get(product.id) ?? { packages: [], events: [] };
+  const stock = getRecentStock(connection, scope);
   return {
     product,
     packages: listActivePackages(connection, scope),

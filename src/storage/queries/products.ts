@@ -1,11 +1,13 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Category } from '../../domain/product/category';
 import { listReplacedTexts, mergeAllergens } from '../../domain/product/merge-allergens';
 import { NUTRIENT_NAMES, UNKNOWN_NUTRIENTS } from '../../domain/product/nutrients';
 import type { Product } from '../../domain/product/product';
 import type { NutriScoreGrade } from '../../domain/product/scores';
 import type { Unit } from '../../domain/quantity/quantity';
+import { type AggregatedRow, aggregateRows, type Fields, selectBoolean } from '../aggregate-rows';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { productCorrections, products } from '../schema/products';
 import { packages } from '../schema/stock';
 import { findRow } from '../write-rows';
@@ -18,10 +20,8 @@ export type ProductSummary = Pick<
   'id' | 'name' | 'brand' | 'category' | 'unit' | 'nutriScore' | 'isNutriScoreCalculated'
 >;
 
-/** Selects what lists show of each product, with corrections applied. Add joins and conditions to the result. */
-export function selectProductSummaries(connection: Connection) {
-  return connection
-    .select({
+/** What lists show of each product, with corrections applied. */
+export const SUMMARY_FIELDS = {
       id: products.id,
       name: sql<string>`coalesce(${productCorrections.name}, ${products.name}, ${products.barcode})`,
       // An empty correction removes a fetched brand.
@@ -29,14 +29,21 @@ export function selectProductSummaries(connection: Connection) {
       category: sql<Category>`coalesce(${productCorrections.category}, ${products.category}, 'other')`,
       unit: sql<Unit>`coalesce(${products.unit}, 'pcs')`,
       nutriScore: sql<NutriScoreGrade | null>`coalesce(${products.calculatedNutriScore}, ${products.nutriScore})`,
-      isNutriScoreCalculated: sql`${products.calculatedNutriScore} is not null`.mapWith(Boolean),
-    })
+      isNutriScoreCalculated: selectBoolean(isNotNull(products.calculatedNutriScore)),
+};
+
+/** Returns a function that lists `fields` of the products that match a condition, given its placeholder values. */
+export function defineProductList<Selection extends Fields>(fields: Selection, createCondition: (connection: Connection) => SQL | undefined) {
+  const selectRows = defineStatement((connection) => connection
+    .select({ rows: aggregateRows<Fields>(fields) })
     .from(products)
-    .leftJoin(
-      productCorrections,
-      and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)),
-    );
+    .leftJoin(productCorrections, and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)))
+    .where(createCondition(connection)));
+  return (connection: Connection, placeholderValues?: Record<string, unknown>) =>
+    selectRows(connection).get(placeholderValues)?.rows as AggregatedRow<Selection>[];
 }
+
+const listSummariesWithId = defineProductList(SUMMARY_FIELDS, () => eq(products.id, sql.placeholder('productId')));
 
 export function findCorrection(connection: Connection, productId: string) {
   const row = findRow(connection, productCorrections, productId);
@@ -44,7 +51,7 @@ export function findCorrection(connection: Connection, productId: string) {
 }
 
 export function findProduct(connection: Connection, productId: string): Product | null {
-  const [summary] = selectProductSummaries(connection).where(eq(products.id, productId)).all();
+  const [summary] = listSummariesWithId(connection, { productId });
   const row = findRow(connection, products, productId);
   if (!summary || !row) return null;
   const correction = findCorrection(connection, productId);
@@ -82,21 +89,20 @@ export function getProduct(connection: Connection, productId: string): Product {
 }
 
 /** Returns the products without a barcode whose name the user has changed. */
-export function listRenamedProducts(connection: Connection): ProductSummary[] {
-  return selectProductSummaries(connection)
-    .where(and(isNull(products.barcode), isNotNull(productCorrections.name)))
-    .all();
-}
+export const listRenamedProducts = defineProductList(SUMMARY_FIELDS, (connection) => {
+  const renamedIds = connection.select({ id: productCorrections.id }).from(productCorrections).where(and(isNotNull(productCorrections.name), eq(productCorrections.isDeleted, false)));
+  return and(inArray(products.id, renamedIds), isNull(products.barcode));
+});
+
+const selectAnyPackage = defineStatement((connection) => connection
+    .select({ id: packages.id })
+    .from(packages)
+    .where(and(eq(packages.productId, sql.placeholder('productId')), eq(packages.isDeleted, false)))
+    .limit(1));
 
 /** A package in any home, active or ended, fixes the product's unit. */
 export function hasPackages(connection: Connection, productId: string): boolean {
-  const rows = connection
-    .select({ id: packages.id })
-    .from(packages)
-    .where(and(eq(packages.productId, productId), eq(packages.isDeleted, false)))
-    .limit(1)
-    .all();
-  return rows.length > 0;
+  return selectAnyPackage(connection).get({ productId }) !== undefined;
 }
 
 export const productQuery = defineQuery('product', PRODUCT_TABLES, findProduct);

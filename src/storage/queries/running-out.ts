@@ -5,18 +5,20 @@ import type { Connection } from '../connection';
 import { STOCK_TABLES } from './packages';
 import { getProductSummaries, type LinkedProductSummary } from './product-summaries';
 import { PRODUCT_TABLES } from './products';
-import { listStockHistories } from './stock-histories';
+import { listStockSummaries, memoizeBySummary } from './stock-summaries';
 import { defineQuery } from './storage-query';
 
 type RunningOutProduct = LinkedProductSummary & PurchaseSuggestion;
+
+const getSuggestion = memoizeBySummary(suggestPurchase);
 
 /** Returns the products that will run out soon by their rate or their purchase cycle, soonest first. */
 function listRunningOutProducts(
   connection: Connection,
   { homeId, today }: { homeId: string; today: LocalDate },
 ): RunningOutProduct[] {
-  const runOuts = listStockHistories(connection, homeId).flatMap((history) => {
-    const suggestion = suggestPurchase(history, today);
+  const runOuts = listStockSummaries(connection, homeId).flatMap((history) => {
+    const suggestion = getSuggestion(history, today);
     return suggestion ? { productId: history.productId, ...suggestion } : [];
   });
   const summaries = getProductSummaries(

@@ -1,10 +1,12 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import { groupBy } from '../../domain/collections/group-by';
 import { type Expiry, getMostUrgentExpiry } from '../../domain/stock/expiry';
 import { compareTurkishText } from '../../domain/text/compare-text';
+import { aggregateRows } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { products } from '../schema/products';
 import { type ShoppingItemRow, shoppingItems } from '../schema/shopping-items';
 import { stockSummaries } from '../schema/stock-projection';
@@ -22,12 +24,13 @@ export type ShoppingItem = ShoppingItemRow & {
   stockedAlternative: ProductSummary | null;
 };
 
-export function listShoppingItemRows(connection: Connection, homeId: string): ShoppingItemRow[] {
-  return connection
-    .select()
+const selectItemRows = defineStatement((connection) => connection
+    .select({ rows: aggregateRows(getTableColumns(shoppingItems)) })
     .from(shoppingItems)
-    .where(and(eq(shoppingItems.homeId, homeId), eq(shoppingItems.isDeleted, false)))
-    .all();
+    .where(and(eq(shoppingItems.homeId, sql.placeholder('homeId')), eq(shoppingItems.isDeleted, false))));
+
+export function listShoppingItemRows(connection: Connection, homeId: string): ShoppingItemRow[] {
+  return selectItemRows(connection).get({ homeId })?.rows ?? [];
 }
 
 /** Returns the products in stock that have the product id or the generic food of one of `rows`. */

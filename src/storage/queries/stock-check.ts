@@ -8,20 +8,22 @@ import { matchStockKey, type StockKey } from '../stock-key';
 import { listActivePackages, type Package, STOCK_TABLES } from './packages';
 import { getProductSummaries } from './product-summaries';
 import { PRODUCT_TABLES, type ProductSummary } from './products';
-import { listStockHistories } from './stock-histories';
+import { listStockSummaries, memoizeBySummary } from './stock-summaries';
 import { defineQuery } from './storage-query';
 
 const MAX_PRODUCTS_PER_CHECK = 10;
 
 export type StockCheckQuestion = { key: string; product: ProductSummary; packages: Package[] };
 
+const getDrift = memoizeBySummary(estimateDrift);
+
 /** Returns the products whose recorded amount is most likely wrong, most likely first. */
 export function listCheckCandidates(
   connection: Connection,
   { homeId, today }: { homeId: string; today: LocalDate },
 ): { productId: string; isDoubtful: boolean }[] {
-  return listStockHistories(connection, homeId)
-    .map((history) => ({ productId: history.productId, drift: estimateDrift(history, today) }))
+  return listStockSummaries(connection, homeId)
+    .map((history) => ({ productId: history.productId, drift: getDrift(history, today) }))
     .filter(({ drift }) => drift > 0)
     .sort((left, right) => right.drift - left.drift)
     .slice(0, MAX_PRODUCTS_PER_CHECK)

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { ReceiptItem } from '../../domain/receipt/receipt';
 import type { ShoppingItemDraft } from '../../domain/shopping/shopping-item';
 import { createReceiptDrafts } from '../../domain/stocking/create-receipt-drafts';
@@ -13,21 +13,22 @@ import type { Connection } from '../connection';
 import { products } from '../schema/products';
 import { stockSummaries } from '../schema/stock-projection';
 import { findAlias, getReceiptAliasId } from './product-aliases';
-import { createProductLoader, getStockingProducts, listStockingProducts } from './stocking-products';
+import { createProductLoader, defineStockingProductList, getStockingProducts } from './stocking-products';
+
+const listHouseholdProducts = defineStockingProductList((connection) => {
+  const productIds = connection.select({ id: stockSummaries.productId }).from(stockSummaries).where(eq(stockSummaries.homeId, sql.placeholder('homeId')));
+  return inArray(products.id, productIds);
+});
 
 export function listReceiptDrafts(
   connection: Connection,
   homeId: string,
   items: ReceiptItem[],
 ): StockingDraft[] {
-  const householdProductIds = connection
-    .select({ id: stockSummaries.productId })
-    .from(stockSummaries)
-    .where(eq(stockSummaries.homeId, homeId));
   return createReceiptDrafts(items, {
     findCorrection: (name) => findAlias(connection, getReceiptAliasId(name)),
     matchName: createReceiptMatcher(
-      listStockingProducts(connection, inArray(products.id, householdProductIds)),
+      listHouseholdProducts(connection, { homeId }),
     ),
     getProduct: createProductLoader(connection),
   });

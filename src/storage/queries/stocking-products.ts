@@ -1,23 +1,23 @@
-import { and, eq, exists, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, type SQL, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 import { createLazyGetter } from '../../domain/catalogue/create-lazy-getter';
 import { describeNamedProduct } from '../../domain/product/named-product';
 import type { DraftProductReference, StockingProduct } from '../../domain/stocking/stocking-draft';
 import { normalizeSearchText } from '../../domain/text/normalize-search-text';
+import { selectBoolean } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { productCorrections, products } from '../schema/products';
 import { packages } from '../schema/stock';
-import { selectProductSummaries } from './products';
+import { defineProductList, SUMMARY_FIELDS } from './products';
 
-/** Returns the stored products that match `condition`, with corrections applied. */
-export function listStockingProducts(connection: Connection, condition: SQL): StockingProduct[] {
-  const stockedPackages = connection
+const stockedPackages = new QueryBuilder()
     .select({ id: packages.id })
     .from(packages)
     .where(and(eq(packages.productId, products.id), eq(packages.isDeleted, false)));
-  const details = connection
-    .select({
-      id: products.id,
+
+const STOCKING_FIELDS = {
+  ...SUMMARY_FIELDS,
       barcode: products.barcode,
       genericFoodId: products.genericFoodId,
       lastPackageSize: products.lastPackageSize,
@@ -25,38 +25,32 @@ export function listStockingProducts(connection: Connection, condition: SQL): St
       gramsPerPiece: products.gramsPerPiece,
       correctedSize: productCorrections.packageSize,
       correctedGramsPerPiece: productCorrections.gramsPerPiece,
-      hasPackages: exists(stockedPackages).mapWith(Boolean),
-    })
-    .from(products)
-    .leftJoin(
-      productCorrections,
-      and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)),
-    )
-    .where(condition)
-    .all();
-  const summaries = selectProductSummaries(connection).where(condition).all();
-  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+      hasPackages: selectBoolean(exists(stockedPackages)),
+};
 
-  return details.flatMap(({ correctedSize, correctedGramsPerPiece, hasPackages, ...row }) => {
-    const summary = summariesById.get(row.id);
-    if (!summary) return [];
-    return {
-      ...summary,
+/** Like `defineProductList`, for the fields that stocking needs. */
+export function defineStockingProductList(createCondition: (connection: Connection) => SQL) {
+  const listRows = defineProductList(STOCKING_FIELDS, createCondition);
+  return (connection: Connection, placeholderValues?: Record<string, unknown>): StockingProduct[] =>
+    listRows(connection, placeholderValues).map(({ correctedSize, correctedGramsPerPiece, hasPackages, ...row }) => ({
       ...row,
-      hasName: summary.name !== row.barcode,
+      hasName: row.name !== row.barcode,
       packageSize: correctedSize ?? row.packageSize,
       gramsPerPiece: correctedGramsPerPiece ?? row.gramsPerPiece,
-      stockedUnit: hasPackages ? summary.unit : null,
-    };
-  });
+      stockedUnit: hasPackages ? row.unit : null,
+    }));
 }
+
+const listProductsWithIds = defineStockingProductList(() => matchAnyValue(products.id, sql.placeholder('productIds')));
+
+const listNamedProducts = defineStockingProductList(() => isNull(products.barcode));
 
 export function getStockingProducts(
   connection: Connection,
   productIds: string[],
 ): Map<string, StockingProduct> {
   if (productIds.length === 0) return new Map();
-  const storedProducts = listStockingProducts(connection, matchAnyValue(products.id, productIds));
+  const storedProducts = listProductsWithIds(connection, { productIds });
   return new Map(storedProducts.map((product) => [product.id, product]));
 }
 
@@ -89,7 +83,7 @@ export function createProductLoader(
     preloadedReferences.flatMap((reference) => (reference.kind === 'stored' ? reference.productId : [])),
   );
   const getProductsByName = createLazyGetter(() => {
-    const namedProducts = listStockingProducts(connection, isNull(products.barcode));
+    const namedProducts = listNamedProducts(connection);
     return new Map(namedProducts.map((product) => [normalizeSearchText(product.name), product]));
   });
 

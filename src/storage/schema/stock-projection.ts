@@ -46,17 +46,23 @@ export const stockMovements = sqliteTable(
   ],
 );
 
+export type SummarizedPackage = RecentStock['packages'][number] & { id: string };
+
+type SummarizedStock = Omit<RecentStock, 'packages'> & { packages: SummarizedPackage[] };
+
 /** One row for each product of which a home has a package, so that the pantry reads no row per package or event. */
 export const stockSummaries = sqliteTable(
   'stock_summaries',
   {
     ...createStockKeyColumns(),
     status: text('status', { enum: ['inStock', 'usedUp'] }).notNull(),
+    /** A hash of the other values, by which a reader tells that its copy of the row is current. */
+    checksum: integer('checksum').notNull(),
     /** As of the latest movement. On a later day, some events have left the rate window. */
-    recentStock: text('recent_stock', { mode: 'json' }).$type<RecentStock>().notNull(),
+    recentStock: text('recent_stock', { mode: 'json' }).$type<SummarizedStock>().notNull(),
     lastMovedOn: text('last_moved_on'),
     lastCheckedOn: text('last_checked_on'),
     purchaseCycle: text('purchase_cycle', { mode: 'json' }).$type<PurchaseCycle>(),
   },
-  (table) => [primaryKey({ columns: [table.homeId, table.productId] })],
+  (table) => [primaryKey({ columns: [table.homeId, table.productId] }), index('stock_summaries_by_status').on(table.homeId, table.status, table.productId, table.checksum)],
 );

@@ -1,0 +1,10 @@
+import type { Connection } from './connection';
+import { memoizeByObject } from './memoize-by-object';
+
+/**
+ * Returns a function that prepares the query of `buildQuery` once for each connection. Use it for small statements
+ * that commands repeat: drizzle takes longer to build one than SQLite takes to run it.
+ */
+export function defineStatement<Statement>(buildQuery: (connection: Connection) => { prepare(): Statement }) {
+  return memoizeByObject((connection: Connection) => buildQuery(connection).prepare());
+}

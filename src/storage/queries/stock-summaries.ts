@@ -1,0 +1,70 @@
+import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { aggregateRows } from '../aggregate-rows';
+import { matchAnyValue } from '../bulk-statements';
+import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
+import { memoizeByObject } from '../memoize-by-object';
+import { products } from '../schema/products';
+import { stockSummaries } from '../schema/stock-projection';
+
+// A command changes a few stocks, and then several queries read all of them. These functions limit the parsing
+// and the forecasts to the stocks that changed.
+
+export type StockSummary = Readonly<typeof stockSummaries.$inferSelect>;
+
+const isInHome = eq(stockSummaries.homeId, sql.placeholder('homeId'));
+
+/** Matches the products whose stock has the placeholder `status` in the home with the placeholder `homeId`. */
+export function matchProductStatus(connection: Connection): SQL {
+  const productIds = connection.select({ id: stockSummaries.productId }).from(stockSummaries).where(and(isInHome, eq(stockSummaries.status, sql.placeholder('status'))));
+  return inArray(products.id, productIds);
+}
+
+const selectChecksums = defineStatement((connection) =>
+  connection
+    .select({ rows: aggregateRows({ id: stockSummaries.productId, checksum: stockSummaries.checksum }) })
+    .from(stockSummaries)
+    .where(and(isInHome, eq(stockSummaries.status, 'inStock'))),
+);
+
+const selectSummaries = defineStatement((connection) =>
+  connection
+    .select({ rows: aggregateRows(getTableColumns(stockSummaries)) })
+    .from(stockSummaries)
+    .where(and(isInHome, matchAnyValue(stockSummaries.productId, sql.placeholder('productIds')))),
+);
+
+/** Holds the most recently read summary of each product. */
+const getSummaryCache = memoizeByObject<Connection, Map<string, StockSummary>>(() => new Map());
+
+/** Returns the summary of each product that the home has in stock. An unchanged row is the same object again. */
+export function listStockSummaries(connection: Connection, homeId: string): StockSummary[] {
+  const cache = getSummaryCache(connection);
+  const rows = selectChecksums(connection).get({ homeId })?.rows ?? [];
+  const productIds = rows
+    .filter(({ id, checksum }) => {
+      const summary = cache.get(id);
+      return summary?.homeId !== homeId || summary.checksum !== checksum;
+    })
+    .map(({ id }) => id);
+  if (productIds.length > 0) {
+    for (const summary of selectSummaries(connection).get({ homeId, productIds })?.rows ?? []) {
+      cache.set(summary.productId, summary);
+    }
+  }
+  return rows.flatMap(({ id }) => cache.get(id) ?? []);
+}
+
+/** Keeps the latest result of the pure function `calculateResult` for each summary. */
+export function memoizeBySummary<Options extends (string | number)[], Result>(
+  calculateResult: (summary: StockSummary, ...options: Options) => Result,
+) {
+  const entries = new WeakMap<StockSummary, { options: Options; result: Result }>();
+  return (summary: StockSummary, ...options: Options): Result => {
+    const entry = entries.get(summary);
+    if (entry?.options.every((option, index) => option === options[index])) return entry.result;
+    const result = calculateResult(summary, ...options);
+    entries.set(summary, { options, result });
+    return result;
+  };
+}
