@@ -17,20 +17,28 @@ function encodeValue(column: SQLiteColumn, value: unknown = column.default ?? nu
 
 function encodeRows(table: SQLiteTable, rows: Record<string, unknown>[]): { rows: string } {
   const columnEntries = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const encodedRows = rows.map((row) => columnEntries.map(([field, column]) => encodeValue(column, row[field])));
+  const encodedRows = rows.map((row) =>
+    columnEntries.map(([field, column]) => encodeValue(column, row[field])),
+  );
   return { rows: JSON.stringify(encodedRows) };
 }
 
 /** Run the statement with the result of `encodeRows`. */
 function createInsert(connection: Connection, table: SQLiteTable) {
-  const selection = sql.raw(Object.keys(getTableColumns(table)).map((_, index) => `value ->> ${index}`).join(', '));
+  const selection = sql.raw(
+    Object.keys(getTableColumns(table))
+      .map((_, index) => `value ->> ${index}`)
+      .join(', '),
+  );
   // `materialized` parses each row once instead of once for each column.
   const parsedRows = sql`with rows as materialized (select jsonb(value) as value from json_each(${sql.placeholder('rows')}))`;
   // Without a `where`, SQLite parses a following `on conflict` as a join constraint.
   return connection.insert(table).select(sql`${parsedRows} select ${selection} from rows where true`);
 }
 
-const defineInsert = memoizeByObject((table: SQLiteTable) => defineStatement((connection) => createInsert(connection, table)));
+const defineInsert = memoizeByObject((table: SQLiteTable) =>
+  defineStatement((connection) => createInsert(connection, table)),
+);
 
 /** Inserts `rows` as given, without timestamps or undo. An omitted field gets its constant default or `null`. */
 export function insertInBatches<Table extends SQLiteTable>(

@@ -4,8 +4,14 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 /** Identifies one product's stock in one home. */
 export type StockKey = { homeId: string; productId: string };
 
-export const STOCK_KEY_PLACEHOLDERS = { homeId: sql.placeholder('homeId'), productId: sql.placeholder('productId') };
+export const STOCK_KEY_PLACEHOLDERS = {
+  homeId: sql.placeholder('homeId'),
+  productId: sql.placeholder('productId'),
+};
 
-export function matchStockKey(table: Record<keyof StockKey, SQLiteColumn>, key: Record<keyof StockKey, string | Placeholder>): SQL | undefined {
+export function matchStockKey(
+  table: Record<keyof StockKey, SQLiteColumn>,
+  key: Record<keyof StockKey, string | Placeholder>,
+): SQL | undefined {
   return and(eq(table.homeId, key.homeId), eq(table.productId, key.productId));
 }

@@ -31,7 +31,14 @@ export function areValuesEqual(left: unknown, right: unknown): boolean {
   return JSON.stringify(left) === JSON.stringify(right);
 }
 
-const defineRowSelect = memoizeByObject((table: MergeableTable) => defineStatement((connection) => connection.select().from(table).where(eq(table.id, sql.placeholder('id')))));
+const defineRowSelect = memoizeByObject((table: MergeableTable) =>
+  defineStatement((connection) =>
+    connection
+      .select()
+      .from(table)
+      .where(eq(table.id, sql.placeholder('id'))),
+  ),
+);
 
 /** Returns the row even when it is deleted. */
 export function findRow<Table extends MergeableTable>(

@@ -260,6 +260,7 @@ CREATE TABLE `stock_summaries` (
 	`home_id` text NOT NULL,
 	`product_id` text NOT NULL,
 	`status` text NOT NULL,
+	`checksum` integer NOT NULL,
 	`recent_stock` text NOT NULL,
 	`last_moved_on` text,
 	`last_checked_on` text,
@@ -269,6 +270,7 @@ CREATE TABLE `stock_summaries` (
 	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `stock_summaries_by_status` ON `stock_summaries` (`home_id`,`status`,`product_id`,`checksum`);--> statement-breakpoint
 CREATE TABLE `packages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_timestamp` text NOT NULL,

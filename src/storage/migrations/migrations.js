@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL checksum, which invalidates the Babel caches: b0898c37a359
+// SQL checksum, which invalidates the Babel caches: f7b6e0d6a809

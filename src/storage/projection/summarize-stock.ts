@@ -7,7 +7,12 @@ import {
 import { getPurchaseCycle } from '../../domain/stock/purchase-cycle';
 import { compareCodeUnits } from '../../domain/text/compare-text';
 import type { packages } from '../schema/stock';
-import type { packageBalances, stockMovements, stockSummaries, SummarizedPackage } from '../schema/stock-projection';
+import type {
+  packageBalances,
+  stockMovements,
+  stockSummaries,
+  SummarizedPackage,
+} from '../schema/stock-projection';
 import type { StockKey } from '../stock-key';
 import { calculateChecksum } from './calculate-checksum';
 
@@ -97,5 +102,9 @@ export function summarizeStock({
     lastCheckedOn: checkDates.sort().at(-1) ?? null,
     purchaseCycle: getPurchaseCycle(purchaseDates),
   };
-  return { ...history, status: activeBalances.length > 0 ? 'inStock' : 'usedUp', checksum: calculateChecksum(JSON.stringify(history)) };
+  return {
+    ...history,
+    status: activeBalances.length > 0 ? 'inStock' : 'usedUp',
+    checksum: calculateChecksum(JSON.stringify(history)),
+  };
 }

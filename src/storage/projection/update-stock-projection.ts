@@ -13,16 +13,25 @@ import { updateStockSummary } from './update-stock-summary';
 const SINCE_TIMESTAMP = sql.placeholder('sinceTimestamp');
 const PACKAGE_IDS = sql.placeholder('packageIds');
 
-const deleteMovementsSince = defineStatement((connection) => connection
+const deleteMovementsSince = defineStatement((connection) =>
+  connection
     .delete(stockMovements)
-    .where(and(matchStockKey(stockMovements, STOCK_KEY_PLACEHOLDERS), gte(stockMovements.eventTimestamp, SINCE_TIMESTAMP)))
-    .returning({ packageId: stockMovements.packageId }));
+    .where(
+      and(
+        matchStockKey(stockMovements, STOCK_KEY_PLACEHOLDERS),
+        gte(stockMovements.eventTimestamp, SINCE_TIMESTAMP),
+      ),
+    )
+    .returning({ packageId: stockMovements.packageId }),
+);
 
 const selectActiveOrNewPackages = defineStatement((connection) => {
   const newPackages = connection
     .select({ packageId: packages.id })
     .from(packages)
-    .where(and(matchStockKey(packages, STOCK_KEY_PLACEHOLDERS), gte(packages.createdTimestamp, SINCE_TIMESTAMP)));
+    .where(
+      and(matchStockKey(packages, STOCK_KEY_PLACEHOLDERS), gte(packages.createdTimestamp, SINCE_TIMESTAMP)),
+    );
   return connection
     .select({ packageId: packageBalances.packageId })
     .from(packageBalances)
@@ -30,15 +39,21 @@ const selectActiveOrNewPackages = defineStatement((connection) => {
     .union(newPackages);
 });
 
-const selectPackages = defineStatement((connection) => connection.select().from(packages).where(matchAnyValue(packages.id, PACKAGE_IDS)));
+const selectPackages = defineStatement((connection) =>
+  connection.select().from(packages).where(matchAnyValue(packages.id, PACKAGE_IDS)),
+);
 
-const deleteBalances = defineStatement((connection) => connection.delete(packageBalances).where(matchAnyValue(packageBalances.packageId, PACKAGE_IDS)));
+const deleteBalances = defineStatement((connection) =>
+  connection.delete(packageBalances).where(matchAnyValue(packageBalances.packageId, PACKAGE_IDS)),
+);
 
-const selectMovements = defineStatement((connection) => connection
+const selectMovements = defineStatement((connection) =>
+  connection
     .select()
     .from(stockMovements)
     .where(matchAnyValue(stockMovements.packageId, PACKAGE_IDS))
-    .orderBy(stockMovements.eventTimestamp));
+    .orderBy(stockMovements.eventTimestamp),
+);
 
 /**
  * Rolls one stock's projection back to `change.sinceTimestamp` and replays the events from there.
@@ -48,7 +63,11 @@ const selectMovements = defineStatement((connection) => connection
 export function updateStockProjection(transaction: Connection, change: StockChange): void {
   const events = listStockEventsSince(transaction, change, change.sinceTimestamp);
   const deletedMovements = deleteMovementsSince(transaction).all(change);
-  const packageReferences = [...events, ...deletedMovements, ...selectActiveOrNewPackages(transaction).all(change)];
+  const packageReferences = [
+    ...events,
+    ...deletedMovements,
+    ...selectActiveOrNewPackages(transaction).all(change),
+  ];
   const affectedPackages = selectPackages(transaction)
     .all({ packageIds: packageReferences.map((row) => row.packageId) })
     // An imported event can name a package of another stock.

@@ -9,15 +9,20 @@ import { defineQuery } from './storage-query';
 
 export type DatedPackage = { id: string; expiry: Expiry; productName: string; home: Home };
 
-const listProductNames = defineProductList({ id: SUMMARY_FIELDS.id, name: SUMMARY_FIELDS.name }, matchProductStatus);
+const listProductNames = defineProductList(
+  { id: SUMMARY_FIELDS.id, name: SUMMARY_FIELDS.name },
+  matchProductStatus,
+);
 
-const listStockPackages = memoizeBySummary(({ homeId, recentStock }, productName: string, homeName: string) => {
-  const home = { id: homeId, name: homeName };
-  return recentStock.packages.flatMap(({ id, expiry: effectiveExpiry, endedOn }) => {
-    if (effectiveExpiry === null || endedOn !== null) return [];
-    return listReminderExpiries(effectiveExpiry).map((expiry) => ({ id, expiry, productName, home }));
-  });
-});
+const listStockPackages = memoizeBySummary(
+  ({ homeId, recentStock }, productName: string, homeName: string) => {
+    const home = { id: homeId, name: homeName };
+    return recentStock.packages.flatMap(({ id, expiry: effectiveExpiry, endedOn }) => {
+      if (effectiveExpiry === null || endedOn !== null) return [];
+      return listReminderExpiries(effectiveExpiry).map((expiry) => ({ id, expiry, productName, home }));
+    });
+  },
+);
 
 function listHomePackages(connection: Connection, home: Home): DatedPackage[] {
   const rows = listProductNames(connection, { homeId: home.id, status: 'inStock' });

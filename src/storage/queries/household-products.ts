@@ -6,10 +6,19 @@ import { packageBalances } from '../schema/stock-projection';
 import { defineProductList, PRODUCT_TABLES, type ProductSummary, SUMMARY_FIELDS } from './products';
 import { defineQuery } from './storage-query';
 
-const listProductsWithBalances = defineProductList(SUMMARY_FIELDS, (connection) => exists(connection
-    .select({ productId: packageBalances.productId })
-    .from(packageBalances)
-    .where(and(eq(packageBalances.homeId, sql.placeholder('homeId')), eq(packageBalances.productId, products.id)))));
+const listProductsWithBalances = defineProductList(SUMMARY_FIELDS, (connection) =>
+  exists(
+    connection
+      .select({ productId: packageBalances.productId })
+      .from(packageBalances)
+      .where(
+        and(
+          eq(packageBalances.homeId, sql.placeholder('homeId')),
+          eq(packageBalances.productId, products.id),
+        ),
+      ),
+  ),
+);
 
 /** Returns the products that the home has ever stocked. */
 function listHouseholdProducts(connection: Connection, homeId: string): ProductSummary[] {

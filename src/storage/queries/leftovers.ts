@@ -12,7 +12,10 @@ import { defineQuery } from './storage-query';
 
 export type ProductLeftover = Leftover & { product: ProductSummary };
 
-const listStockLeftovers = memoizeBySummary(({ productId, recentStock }, today: LocalDate, reminderDays: number) => predictLeftovers(recentStock, today, reminderDays).map((leftover) => ({ productId, leftover })));
+const listStockLeftovers = memoizeBySummary(
+  ({ productId, recentStock }, today: LocalDate, reminderDays: number) =>
+    predictLeftovers(recentStock, today, reminderDays).map((leftover) => ({ productId, leftover })),
+);
 
 /** Returns the packages that will reach their date before they are used, earliest first. */
 export function listLeftovers(
@@ -20,7 +23,9 @@ export function listLeftovers(
   { homeId, today }: { homeId: string; today: LocalDate },
 ): ProductLeftover[] {
   const { reminderDays } = getSettings(connection);
-  const entries = listStockSummaries(connection, homeId).flatMap((stock) => listStockLeftovers(stock, today, reminderDays));
+  const entries = listStockSummaries(connection, homeId).flatMap((stock) =>
+    listStockLeftovers(stock, today, reminderDays),
+  );
   const summaries = getProductSummaries(
     connection,
     entries.map(({ productId }) => productId),

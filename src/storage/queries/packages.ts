@@ -37,7 +37,11 @@ function selectPackages(connection: Connection) {
     .innerJoin(packages, eq(packages.id, packageBalances.packageId));
 }
 
-const selectActivePackages = defineStatement((connection) => selectPackages(connection).where(and(matchStockKey(packageBalances, STOCK_KEY_PLACEHOLDERS), isNull(packageBalances.endedOn))));
+const selectActivePackages = defineStatement((connection) =>
+  selectPackages(connection).where(
+    and(matchStockKey(packageBalances, STOCK_KEY_PLACEHOLDERS), isNull(packageBalances.endedOn)),
+  ),
+);
 
 /** In consumption order. */
 export function listActivePackages(connection: Connection, key: StockKey): Package[] {

@@ -22,7 +22,9 @@ export type PantryItem = {
 
 const listProductsByStatus = defineProductList(SUMMARY_FIELDS, matchProductStatus);
 
-const getForecast = memoizeBySummary(({ recentStock }, today: LocalDate) => forecastStock(recentStock, today));
+const getForecast = memoizeBySummary(({ recentStock }, today: LocalDate) =>
+  forecastStock(recentStock, today),
+);
 
 function listPackagesAt(
   location: StorageLocation,

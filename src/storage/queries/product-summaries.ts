@@ -7,7 +7,10 @@ import { defineProductList, type ProductSummary, SUMMARY_FIELDS } from './produc
 /** A summary with its link to the catalogue. */
 export type LinkedProductSummary = ProductSummary & { genericFoodId: string | null };
 
-const listLinkedSummaries = defineProductList({ ...SUMMARY_FIELDS, genericFoodId: products.genericFoodId }, () => matchAnyValue(products.id, sql.placeholder('productIds')));
+const listLinkedSummaries = defineProductList(
+  { ...SUMMARY_FIELDS, genericFoodId: products.genericFoodId },
+  () => matchAnyValue(products.id, sql.placeholder('productIds')),
+);
 
 /** Returns the stored products among `productIds`, by id. */
 export function getProductSummaries(

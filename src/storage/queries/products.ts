@@ -22,28 +22,38 @@ export type ProductSummary = Pick<
 
 /** What lists show of each product, with corrections applied. */
 export const SUMMARY_FIELDS = {
-      id: products.id,
-      name: sql<string>`coalesce(${productCorrections.name}, ${products.name}, ${products.barcode})`,
-      // An empty correction removes a fetched brand.
-      brand: sql<string | null>`nullif(coalesce(${productCorrections.brand}, ${products.brand}), '')`,
-      category: sql<Category>`coalesce(${productCorrections.category}, ${products.category}, 'other')`,
-      unit: sql<Unit>`coalesce(${products.unit}, 'pcs')`,
-      nutriScore: sql<NutriScoreGrade | null>`coalesce(${products.calculatedNutriScore}, ${products.nutriScore})`,
-      isNutriScoreCalculated: selectBoolean(isNotNull(products.calculatedNutriScore)),
+  id: products.id,
+  name: sql<string>`coalesce(${productCorrections.name}, ${products.name}, ${products.barcode})`,
+  // An empty correction removes a fetched brand.
+  brand: sql<string | null>`nullif(coalesce(${productCorrections.brand}, ${products.brand}), '')`,
+  category: sql<Category>`coalesce(${productCorrections.category}, ${products.category}, 'other')`,
+  unit: sql<Unit>`coalesce(${products.unit}, 'pcs')`,
+  nutriScore: sql<NutriScoreGrade | null>`coalesce(${products.calculatedNutriScore}, ${products.nutriScore})`,
+  isNutriScoreCalculated: selectBoolean(isNotNull(products.calculatedNutriScore)),
 };
 
 /** Returns a function that lists `fields` of the products that match a condition, given its placeholder values. */
-export function defineProductList<Selection extends Fields>(fields: Selection, createCondition: (connection: Connection) => SQL | undefined) {
-  const selectRows = defineStatement((connection) => connection
-    .select({ rows: aggregateRows<Fields>(fields) })
-    .from(products)
-    .leftJoin(productCorrections, and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)))
-    .where(createCondition(connection)));
+export function defineProductList<Selection extends Fields>(
+  fields: Selection,
+  createCondition: (connection: Connection) => SQL | undefined,
+) {
+  const selectRows = defineStatement((connection) =>
+    connection
+      .select({ rows: aggregateRows<Fields>(fields) })
+      .from(products)
+      .leftJoin(
+        productCorrections,
+        and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)),
+      )
+      .where(createCondition(connection)),
+  );
   return (connection: Connection, placeholderValues?: Record<string, unknown>) =>
     selectRows(connection).get(placeholderValues)?.rows as AggregatedRow<Selection>[];
 }
 
-const listSummariesWithId = defineProductList(SUMMARY_FIELDS, () => eq(products.id, sql.placeholder('productId')));
+const listSummariesWithId = defineProductList(SUMMARY_FIELDS, () =>
+  eq(products.id, sql.placeholder('productId')),
+);
 
 export function findCorrection(connection: Connection, productId: string) {
   const row = findRow(connection, productCorrections, productId);
@@ -90,15 +100,20 @@ export function getProduct(connection: Connection, productId: string): Product {
 
 /** Returns the products without a barcode whose name the user has changed. */
 export const listRenamedProducts = defineProductList(SUMMARY_FIELDS, (connection) => {
-  const renamedIds = connection.select({ id: productCorrections.id }).from(productCorrections).where(and(isNotNull(productCorrections.name), eq(productCorrections.isDeleted, false)));
+  const renamedIds = connection
+    .select({ id: productCorrections.id })
+    .from(productCorrections)
+    .where(and(isNotNull(productCorrections.name), eq(productCorrections.isDeleted, false)));
   return and(inArray(products.id, renamedIds), isNull(products.barcode));
 });
 
-const selectAnyPackage = defineStatement((connection) => connection
+const selectAnyPackage = defineStatement((connection) =>
+  connection
     .select({ id: packages.id })
     .from(packages)
     .where(and(eq(packages.productId, sql.placeholder('productId')), eq(packages.isDeleted, false)))
-    .limit(1));
+    .limit(1),
+);
 
 /** A package in any home, active or ended, fixes the product's unit. */
 export function hasPackages(connection: Connection, productId: string): boolean {

@@ -24,10 +24,12 @@ export type ShoppingItem = ShoppingItemRow & {
   stockedAlternative: ProductSummary | null;
 };
 
-const selectItemRows = defineStatement((connection) => connection
+const selectItemRows = defineStatement((connection) =>
+  connection
     .select({ rows: aggregateRows(getTableColumns(shoppingItems)) })
     .from(shoppingItems)
-    .where(and(eq(shoppingItems.homeId, sql.placeholder('homeId')), eq(shoppingItems.isDeleted, false))));
+    .where(and(eq(shoppingItems.homeId, sql.placeholder('homeId')), eq(shoppingItems.isDeleted, false))),
+);
 
 export function listShoppingItemRows(connection: Connection, homeId: string): ShoppingItemRow[] {
   return selectItemRows(connection).get({ homeId })?.rows ?? [];

@@ -16,7 +16,10 @@ const isInHome = eq(stockSummaries.homeId, sql.placeholder('homeId'));
 
 /** Matches the products whose stock has the placeholder `status` in the home with the placeholder `homeId`. */
 export function matchProductStatus(connection: Connection): SQL {
-  const productIds = connection.select({ id: stockSummaries.productId }).from(stockSummaries).where(and(isInHome, eq(stockSummaries.status, sql.placeholder('status'))));
+  const productIds = connection
+    .select({ id: stockSummaries.productId })
+    .from(stockSummaries)
+    .where(and(isInHome, eq(stockSummaries.status, sql.placeholder('status'))));
   return inArray(products.id, productIds);
 }
 

@@ -16,7 +16,10 @@ import { findAlias, getReceiptAliasId } from './product-aliases';
 import { createProductLoader, defineStockingProductList, getStockingProducts } from './stocking-products';
 
 const listHouseholdProducts = defineStockingProductList((connection) => {
-  const productIds = connection.select({ id: stockSummaries.productId }).from(stockSummaries).where(eq(stockSummaries.homeId, sql.placeholder('homeId')));
+  const productIds = connection
+    .select({ id: stockSummaries.productId })
+    .from(stockSummaries)
+    .where(eq(stockSummaries.homeId, sql.placeholder('homeId')));
   return inArray(products.id, productIds);
 });
 
@@ -27,9 +30,7 @@ export function listReceiptDrafts(
 ): StockingDraft[] {
   return createReceiptDrafts(items, {
     findCorrection: (name) => findAlias(connection, getReceiptAliasId(name)),
-    matchName: createReceiptMatcher(
-      listHouseholdProducts(connection, { homeId }),
-    ),
+    matchName: createReceiptMatcher(listHouseholdProducts(connection, { homeId })),
     getProduct: createProductLoader(connection),
   });
 }

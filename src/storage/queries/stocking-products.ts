@@ -12,36 +12,40 @@ import { packages } from '../schema/stock';
 import { defineProductList, SUMMARY_FIELDS } from './products';
 
 const stockedPackages = new QueryBuilder()
-    .select({ id: packages.id })
-    .from(packages)
-    .where(and(eq(packages.productId, products.id), eq(packages.isDeleted, false)));
+  .select({ id: packages.id })
+  .from(packages)
+  .where(and(eq(packages.productId, products.id), eq(packages.isDeleted, false)));
 
 const STOCKING_FIELDS = {
   ...SUMMARY_FIELDS,
-      barcode: products.barcode,
-      genericFoodId: products.genericFoodId,
-      lastPackageSize: products.lastPackageSize,
-      packageSize: products.packageSize,
-      gramsPerPiece: products.gramsPerPiece,
-      correctedSize: productCorrections.packageSize,
-      correctedGramsPerPiece: productCorrections.gramsPerPiece,
-      hasPackages: selectBoolean(exists(stockedPackages)),
+  barcode: products.barcode,
+  genericFoodId: products.genericFoodId,
+  lastPackageSize: products.lastPackageSize,
+  packageSize: products.packageSize,
+  gramsPerPiece: products.gramsPerPiece,
+  correctedSize: productCorrections.packageSize,
+  correctedGramsPerPiece: productCorrections.gramsPerPiece,
+  hasPackages: selectBoolean(exists(stockedPackages)),
 };
 
 /** Like `defineProductList`, for the fields that stocking needs. */
 export function defineStockingProductList(createCondition: (connection: Connection) => SQL) {
   const listRows = defineProductList(STOCKING_FIELDS, createCondition);
   return (connection: Connection, placeholderValues?: Record<string, unknown>): StockingProduct[] =>
-    listRows(connection, placeholderValues).map(({ correctedSize, correctedGramsPerPiece, hasPackages, ...row }) => ({
-      ...row,
-      hasName: row.name !== row.barcode,
-      packageSize: correctedSize ?? row.packageSize,
-      gramsPerPiece: correctedGramsPerPiece ?? row.gramsPerPiece,
-      stockedUnit: hasPackages ? row.unit : null,
-    }));
+    listRows(connection, placeholderValues).map(
+      ({ correctedSize, correctedGramsPerPiece, hasPackages, ...row }) => ({
+        ...row,
+        hasName: row.name !== row.barcode,
+        packageSize: correctedSize ?? row.packageSize,
+        gramsPerPiece: correctedGramsPerPiece ?? row.gramsPerPiece,
+        stockedUnit: hasPackages ? row.unit : null,
+      }),
+    );
 }
 
-const listProductsWithIds = defineStockingProductList(() => matchAnyValue(products.id, sql.placeholder('productIds')));
+const listProductsWithIds = defineStockingProductList(() =>
+  matchAnyValue(products.id, sql.placeholder('productIds')),
+);
 
 const listNamedProducts = defineStockingProductList(() => isNull(products.barcode));
 

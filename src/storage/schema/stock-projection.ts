@@ -64,5 +64,8 @@ export const stockSummaries = sqliteTable(
     lastCheckedOn: text('last_checked_on'),
     purchaseCycle: text('purchase_cycle', { mode: 'json' }).$type<PurchaseCycle>(),
   },
-  (table) => [primaryKey({ columns: [table.homeId, table.productId] }), index('stock_summaries_by_status').on(table.homeId, table.status, table.productId, table.checksum)],
+  (table) => [
+    primaryKey({ columns: [table.homeId, table.productId] }),
+    index('stock_summaries_by_status').on(table.homeId, table.status, table.productId, table.checksum),
+  ],
 );
