@@ -3,7 +3,7 @@ import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import { foodLogEntries } from '../../src/storage/schema/food-log';
 import { addRestriction } from '../support/diet-builders';
 import { grantPremium } from '../support/premium';
-import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
+import { buildProductRecord, consumeStock, listRows, stockProduct } from '../support/stock-builders';
 import { listStock } from '../support/stocking-builders';
 import { createTestApp, launchApp, restartApp } from '../support/test-app';
 import type { TestHome } from '../support/test-database';
@@ -158,4 +158,17 @@ test('a finished package is not logged as a meal', async () => {
   await pressButton('Paket bitti');
 
   expect([listStock(home), listRows(home, foodLogEntries)]).toEqual([['Süt 0 ml'], []]);
+});
+
+test('the opened package is finished before a sealed one with an earlier date', async () => {
+  const product = { kind: 'record', record: MILK } as const;
+  const { productId } = stockProduct(home, { product, expiry: { date: '2027-01-20', kind: 'useBy' } });
+  consumeStock(home, productId, { amountMilli: 800_000 });
+  stockProduct(home, { product, expiry: { date: '2027-01-13', kind: 'estimated' } });
+  await openScanner('Tüket');
+
+  await showBarcode(services, MILK.barcode);
+  await pressButton('Paket bitti');
+
+  expect(listStock(home)).toEqual(['Süt 0 ml', 'Süt 1 L']);
 });

@@ -10,7 +10,7 @@ export type PackageStock = {
   opening?: StorageChange | null;
 };
 
-function isOpened(stock: PackageStock): boolean {
+export function isOpened(stock: PackageStock): boolean {
   return Boolean(stock.opening) || stock.remainingMilli < stock.initialMilli;
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { takeStock } from '../../commands/take-stock';
-import { sumRemainingMilli } from '../../domain/stock/package-order';
+import { isOpened, sumRemainingMilli } from '../../domain/stock/package-order';
 import { consumeStrings } from '../../i18n/consume';
 import { formatQuantity } from '../../i18n/format-quantity';
 import { joinDetails } from '../../i18n/join-text';
@@ -50,9 +50,10 @@ export function ConsumePanel({ barcode }: { barcode: string }) {
     today: useToday(),
     barcode,
   });
-  const firstPackage = stock?.packages[0];
+  // An opened package is more likely the empty one than a sealed package with an earlier date.
+  const emptiedPackage = stock?.packages.find(isOpened) ?? stock?.packages[0];
 
-  if (!stock || !firstPackage) {
+  if (!stock || !emptiedPackage) {
     return (
       <Box padding="l">
         <Banner
@@ -82,7 +83,7 @@ export function ConsumePanel({ barcode }: { barcode: string }) {
             ])}
           </Text>
         </Box>
-        <FinishPackageButton stock={stock} packageId={firstPackage.id} />
+        <FinishPackageButton stock={stock} packageId={emptiedPackage.id} />
       </Box>
       <BadgeRow>
         <DietBadge productId={id} />
