@@ -1,5 +1,6 @@
 import type { DateKind } from '../domain/calendar/date-kind';
 import { countDaysBetween, type LocalDate } from '../domain/calendar/local-date';
+import type { StorageLocation } from '../domain/catalogue/storage-location';
 import { type Expiry, getDisplayedExpiry } from '../domain/stock/expiry';
 import { formatRelativeDate, formatShortDate } from './format-date';
 
@@ -11,6 +12,21 @@ export const dateKindNames: Record<DateKind, string> = {
   bestBefore: 'TETT',
   estimated: 'Tahmini',
 };
+
+const ASSUMED_LOCATIONS: Record<StorageLocation, string> = {
+  fridge: 'Buzdolabında',
+  freezer: 'Dondurucuda',
+  pantry: 'Kuru yerde',
+};
+
+/** `Buzdolabında tahminen 2 gün`, `Dondurucuda tahmini 8 Nis` */
+export function formatProposedEstimate(date: LocalDate, location: StorageLocation, today: LocalDate): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount <= 0) return formatEstimate(date, today);
+  const estimate =
+    dayCount <= MAX_COUNTED_DAYS ? `tahminen ${dayCount} gün` : `tahmini ${formatShortDate(date, today)}`;
+  return `${ASSUMED_LOCATIONS[location]} ${estimate}`;
+}
 
 function formatEstimate(date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, date);

@@ -15,15 +15,7 @@ const moved: Record<StorageLocation, string> = {
   pantry: 'Paket dolaba kondu',
 };
 
-const assumedLocations: Record<StorageLocation, string> = {
-  fridge: 'buzdolabında',
-  freezer: 'dondurucuda',
-  pantry: 'kuru dolapta',
-};
-
 export const storageStrings = {
-  estimateAtLocation: (estimate: Expiry, location: StorageLocation, today: LocalDate) =>
-    `${formatExpiry(estimate, today)} (${assumedLocations[location]})`,
   location: 'Paketin yeri',
   openedToggle: 'Açıldı',
   moved,

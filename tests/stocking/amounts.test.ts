@@ -81,3 +81,10 @@ test('one undo removes the packages and restores the checked items', () => {
     { name: 'Pirinç', isChecked: true },
   ]);
 });
+
+test.each(['1 tencere kuru fasulye', '2 tabak mantı', '3 porsiyon makarna', 'bir tepsi patates'])(
+  'the cooked food "%s" is one product without the estimate of the uncooked one',
+  (sentence) => {
+    expect(proposeSentence(sentence)).toMatchObject([{ estimatedExpiry: null }]);
+  },
+);

@@ -45,7 +45,7 @@ describe('Add Package', () => {
     await launchApp(services);
 
     await scanBarcode(services, MILK.barcode);
-    expect(screen.getByRole('switch', { name: /^Tahmini 28 Oca/ })).toBeChecked();
+    expect(screen.getByRole('switch', { name: /^Buzdolabında tahmini 28 Oca/ })).toBeChecked();
     await pressButton('Kilere ekle');
 
     expect(listExpiries().at(-1)).toEqual({ date: '2027-01-28', kind: 'estimated' });
@@ -55,7 +55,7 @@ describe('Add Package', () => {
     await launchApp(services);
     await scanBarcode(services, MILK.barcode);
 
-    await pressControl('switch', /^Tahmin/);
+    await pressControl('switch', /^Buzdolabında tahmin/);
     await pressButton('Kilere ekle');
 
     expect(listExpiries()).toEqual([null]);
@@ -100,8 +100,8 @@ test('a stocked sentence leads to the pantry', async () => {
 });
 
 test.each([
-  ['1 kilo mantı', /^Mantı, .*Tahmini 8 Nis \(dondurucuda\)/],
-  ['1 kilo kuru fasulye', /^Kuru fasulye, .*\(kuru dolapta\)/],
+  ['1 kilo mantı', /^Mantı, .*Dondurucuda tahmini 8 Nis/],
+  ['1 kilo kuru fasulye', /^Kuru fasulye, .*Kuru yerde tahmini 8 Oca 2028/],
 ])('the estimate for "%s" names the storage that it assumes', async (sentence, expectedName) => {
   await typeSentence(sentence);
 
@@ -120,7 +120,7 @@ test('each row of a product that was never stored shows its diet conflict', asyn
 test('a row takes a photographed date', async () => {
   await typeSentence('1 kilo yoğurt');
 
-  await pressButton(/^Yoğurt, 1 kg, Tahmin/);
+  await pressButton(/^Yoğurt, 1 kg, Buzdolabında tahmin/);
   await photographDate('S.T.T. 20.01.2027');
   await pressButton('Tamam');
   await pressButton('1 ürünü kilere ekle');

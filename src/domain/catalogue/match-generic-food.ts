@@ -1,3 +1,4 @@
+import { isFoodCategory } from '../product/category';
 import { getUnitSize } from '../quantity/unit-words';
 import type { GenericFood } from './generic-food';
 import { analyzeName, isNumber, type NameAnalysis, type TermMatch } from './lexicon/analyze-name';
@@ -8,6 +9,7 @@ import {
   isDishAdjective,
   isDistinguishingWord,
   isPreparationWord,
+  isServingWord,
   isVariantWord,
 } from './lexicon/modifier-words';
 import { splitWords } from './lexicon/split-words';
@@ -96,6 +98,8 @@ export function matchGenericFood(productName: string): GenericFood | null {
   if (!head) return null;
 
   const { words } = analysis;
+  if (head.startIndex > 0 && isServingWord(words[0] ?? '') && isFoodCategory(head.term.category)) return null;
+
   const otherWords = [...words.slice(0, head.startIndex).reverse(), ...words.slice(head.endIndex)];
   const food = findMostSpecificFood(head, words.slice(head.startIndex, head.endIndex).join(' '), otherWords);
   if (!food) return null;

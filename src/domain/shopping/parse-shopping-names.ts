@@ -1,5 +1,11 @@
-import { isDescribingWord, isDistinguishingWord, isVariantWord } from '../catalogue/lexicon/modifier-words';
+import {
+  isDescribingWord,
+  isDistinguishingWord,
+  isServingWord,
+  isVariantWord,
+} from '../catalogue/lexicon/modifier-words';
 import { hasAdjectiveSuffix, listPossessiveStems } from '../catalogue/lexicon/suffixes';
+import { isFoodCategory } from '../product/category';
 import type { Phrase } from './parse-shopping-phrases';
 
 export type NamePhrase = Extract<Phrase, { key: string }>;
@@ -29,16 +35,22 @@ export function isDescription(name: NamePhrase[], previousName: NamePhrase[]): b
   );
 }
 
+/** In `tencere mantı` the first noun is a measure and not a product. */
+function measuresFood(phrase: NamePhrase, nextPhrase: NamePhrase | undefined): boolean {
+  const nextCategory = nextPhrase?.term?.category ?? 'other';
+  return isServingWord(phrase.key) && nextCategory !== 'other' && isFoodCategory(nextCategory);
+}
+
 /** Splits consecutive words into names. A Turkish name ends with its head noun, so the next word starts another. */
 export function splitNames(phrases: NamePhrase[]): NamePhrase[][] {
   const names: NamePhrase[][] = [];
   let hasHead = false;
-  for (const phrase of phrases) {
+  for (const [index, phrase] of phrases.entries()) {
     const name = names.at(-1);
     const isCompoundHead = name !== undefined && hasHead && continuesCompound(phrase);
     if (name && (!hasHead || isCompoundHead)) name.push(phrase);
     else names.push([phrase]);
-    if (!isCompoundHead) hasHead = phrase.kind === 'noun';
+    if (!isCompoundHead) hasHead = phrase.kind === 'noun' && !measuresFood(phrase, phrases[index + 1]);
   }
 
   const [previousName, lastName] = names.slice(-2);

@@ -2,7 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import { getStorageProfile } from '../../domain/stock/storage-profile';
 import type { EstimatedProduct } from '../../domain/stocking/estimate-expiry';
-import { storageStrings } from '../../i18n/package-storage';
+import { formatProposedEstimate } from '../../i18n/format-expiry';
 import { packageStrings } from '../../i18n/packages';
 import { RowCard } from '../../ui/card';
 import { SwitchRow } from '../../ui/switch-row';
@@ -27,7 +27,7 @@ export function EstimateField({
   return (
     <RowCard>
       <SwitchRow
-        title={storageStrings.estimateAtLocation(estimate, getStorageProfile(product).storageLocation, today)}
+        title={formatProposedEstimate(estimate.date, getStorageProfile(product).storageLocation, today)}
         subtitle={packageStrings.estimateHint}
         isOn={field.value}
         onChange={field.onChange}

@@ -9,9 +9,8 @@ import {
   isIncluded,
   type StockingProposal,
 } from '../../domain/stocking/stocking-proposal';
-import { formatExpiry } from '../../i18n/format-expiry';
+import { formatExpiry, formatProposedEstimate } from '../../i18n/format-expiry';
 import { joinDetails } from '../../i18n/join-text';
-import { storageStrings } from '../../i18n/package-storage';
 import { stockingStrings } from '../../i18n/stocking';
 import type { Tone } from '../../ui/theme/tones';
 
@@ -21,11 +20,7 @@ function formatProposedExpiry(proposal: StockingProposal, today: LocalDate): str
   const expiry = getProposedExpiry(proposal);
   if (!expiry) return null;
   if (proposal.draft.expiry) return formatExpiry(expiry, today);
-  return storageStrings.estimateAtLocation(
-    expiry,
-    getStorageProfile(proposal.product).storageLocation,
-    today,
-  );
+  return formatProposedEstimate(expiry.date, getStorageProfile(proposal.product).storageLocation, today);
 }
 
 export function listProposalBadges(proposal: StockingProposal, today: LocalDate): ProposalBadge[] {

@@ -35,6 +35,9 @@ export const isDerivedProductHead = createWordMatcher(`
 const isKitchenWord = createWordMatcher(`
   yapımı haşlama kızartma rafadan sahanda tavada fırında fırın ızgara sac kalan artan dünden açık`);
 
+/** A measure of cooked food: `1 tencere kuru fasulye`. */
+export const isServingWord = createWordMatcher('tencere tabak tepsi porsiyon');
+
 const isFactoryParticiple = createWordMatcher(`
   kavrulmuş öğütülmüş çekilmiş seçilmiş elenmiş olgunlaştırılmış dinlendirilmiş
   zenginleştirilmiş azaltılmış`);
