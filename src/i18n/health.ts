@@ -79,6 +79,7 @@ export const healthStrings = {
     emptyTitle: 'Bu aya ait kayıt yok',
     emptyMessage: 'Yemek günlüğüne kayıt ekledikçe rapor oluşur.',
     targetDays: (tolerance: string) => `Hedefe yakın günler (fark en fazla ${tolerance})`,
+    targetDaysNote: 'Yalnızca tüm kayıtlarının kalorisi bilinen günler sayılır.',
     previousValue: (value: string) => `Önceki ay: ${value}`,
     previousShare: (share: string) => `(önceki ay ${share})`,
     dayCount: (dayCount: number) => `${dayCount} gün`,

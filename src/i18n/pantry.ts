@@ -6,15 +6,17 @@ import { locationNames } from './package-storage';
 const INTERVAL_NAMES: Record<number, string> = { 1: 'her gün', 7: 'haftada bir', 14: 'iki haftada bir' };
 const LOCATION_HINT = 'Bir paketin yerini ürün sayfasından değiştirebilirsiniz.';
 
-function formatForecast(forecast: StockForecast, today: LocalDate): string | null {
+/** `badgeDate` is the date that the row already shows, which is not repeated. */
+function formatForecast(forecast: StockForecast, today: LocalDate, badgeDate?: LocalDate): string | null {
   switch (forecast.kind) {
     case 'learning':
       return 'öğreniyor';
     case 'runsOut':
       return `${formatRelativeDate(forecast.date, today)} biter`;
     case 'expiresFirst':
-      return forecast.expiry.date < today
-        ? null
+      if (forecast.expiry.date < today) return null;
+      return forecast.expiry.date === badgeDate
+        ? 'bitmeden tarihi dolar'
         : `bitmeden tarihi dolar (${formatRelativeDate(forecast.expiry.date, today)})`;
     case 'noUsableStock':
       return null;

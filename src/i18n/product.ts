@@ -15,10 +15,10 @@ export const forecastStrings = {
     value: date,
     caption: `Günde ${dailyAmount}`,
   }),
-  expiresFirst: (kind: DateKind, date: string) => ({
+  expiresFirst: (kind: DateKind, date: string, isPast: boolean) => ({
     label: EXPIRY_LABELS[kind],
     value: date,
-    caption: 'Bu hızla bir kısmı artar',
+    caption: isPast ? 'Tarihi geçti' : 'Bu hızla bitmez',
   }),
 };
 

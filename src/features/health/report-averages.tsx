@@ -26,12 +26,15 @@ export function ReportAverages({ report, previousReport }: ReportComparison) {
   return (
     <>
       {targetDays ? (
-        <Box flexDirection="row">
-          <StatCard
-            label={strings.targetDays(formatPercent(TARGET_TOLERANCE))}
-            value={targetDays}
-            caption={previousTargetDays ? strings.previousValue(previousTargetDays) : undefined}
-          />
+        <Box gap="xs">
+          <Box flexDirection="row">
+            <StatCard
+              label={strings.targetDays(formatPercent(TARGET_TOLERANCE))}
+              value={targetDays}
+              caption={previousTargetDays ? strings.previousValue(previousTargetDays) : undefined}
+            />
+          </Box>
+          <Text variant="caption">{strings.targetDaysNote}</Text>
         </Box>
       ) : null}
       <Section title={strings.averages}>

@@ -28,7 +28,7 @@ export const PantryRow = memo(function PantryRow({ item, today, reminderDays, on
   const details = [
     formatQuantity({ amountMilli: remainingMilli, unit: product.unit }),
     packageCount > 1 && pantryStrings.packageCount(packageCount),
-    pantryStrings.forecast(forecast, today),
+    pantryStrings.forecast(forecast, today, expiry?.date),
   ];
 
   return (

@@ -10,16 +10,14 @@ import { FloatingButton } from '../../ui/floating-button';
 import { GroupedList } from '../../ui/grouped-list';
 import { Box } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
-import { BackupPrompt } from '../backup';
 import { useQuickConsume } from '../consume';
 import { useActiveHome, useStorageQuery, useToday } from '../data-access';
-import { StockCheckOffer } from '../stock-check';
 import { FinishedList } from './finished-list';
 import { groupPantryItems } from './group-pantry-items';
-import { LeftoversNotice } from './leftovers-notice';
 import { PantryEmptyState } from './pantry-empty-state';
 import { isLocationFilter, PANTRY_FILTERS, type PantryFilter, usePantryFilter } from './pantry-filter';
 import { PantryHeader } from './pantry-header';
+import { PantryNotice } from './pantry-notice';
 import { PantryRow } from './pantry-row';
 import { PendingLookupsNotice } from './pending-lookups-notice';
 
@@ -66,18 +64,8 @@ export function PantryScreen() {
           renderItem={(item) => (
             <PantryRow item={item} today={today} reminderDays={reminderDays} onConsume={consumeUsualAmount} />
           )}
-          header={
-            <>
-              <PendingLookupsNotice />
-              <BackupPrompt />
-              {filter === 'all' && searchText === null && (
-                <>
-                  <StockCheckOffer />
-                  <LeftoversNotice />
-                </>
-              )}
-            </>
-          }
+          header={searchText === null ? <PantryNotice filter={filter} /> : undefined}
+          footer={<PendingLookupsNotice />}
           emptyState={<PantryEmptyState filter={filter} searchText={searchText ?? ''} />}
         />
       )}

@@ -14,8 +14,10 @@ function describeForecast({ forecast, dailyRateMilli, product }: ProductStock, t
     case 'learning':
     case 'noUsableStock':
       return forecastStrings[forecast.kind];
-    case 'expiresFirst':
-      return forecastStrings.expiresFirst(forecast.expiry.kind, formatLongDate(forecast.expiry.date, today));
+    case 'expiresFirst': {
+      const { kind, date } = forecast.expiry;
+      return forecastStrings.expiresFirst(kind, formatLongDate(date, today), date < today);
+    }
     case 'runsOut': {
       const roundedRateMilli = Number(dailyRateMilli?.toPrecision(2));
       return forecastStrings.runsOut(

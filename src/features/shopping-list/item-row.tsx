@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { PurchasePrice } from '../../domain/prices/purchase-price';
 import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
@@ -104,8 +104,8 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
         flexDirection="row"
         alignItems="center"
         justifyContent="flex-end"
-        paddingLeft="xs"
-        paddingRight="s"
+        gap="s"
+        paddingRight="m"
       >
         {lastPrice && (
           <Box alignItems="flex-end" gap="xxs">
@@ -115,7 +115,7 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
             <Text variant="caption">{formatPriceDate(lastPrice.date, today)}</Text>
           </Box>
         )}
-        <Icon icon={ChevronRight} color="muted" size={18} />
+        <Icon icon={Pencil} color="muted" size={16} />
       </Touchable>
     </Box>
   );
