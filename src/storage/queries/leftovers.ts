@@ -18,7 +18,7 @@ const listStockLeftovers = memoizeBySummary(
 );
 
 /** Returns the packages that will reach their date before they are used, earliest first. */
-export function listLeftovers(
+function listLeftovers(
   connection: Connection,
   { homeId, today }: { homeId: string; today: LocalDate },
 ): ProductLeftover[] {
