@@ -14,7 +14,10 @@ async function sendContribution(
 ): Promise<AttemptOutcome> {
   // A contribution reads the product before it writes.
   if (!reserveProductRead(services)) return 'postponed';
-  const result = await services.productDatabase.contributeProduct(contribution);
+  const result = await services.productDatabase.contributeProduct(contribution).catch((error: unknown) => {
+    console.error('contributeProduct failed', error);
+    return { status: 'unavailable' } as const;
+  });
   if (result.status === 'rejected') return result.reason;
   return result.status === 'unavailable' && !services.networkMonitor.isOnline() ? 'postponed' : result.status;
 }

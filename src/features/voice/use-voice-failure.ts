@@ -1,8 +1,8 @@
-import { Linking } from 'react-native';
 import { voiceStrings } from '../../i18n/voice';
 import { useServices } from '../../services/services-context';
 import type { SpeechFailure } from '../../services/speech-recognizer';
 import { useDialogs } from '../../ui/dialog/dialog-context';
+import { openSystemSettings } from '../../ui/open-system-settings';
 import { showToast } from '../../ui/toast/show-toast';
 
 export type VoiceFailure = SpeechFailure | 'modelMissing';
@@ -21,7 +21,7 @@ export function useVoiceFailure(): (failure: VoiceFailure) => Promise<void> {
   return async (failure) => {
     switch (failure) {
       case 'permissionDenied':
-        if (await askConfirmation(voiceStrings.permissionDenied)) await Linking.openSettings();
+        if (await askConfirmation(voiceStrings.permissionDenied)) openSystemSettings();
         return;
       case 'modelMissing':
         if (await askConfirmation(voiceStrings.downloadModel)) await downloadModel();

@@ -1,0 +1,3 @@
+export const systemSettingsStrings = {
+  openFailed: 'Telefon ayarları açılamadı. İzni, Ayarlar uygulamasından verebilirsiniz.',
+};
