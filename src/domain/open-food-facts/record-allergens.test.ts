@@ -1,3 +1,4 @@
+import { ALLERGENS } from '../product/allergen';
 import { parseProductFields } from './product-fields';
 import { parseAllergens } from './record-allergens';
 
@@ -45,4 +46,14 @@ test.each([
   ],
 ])('%s', (_title, product, allergens, traces) => {
   expect(parseAllergens(parseProductFields(product))).toEqual({ allergens, traces });
+});
+
+test.each([
+  ['ingredient text', { ingredients_text: `süt, ${'tuz, '.repeat(5000)}` }],
+  ['tag text', { allergens_tags: ['tuz, '.repeat(5000), 'en:milk'] }],
+])('%s that is too long to read may contain every allergen', (_title, product) => {
+  expect(parseAllergens(parseProductFields(product))).toEqual({
+    allergens: ['milk'],
+    traces: ALLERGENS.filter((allergen) => allergen !== 'milk'),
+  });
 });

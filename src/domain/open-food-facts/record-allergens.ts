@@ -13,23 +13,28 @@ const CHUNK_OVERLAP_LENGTH = 200;
 /** Faulty imports repeat the prefix and join several tags: `en:en-milk-en-nuts`. */
 const LANGUAGE_PREFIX_PATTERN = /(?<=^|[\s:-])(?:[a-z]{2}:|en-)/gi;
 
-/** `analyzeIngredients` stops at the length limit, and trace statements come last, so long text is read in chunks. */
+/** Stands for text that is too long to read without stalling the app, and so could name any allergen. */
+const UNREAD_TEXT: AllergenLists = { allergens: [], traces: [...ALLERGENS] };
+
+/** `analyzeIngredients` stops at the length limit, and trace statements come last, so the end is a second chunk. */
 function analyzeText(text: string): AllergenLists[] {
-  const analyses: AllergenLists[] = [analyzeIngredients(text.slice(0, MAX_INGREDIENTS_LENGTH))];
-  let endIndex = MAX_INGREDIENTS_LENGTH;
-  while (endIndex < text.length) {
-    const startIndex = endIndex - CHUNK_OVERLAP_LENGTH;
-    endIndex = startIndex + MAX_INGREDIENTS_LENGTH;
-    analyses.push(analyzeIngredients(text.slice(startIndex, endIndex)));
-  }
+  const analyses: AllergenLists[] = [analyzeIngredients(text)];
+  if (text.length > MAX_INGREDIENTS_LENGTH)
+    analyses.push(analyzeIngredients(text.slice(-MAX_INGREDIENTS_LENGTH)));
+  if (text.length > 2 * MAX_INGREDIENTS_LENGTH - CHUNK_OVERLAP_LENGTH) analyses.push(UNREAD_TEXT);
   return analyses;
 }
 
 /** The service's taxonomy has no Turkish, so a tag that is not canonical (`tr:Süt`) is read as ingredient text. */
-function analyzeTag(tag: string): AllergenLists[] {
-  const allergen = ALLERGENS.find((candidate) => ALLERGEN_TAGS[candidate] === tag);
-  if (allergen) return [{ allergens: [allergen], traces: [] }];
-  return analyzeText(tag.replace(LANGUAGE_PREFIX_PATTERN, ', ').replaceAll('-', ' '));
+function analyzeTags(tags: string[]): AllergenLists[] {
+  let textLength = 0;
+  return tags.flatMap((tag) => {
+    const allergen = ALLERGENS.find((candidate) => ALLERGEN_TAGS[candidate] === tag);
+    if (allergen) return { allergens: [allergen], traces: [] };
+    textLength += tag.length;
+    if (textLength > MAX_INGREDIENTS_LENGTH) return UNREAD_TEXT;
+    return analyzeText(tag.replace(LANGUAGE_PREFIX_PATTERN, ', ').replaceAll('-', ' '));
+  });
 }
 
 function convertToTraces({ allergens, traces }: AllergenLists): AllergenLists {
@@ -40,8 +45,8 @@ function convertToTraces({ allergens, traces }: AllergenLists): AllergenLists {
 export function parseAllergens(fields: ProductFields): AllergenLists {
   const ingredientTexts = new Set([fields.ingredients_text_tr, fields.ingredients_text].filter(Boolean));
   const analyses = [
-    ...fields.allergens_tags.flatMap(analyzeTag),
-    ...fields.traces_tags.flatMap(analyzeTag).map(convertToTraces),
+    ...analyzeTags(fields.allergens_tags),
+    ...analyzeTags(fields.traces_tags).map(convertToTraces),
     ...[...ingredientTexts].map(cleanRecordText).flatMap(analyzeText),
   ];
   const contained = new Set(analyses.flatMap(({ allergens }) => allergens));
