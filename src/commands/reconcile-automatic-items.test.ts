@@ -14,6 +14,7 @@ import { checkShoppingItem } from './check-shopping-item';
 import { correctProduct } from './correct-product';
 import { deletePackage } from './delete-package';
 import { editPackage } from './edit-package';
+import { completeLookup } from './lookup-queue';
 import { reconcileAllHomes } from './reconcile-automatic-items';
 import { removeShoppingItems } from './remove-shopping-items';
 
@@ -310,4 +311,14 @@ test('two phones give the same items the same ids', async () => {
   });
   expect(ids).toHaveLength(2);
   expect(otherIds).toEqual(ids);
+});
+
+test('a late lookup removes the automatic item of a product that a manual item asks for', async () => {
+  const record = buildProductRecord();
+  consumeStock(home, stockProduct(home, { product: { kind: 'barcode', barcode: record.barcode } }).productId);
+  const { itemId } = addTypedItems(home, 'süt');
+
+  home.run(completeLookup, { barcode: record.barcode, record });
+
+  expect(listItems(home)).toMatchObject([{ id: itemId }]);
 });

@@ -3,6 +3,7 @@ import { createItemMatcher } from '../domain/shopping/create-item-matcher';
 import { listStockChanges, type StockChange } from '../storage/projection/list-stock-changes';
 import { getProduct } from '../storage/queries/products';
 import { listShoppingItemRows } from '../storage/queries/shopping-items';
+import { products } from '../storage/schema/products';
 import { settings } from '../storage/schema/settings';
 import { type ShoppingItemRow, shoppingItems } from '../storage/schema/shopping-items';
 import { packages } from '../storage/schema/stock';
@@ -15,6 +16,14 @@ import { reconcileAllHomes, reconcileAutomaticItems } from './reconcile-automati
 /** A package that undo restores is not a purchase: it has field timestamps. */
 function isPackageInsert({ table, row }: RowChange): boolean {
   return table === packages && Object.keys(row.fieldTimestamps).length === 0;
+}
+
+/** A manual item stands in for the automatic item of a product through the product's generic food. */
+function affectsAllHomes({ table, previousValues }: RowChange): boolean {
+  return (
+    (table === settings && 'reminderDays' in previousValues) ||
+    (table === products && 'genericFoodId' in previousValues)
+  );
 }
 
 function removePurchasedItems(context: CommandContext, homeId: string, purchases: StockChange[]): void {
@@ -45,7 +54,5 @@ export function updateShoppingLists(context: CommandContext, changes: RowChange[
   }
   for (const stockChange of listStockChanges(changes)) reconcileAutomaticItems(context, stockChange);
   for (const homeId of editedHomeIds) reconcileAutomaticItems(context, { homeId });
-  if (changes.some(({ table, previousValues }) => table === settings && 'reminderDays' in previousValues)) {
-    reconcileAllHomes(context);
-  }
+  if (changes.some(affectsAllHomes)) reconcileAllHomes(context);
 }
