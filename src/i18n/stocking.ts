@@ -13,7 +13,6 @@ export const stockingStrings = {
   sizeNeeded: (name: string) => `${name}: miktar kilerdeki birime çevrilemedi. Düzeltince hepsi eklenebilir.`,
   alreadyStocked: (matchedCount: number, packageCount: number) =>
     matchedCount === packageCount ? 'Zaten kilerde, yinelenmez' : `${matchedCount} paketi zaten kilerde`,
-  showMore: (rowCount: number) => `Devamını göster (${rowCount} ürün)`,
 
   giveName: 'Ad ver',
   lookupStatuses: {

@@ -6,7 +6,7 @@ import { parseMoney } from '../../domain/money/parse-money';
 import { sumPricesKurus } from '../../domain/receipt/receipt';
 import { expenseFormStrings } from '../../i18n/expenses';
 import { Banner } from '../../ui/banner';
-import { RowCard } from '../../ui/card';
+import { PagedRowCard } from '../../ui/paged-row-card';
 import { Box, Text } from '../../ui/primitives';
 import { Section } from '../../ui/section';
 import type { ExpenseInput } from './expense-schema';
@@ -45,15 +45,16 @@ export function ItemsSection() {
             message={expenseFormStrings.notSplit(sumPricesKurus(items))}
           />
         )}
-        <RowCard>
-          {items.map((item, index) => (
+        <PagedRowCard
+          items={items}
+          renderItem={(item, index) => (
             <ItemRow
               key={index}
               item={item}
               onChangeCategory={isSplit ? () => void changeCategory(item) : undefined}
             />
-          ))}
-        </RowCard>
+          )}
+        />
       </Box>
     </Section>
   );

@@ -13,7 +13,9 @@ export function useTripMatcher(product: Product): (purchase: Purchase) => TripMa
   const connection = useConnection();
   const homeId = useActiveHome().id;
   const today = useToday();
-  const [tripPackages] = useState(() => listTripPackages(connection, { homeId, today, purchasedOn: today }));
+  const [tripPackages] = useState(() =>
+    listTripPackages(connection, { homeId, today, purchasedOn: today }, 'manual'),
+  );
 
   return ({ purchasedOn, ...purchase }) => {
     const candidates = tripPackages.filter(

@@ -3,7 +3,7 @@ import { productStrings } from '../../i18n/product';
 import type { Package } from '../../storage/queries/packages';
 import type { ProductStock } from '../../storage/queries/product-stock';
 import type { Action } from '../../ui/button';
-import { RowCard } from '../../ui/card';
+import { PagedRowCard } from '../../ui/paged-row-card';
 import { Section } from '../../ui/section';
 import { PackageRow } from './package-row';
 import { useStorageActions } from './use-storage-actions';
@@ -23,20 +23,20 @@ export function PackagesSection({
   const storageActions = useStorageActions();
   return (
     <Section title={productStrings.packages} action={action}>
-      <RowCard>
-        {[...groupBy(packages, getGroupKey).values()].map(
-          (group) =>
-            group[0] && (
-              <PackageRow
-                key={group[0].id}
-                stock={group[0]}
-                packageCount={group.length}
-                product={product}
-                storageActions={storageActions}
-              />
-            ),
-        )}
-      </RowCard>
+      <PagedRowCard
+        items={[...groupBy(packages, getGroupKey).values()]}
+        renderItem={(group) =>
+          group[0] && (
+            <PackageRow
+              key={group[0].id}
+              stock={group[0]}
+              packageCount={group.length}
+              product={product}
+              storageActions={storageActions}
+            />
+          )
+        }
+      />
     </Section>
   );
 }

@@ -1,8 +1,9 @@
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { DateRange } from '../../domain/calendar/local-month';
 import type { FoodLogEntry, Intake } from '../../domain/health/food-log-entry';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { foodLogEntries } from '../schema/food-log';
 import { findRow } from '../write-rows';
 import { defineQuery } from './storage-query';
@@ -14,14 +15,17 @@ export function findFoodLogEntry(connection: Connection, entryId: string): FoodL
   return row && !row.isDeleted ? row : null;
 }
 
-/** In the order in which they were logged. */
-export function listDayEntries(connection: Connection, date: LocalDate): FoodLogEntry[] {
-  return connection
+const selectDayEntries = defineStatement((connection) =>
+  connection
     .select()
     .from(foodLogEntries)
-    .where(and(isNotDeleted, eq(foodLogEntries.date, date)))
-    .orderBy(foodLogEntries.id)
-    .all();
+    .where(and(isNotDeleted, eq(foodLogEntries.date, sql.placeholder('date'))))
+    .orderBy(foodLogEntries.id),
+);
+
+/** In the order in which they were logged. */
+export function listDayEntries(connection: Connection, date: LocalDate): FoodLogEntry[] {
+  return selectDayEntries(connection).all({ date });
 }
 
 /** Newest first. The order is that of the index, so only `entryCount` rows are read. */

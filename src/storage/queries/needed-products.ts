@@ -1,8 +1,9 @@
-import { and, eq, gt, gte, isNotNull, isNull, lte, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { addDays, type LocalDate } from '../../domain/calendar/local-date';
 import type { AutomaticReason } from '../../domain/shopping/shopping-item';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { shoppingItems } from '../schema/shopping-items';
 import { packages } from '../schema/stock';
 import { packageBalances, stockSummaries } from '../schema/stock-projection';
@@ -16,14 +17,13 @@ function matchSummary(table: Record<keyof StockKey, SQLiteColumn>) {
   return and(eq(table.homeId, stockSummaries.homeId), eq(table.productId, stockSummaries.productId));
 }
 
-function selectFreshPackages(connection: Connection, today: LocalDate) {
-  const { reminderDays } = getSettings(connection);
+function selectFreshPackages(connection: Connection) {
   const { effectiveExpiry } = packageBalances;
   const expiryDate = sql`json_extract(${effectiveExpiry}, '$.date')`;
   // Minced meat is within `reminderDays` of its estimate when it is bought. It counts as fresh until its last day.
   const hasShortEstimate = and(
     eq(sql`json_extract(${effectiveExpiry}, '$.kind')`, 'estimated'),
-    lte(expiryDate, sql`date(${packages.purchasedOn}, ${`+${reminderDays} days`})`),
+    lte(expiryDate, sql`date(${packages.purchasedOn}, ${sql.placeholder('reminderModifier')})`),
   );
   return connection
     .select({ id: packageBalances.packageId })
@@ -35,8 +35,8 @@ function selectFreshPackages(connection: Connection, today: LocalDate) {
         isNull(packageBalances.endedOn),
         or(
           isNull(effectiveExpiry),
-          gt(expiryDate, addDays(today, reminderDays)),
-          and(hasShortEstimate, gt(expiryDate, today)),
+          gt(expiryDate, sql.placeholder('lastExpiringDate')),
+          and(hasShortEstimate, gt(expiryDate, sql.placeholder('today'))),
         ),
       ),
     );
@@ -61,6 +61,28 @@ function selectActiveDismissals(connection: Connection) {
     );
 }
 
+function defineNeededStockSelect(productCondition?: SQL) {
+  return defineStatement((connection) =>
+    connection
+      .select({ id: stockSummaries.productId, status: stockSummaries.status })
+      .from(stockSummaries)
+      .where(
+        and(
+          eq(stockSummaries.homeId, sql.placeholder('homeId')),
+          productCondition,
+          notExists(selectFreshPackages(connection)),
+          notExists(selectActiveDismissals(connection)),
+        ),
+      )
+      .orderBy(stockSummaries.productId),
+  );
+}
+
+const selectNeededHomeStocks = defineNeededStockSelect();
+const selectNeededProductStock = defineNeededStockSelect(
+  eq(stockSummaries.productId, sql.placeholder('productId')),
+);
+
 /**
  * Returns the products that have no fresh package, except those dismissed since they were last stocked.
  * Without `productId` the scope is the whole home.
@@ -69,19 +91,15 @@ export function listNeededProducts(
   connection: Connection,
   { homeId, productId, today }: { homeId: string; productId?: string; today: LocalDate },
 ): NeededProduct[] {
-  const stocks = connection
-    .select({ id: stockSummaries.productId, status: stockSummaries.status })
-    .from(stockSummaries)
-    .where(
-      and(
-        eq(stockSummaries.homeId, homeId),
-        productId ? eq(stockSummaries.productId, productId) : undefined,
-        notExists(selectFreshPackages(connection, today)),
-        notExists(selectActiveDismissals(connection)),
-      ),
-    )
-    .orderBy(stockSummaries.productId)
-    .all();
+  const { reminderDays } = getSettings(connection);
+  const selectStocks = productId ? selectNeededProductStock : selectNeededHomeStocks;
+  const stocks = selectStocks(connection).all({
+    homeId,
+    productId,
+    today,
+    lastExpiringDate: addDays(today, reminderDays),
+    reminderModifier: `+${reminderDays} days`,
+  });
 
   const summaries = getProductSummaries(
     connection,

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import { groupBy } from '../../domain/collections/group-by';
 import { type Expiry, getMostUrgentExpiry } from '../../domain/stock/expiry';
@@ -39,6 +39,10 @@ export function listShoppingItemRows(connection: Connection, homeId: string): Sh
 function listRelatedStocks(connection: Connection, homeId: string, rows: ShoppingItemRow[]) {
   const productIds = rows.map((row) => row.productId);
   const genericFoodIds = rows.flatMap((row) => row.genericFoodId ?? []);
+  const relatedProductIds = connection
+    .select({ id: products.id })
+    .from(products)
+    .where(or(matchAnyValue(products.id, productIds), matchAnyValue(products.genericFoodId, genericFoodIds)));
   return connection
     .select({
       productId: products.id,
@@ -51,7 +55,7 @@ function listRelatedStocks(connection: Connection, homeId: string, rows: Shoppin
       and(
         eq(stockSummaries.homeId, homeId),
         eq(stockSummaries.status, 'inStock'),
-        or(matchAnyValue(products.id, productIds), matchAnyValue(products.genericFoodId, genericFoodIds)),
+        inArray(stockSummaries.productId, relatedProductIds),
       ),
     )
     .all()

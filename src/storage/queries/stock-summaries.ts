@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { aggregateRows } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
@@ -32,7 +32,7 @@ const selectChecksums = defineStatement((connection) =>
 
 const selectSummaries = defineStatement((connection) =>
   connection
-    .select({ rows: aggregateRows(getTableColumns(stockSummaries)) })
+    .select()
     .from(stockSummaries)
     .where(and(isInHome, matchAnyValue(stockSummaries.productId, sql.placeholder('productIds')))),
 );
@@ -51,7 +51,7 @@ export function listStockSummaries(connection: Connection, homeId: string): Stoc
     })
     .map(({ id }) => id);
   if (productIds.length > 0) {
-    for (const summary of selectSummaries(connection).get({ homeId, productIds })?.rows ?? []) {
+    for (const summary of selectSummaries(connection).all({ homeId, productIds })) {
       cache.set(summary.productId, summary);
     }
   }

@@ -35,7 +35,7 @@ export function listProposals(
     listDatedPurchases(connection, { homeId: trip.homeId, productIds }),
     (purchase) => purchase.productId,
   );
-  const tripMatches = matchTripPackages(reports, listTripPackages(connection, trip), source);
+  const tripMatches = matchTripPackages(reports, listTripPackages(connection, trip, source), source);
 
   return reports.map(({ draft, product, size }, index) => {
     const purchasedOn = draft.scan?.scannedOn ?? trip.purchasedOn;

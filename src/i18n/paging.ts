@@ -1,0 +1,3 @@
+export const pagingStrings = {
+  showMore: (rowCount: number) => `Devamını göster (${rowCount} ürün)`,
+};
