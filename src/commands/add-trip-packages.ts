@@ -86,7 +86,11 @@ export function addTripPackages(
 
   const packageCount = input.packageCount - countMatchedPackages(tripMatches);
   if (packageCount > 0) {
-    const { packageIds } = addPackages(context, { ...input, packageCount });
+    const { packageIds } = addPackages(context, {
+      ...input,
+      product: { kind: 'stored', productId },
+      packageCount,
+    });
     if (source !== 'manual') for (const packageId of packageIds) saveSources(packageId, [source]);
   }
   for (const match of tripMatches) {

@@ -2,10 +2,12 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { activeHomeQuery } from '../../storage/queries/homes';
 import { useAppTheme } from '../../ui/primitives';
 import { useStorageQuery } from '../data-access';
+import { usePremiumRefresh } from '../premium';
 import { renderScreenLayout } from './render-screen-layout';
 
 /** Shows onboarding until the first home exists, and the app afterwards. */
 export function RootNavigator() {
+  usePremiumRefresh();
   const hasHome = useStorageQuery(activeHomeQuery) !== null;
   const { background, card } = useAppTheme().colors;
   return (

@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useServices } from '../../services/services-context';
 import { createPremiumManager } from './create-premium-manager';
@@ -6,7 +5,7 @@ import { PremiumContext } from './premium-context';
 
 const LOAD_TIMEOUT_MS = 2000;
 
-/** Renders `children` once the stored state is read, and keeps that state current. It never waits for the store. */
+/** Renders `children` once the stored state is read. It never waits for the store. */
 export function PremiumProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const [manager] = useState(() => createPremiumManager(services));
@@ -21,19 +20,6 @@ export function PremiumProvider({ children }: PropsWithChildren) {
     void manager.loadState().then(finishLoading);
     return () => clearTimeout(timer);
   }, [manager]);
-
-  useEffect(() => {
-    if (isLoading) return;
-    manager.refreshState();
-    const timer = setInterval(manager.recordTime, millisecondsInMinute);
-    const unsubscribeFunctions = [services.clock, services.entitlements, services.networkMonitor].map(
-      (service) => service.subscribe(manager.refreshState),
-    );
-    return () => {
-      clearInterval(timer);
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-    };
-  }, [isLoading, manager, services]);
 
   return isLoading ? null : <PremiumContext value={manager}>{children}</PremiumContext>;
 }
