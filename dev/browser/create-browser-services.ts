@@ -1,3 +1,4 @@
+import './accessibility-polyfills';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { createDevProductDatabase } from '../create-dev-product-database';

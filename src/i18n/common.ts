@@ -3,6 +3,7 @@ export const commonStrings = {
   cancel: 'Vazgeç',
   close: 'Kapat',
   delete: 'Sil',
+  dismissToast: 'Mesajı gizle',
   edit: 'Düzenle',
   ok: 'Tamam',
   retry: 'Yeniden dene',

@@ -15,9 +15,12 @@ const VARIANT_COLORS = {
 /** A labelled callback that a component shows as a button. */
 export type Action = { label: string; onPress: () => void };
 
-type ButtonProps = Action & {
+export type TextAction = Action & {
   /** Replaces `label` for screen readers when the visible text needs its context. */
   screenReaderLabel?: string;
+};
+
+type ButtonProps = TextAction & {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
   isDisabled?: boolean;

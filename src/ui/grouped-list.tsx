@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import type { Action } from './button';
+import type { TextAction } from './button';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { Box, useAppTheme } from './primitives';
 import { SectionHeader } from './section-header';
 
 /** `title` is unique within a list. */
-export type ListGroup<Item> = { title: string; action?: Action; items: Item[] };
+export type ListGroup<Item> = { title: string; action?: TextAction; items: Item[] };
 
 type ListEntry<Item> =
-  | { type: 'header'; key: string; title: string; action?: Action }
+  | { type: 'header'; key: string; title: string; action?: TextAction }
   | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
 type GroupedListProps<Item> = {

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { joinSpokenParts } from '../i18n/join-text';
 import { Box, Text } from './primitives';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 type ListRowProps = PropsWithChildren<
   Pick<TouchableProps, 'role' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'>
@@ -22,7 +23,7 @@ const ROW_LAYOUT = {
   flexDirection: 'row',
   alignItems: 'center',
   gap: 'm',
-  paddingHorizontal: 'l',
+  paddingLeft: 'l',
   paddingVertical: 'm',
 } as const;
 
@@ -39,15 +40,30 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const label = screenReaderLabel ?? joinSpokenParts([title, subtitle]);
-  const content = (
+  const isLargeText = useIsLargeText();
+  const layout = { ...ROW_LAYOUT, paddingRight: isLargeText && accessory ? 'none' : 'l' } as const;
+  const text = (
+    <>
+      <Text variant="strong" numberOfLines={isLargeText ? undefined : 3}>
+        {title}
+      </Text>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {children}
+    </>
+  );
+  const content = isLargeText ? (
+    <Box flex={1} gap="xxs">
+      {text}
+      <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="s">
+        {leading}
+        {trailing}
+      </Box>
+    </Box>
+  ) : (
     <>
       {leading}
       <Box flex={1} gap="xxs">
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {children}
+        {text}
       </Box>
       {trailing}
     </>
@@ -56,11 +72,11 @@ export function ListRow({
   return (
     <Box flexDirection="row" alignItems="center">
       {onPress ? (
-        <Touchable label={label} onPress={onPress} {...ROW_LAYOUT} {...accessibilityProps}>
+        <Touchable label={label} onPress={onPress} {...layout} {...accessibilityProps}>
           {content}
         </Touchable>
       ) : (
-        <Box accessible role="group" aria-label={label} {...ROW_LAYOUT}>
+        <Box accessible role="group" aria-label={label} {...layout}>
           {content}
         </Box>
       )}

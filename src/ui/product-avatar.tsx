@@ -1,6 +1,7 @@
 import type { Product } from '../domain/product/product';
 import { CATEGORY_ICONS } from './category-icons';
 import { IconTile } from './icon-tile';
+import { Box } from './primitives';
 import { ScoreRing } from './score-ring';
 
 type ProductAvatarProps = {
@@ -8,11 +9,20 @@ type ProductAvatarProps = {
   isLarge?: boolean;
 };
 
-/** The product's score ring, or its category's icon when it has no grade. */
+/**
+ * The product's score ring, or its category's icon when it has no grade. Screen readers skip it, because
+ * TalkBack would stop at it inside a row: put the grade in the row's label.
+ */
 export function ProductAvatar({ product, isLarge }: ProductAvatarProps) {
   if (product.nutriScore)
     return (
-      <ScoreRing grade={product.nutriScore} isCalculated={product.isNutriScoreCalculated} isLarge={isLarge} />
+      <Box aria-hidden>
+        <ScoreRing
+          grade={product.nutriScore}
+          isCalculated={product.isNutriScoreCalculated}
+          isLarge={isLarge}
+        />
+      </Box>
     );
   return <IconTile icon={CATEGORY_ICONS[product.category]} isLarge={isLarge} />;
 }

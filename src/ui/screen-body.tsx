@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, useAppTheme } from './primitives';
+import { useToastOffset } from './toast/toast-offset';
 
 /** The height kept free under the focused field, for its error message or its chips. */
 const FIELD_CLEARANCE = 72;
@@ -11,6 +12,7 @@ export function ScreenBody({ footer, children }: PropsWithChildren<{ footer?: Re
   const { spacing } = useAppTheme();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset(footer ? footerHeight : 0);
 
   return (
     <>

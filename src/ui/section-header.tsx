@@ -1,13 +1,15 @@
-import { type Action, Button } from './button';
+import { type TextAction, Button } from './button';
 import { Box, Text } from './primitives';
 
-export function SectionHeader({ title, action }: { title: string; action?: Action }) {
+export function SectionHeader({ title, action }: { title: string; action?: TextAction }) {
   return (
     <Box
       flexDirection="row"
+      flexWrap="wrap"
+      alignContent="center"
       alignItems="center"
       justifyContent="space-between"
-      gap="s"
+      columnGap="s"
       paddingLeft="xs"
       minHeight={40}
     >

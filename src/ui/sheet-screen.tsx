@@ -6,8 +6,10 @@ import { IconButton } from './icon-button';
 import { Box, Text } from './primitives';
 import { Screen } from './screen';
 import { ScreenBody } from './screen-body';
+import { useTitleAnnouncement } from './use-announcement';
 
 export function SheetHeader({ title }: { title: string }) {
+  useTitleAnnouncement(title);
   return (
     <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="l" paddingVertical="m">
       <Text variant="heading" role="heading" flex={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>

@@ -4,9 +4,11 @@ import { commonStrings } from '../i18n/common';
 import { closeScreen } from './close-screen';
 import { IconButton } from './icon-button';
 import { Box, Text } from './primitives';
+import { useTitleAnnouncement } from './use-announcement';
 
 /** The header of a pushed screen. `children` are its icon buttons. */
 export function StackHeader({ title, children }: PropsWithChildren<{ title?: string }>) {
+  useTitleAnnouncement(title);
   return (
     <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="l" paddingVertical="s">
       <IconButton icon={ChevronLeft} label={commonStrings.back} onPress={closeScreen} />

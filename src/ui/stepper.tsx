@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { commonStrings } from '../i18n/common';
+import { announceMessage } from './announce-message';
 import { IconButton } from './icon-button';
 import { Box, Text } from './primitives';
 
@@ -33,7 +33,7 @@ export function Stepper({ label, value, minimum, maximum, onChange }: StepperPro
 
   function changeValue(nextValue: number) {
     onChange(nextValue);
-    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+    announceMessage(`${label}: ${nextValue}`);
   }
 
   return (

@@ -1,14 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
 import { Box, Text, useAppTheme } from './primitives';
 import { Touchable } from './touchable';
 
+/** The longest title fits beside its buttons at this width, so a title scales no more than the window does. */
+const MIN_WINDOW_WIDTH = 320;
+
 function Overline({ text, action }: { text: string; action?: Action }) {
   const { sizes, spacing, textVariants } = useAppTheme();
   const label = (
-    <Text variant="label" numberOfLines={2} flexShrink={1}>
+    <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4} flexShrink={1}>
       {text}
     </Text>
   );
@@ -35,6 +39,7 @@ export function TabHeader({
   title,
   children,
 }: PropsWithChildren<{ overline?: string; overlineAction?: Action; title: string }>) {
+  const maxTitleScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
   return (
     <Box
       flexDirection="row"
@@ -46,7 +51,7 @@ export function TabHeader({
     >
       <Box flex={1}>
         {overline ? <Overline text={overline} action={overlineAction} /> : null}
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={maxTitleScale}>
           {title}
         </Text>
       </Box>

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { FieldError } from './field-error';
 import { Box, Text, useAppTheme } from './primitives';
-import { useAnnouncement } from './use-announcement';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   ref?: Ref<TextInput>;
@@ -26,7 +26,6 @@ export function TextField({
   const { colors, sizes, spacing, textVariants, options } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? 'primary' : 'outline';
-  useAnnouncement(error);
 
   return (
     <Box gap="xs">
@@ -68,11 +67,7 @@ export function TextField({
         />
         {trailing}
       </Box>
-      {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </Box>
   );

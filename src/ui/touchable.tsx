@@ -1,8 +1,10 @@
 import { type BoxProps, createBox } from '@shopify/restyle';
-import { type PropsWithChildren, useState } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { type PropsWithChildren, useRef, useState } from 'react';
+import { Platform, Pressable, type PressableProps, type View } from 'react-native';
+import { setLastPressedControl } from './accessibility-focus';
 import { useAppTheme } from './primitives';
 import type { Theme } from './theme/create-app-theme';
+import { getVoiceOverProps } from './voiceover-props';
 
 type PressableBoxProps = PropsWithChildren<Omit<PressableProps, 'children' | 'style'>>;
 
@@ -19,21 +21,27 @@ export type TouchableProps = BoxProps<Theme> &
 export function Touchable({ label, onPress, onPressOut, disabled, ...props }: TouchableProps) {
   const { sizes } = useAppTheme();
   const [isPressed, setIsPressed] = useState(false);
+  const view = useRef<View>(null);
   return (
     <PressableBox
+      ref={view}
       role="button"
       aria-label={label}
       disabled={disabled}
       minHeight={sizes.touchTarget}
       minWidth={sizes.touchTarget}
       opacity={isPressed || disabled ? 0.5 : 1}
-      onPress={() => onPress()}
+      onPress={() => {
+        setLastPressedControl(view);
+        onPress();
+      }}
       onPressIn={() => setIsPressed(true)}
       onPressOut={(event) => {
         setIsPressed(false);
         onPressOut?.(event);
       }}
       {...props}
+      {...(Platform.OS === 'ios' && getVoiceOverProps(props))}
     />
   );
 }

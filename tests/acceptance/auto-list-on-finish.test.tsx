@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { isControlChecked } from '../support/controls';
 import { consumeStock, listRemainingAmounts, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp } from '../support/test-app';
 import { pressButton, pressControl } from '../support/user-actions';
@@ -15,5 +15,5 @@ test('consuming all of the last 200 ml finishes the package and lists an automat
   await pressControl('tab', 'Liste');
 
   expect(listRemainingAmounts(home, productId)).toEqual([]);
-  expect(screen.getByRole('checkbox', { name: 'Süt, Bitti, otomatik' })).not.toBeChecked();
+  expect(isControlChecked('checkbox', 'Süt, Bitti, otomatik')).toBe(false);
 });

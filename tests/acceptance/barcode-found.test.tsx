@@ -17,7 +17,7 @@ test('a known barcode opens Add Package with the name, Nutri-Score and size', as
 
   expect(screen.getByRole('heading', { name: 'Paket ekle' })).toBeVisible();
   expect(screen.getByText('Tam yağlı süt')).toBeVisible();
-  expect(screen.getByRole('img', { name: 'Nutri-Score B' })).toBeVisible();
+  expect(screen.getByRole('group', { name: /, Nutri-Score B$/ })).toBeVisible();
   expect(screen.getByLabelText('Paket miktarı')).toHaveDisplayValue('1 L');
 });
 

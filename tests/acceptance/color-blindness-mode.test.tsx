@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { SIGNAL_COLORS } from '../../src/ui/theme/signal-colors';
 import { buildProductRecord, stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp, restartApp } from '../support/test-app';
@@ -7,7 +7,10 @@ import { pressButton, pressControl } from '../support/user-actions';
 const [, DEFAULT_GRADE_B_COLOR] = SIGNAL_COLORS.none.scores;
 const [, PROTANOPIA_GRADE_B_COLOR] = SIGNAL_COLORS.protanopia.scores;
 
-const getScoreRing = () => screen.getByRole('img', { name: /Nutri-Score B/ });
+const getScoreRing = () =>
+  within(screen.getByRole('button', { name: /^Süt, .*Nutri-Score B/ })).getByRole('img', {
+    includeHiddenElements: true,
+  });
 
 async function showPantryWithProtanopia() {
   const { services, home } = await createTestApp();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { recordAnnouncements } from '../support/announcements';
 import { grantPremium } from '../support/premium';
 import { buildProductRecord } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
@@ -23,11 +23,9 @@ test('scanning milk with vegan set shows a conflict banner with the reason', asy
 });
 
 test('the conflict is announced to the screen reader', async () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const announcements = await recordAnnouncements(scanMilkAsVegan);
 
-  await scanMilkAsVegan();
-
-  expect(announce).toHaveBeenLastCalledWith(expect.stringContaining('Vegan beslenmeye uygun değil'));
+  expect(announcements).toContainEqual(expect.stringContaining('Vegan beslenmeye uygun değil'));
 });
 
 test('the user can read the result and leave without stocking', async () => {

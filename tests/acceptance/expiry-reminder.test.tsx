@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getInstant } from '../../src/domain/calendar/local-date';
+import { getControl } from '../support/controls';
 import { stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
 import { emitDeviceEvent } from '../support/user-actions';
@@ -16,5 +17,5 @@ test('three days before the date, a notification fires at 09:00 and the item is 
   expect(services.notificationScheduler.deliveredNotifications.get()).toMatchObject([
     { body: 'Süt: SKT 3 gün sonra', deliveryTime },
   ]);
-  expect(screen.getByRole('checkbox', { name: 'Süt, SKT 3 gün sonra, otomatik' })).toBeVisible();
+  expect(getControl('checkbox', 'Süt, SKT 3 gün sonra, otomatik')).toBeVisible();
 });

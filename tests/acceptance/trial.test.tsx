@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import { getControl, isControlChecked, queryControls } from '../support/controls';
 import { eraseAllData } from '../support/settings-actions';
 import { createTestApp, launchApp, restartApp } from '../support/test-app';
 import { advanceTime, emitDeviceEvent, pressButton, pressControl } from '../support/user-actions';
@@ -21,7 +22,7 @@ test('the trial unlocks Premium without a card or a network', async () => {
 
   await pressControl('radio', 'Nar');
 
-  expect(screen.getByRole('radio', { name: 'Nar' })).toBeChecked();
+  expect(isControlChecked('radio', 'Nar')).toBe(true);
 });
 
 test('the trial continues after a restart', async () => {
@@ -36,11 +37,11 @@ test('the trial continues after a restart', async () => {
 test('the trial ends after 7 days while the app stays open', async () => {
   const services = await startTrialOffline();
   await emitDeviceEvent(() => services.clock.advanceTime(millisecondsInWeek - 10_000));
-  expect(screen.queryByRole('radio', { name: LOCKED_THEME })).toBeNull();
+  expect(queryControls('radio', LOCKED_THEME)).toHaveLength(0);
 
   await advanceTime(millisecondsInMinute);
 
-  expect(screen.getByRole('radio', { name: LOCKED_THEME })).toBeVisible();
+  expect(getControl('radio', LOCKED_THEME)).toBeVisible();
 });
 
 test('a second trial is refused', async () => {

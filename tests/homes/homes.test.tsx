@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { findActiveHome, listHomes } from '../../src/storage/queries/homes';
+import { getControl, isControlChecked } from '../support/controls';
 import { recordExpense } from '../support/expense-builders';
 import { expirePremium, grantPremium } from '../support/premium';
 import { stockProduct } from '../support/stock-builders';
@@ -23,7 +24,7 @@ test('a new home becomes the active one', async () => {
   await typeText('Evin adı', 'Yazlık');
   await pressButton('Kaydet');
 
-  expect(screen.getByRole('radio', { name: /^Yazlık/ })).toBeChecked();
+  expect(isControlChecked('radio', /^Yazlık/)).toBe(true);
 });
 
 test('choosing a home shows its pantry', async () => {
@@ -44,7 +45,7 @@ test('a home is renamed', async () => {
   await typeText('Evin adı', 'Yuva');
   await pressButton('Kaydet');
 
-  expect(screen.getByRole('radio', { name: /^Yuva/ })).toBeVisible();
+  expect(getControl('radio', /^Yuva/)).toBeVisible();
 });
 
 test('the only home cannot be deleted', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { foodLogEntries } from '../../src/storage/schema/food-log';
 import { shoppingItems } from '../../src/storage/schema/shopping-items';
 import { stockEvents } from '../../src/storage/schema/stock';
+import { queryControls } from '../support/controls';
 import { consumeStock, listRemainingAmounts, listRows, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp, restartApp } from '../support/test-app';
 import { advanceTime, pressButton, pressControl, typeText } from '../support/user-actions';
@@ -162,5 +163,5 @@ test('identical packages share one option', async () => {
 
   await pressButton('Diğer');
 
-  expect(screen.getAllByRole('radio', { name: /SKT 1 Şub/ })).toHaveLength(1);
+  expect(queryControls('radio', /SKT 1 Şub/)).toHaveLength(1);
 });

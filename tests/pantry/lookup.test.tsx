@@ -77,7 +77,7 @@ test('a product fetched over 30 days ago is refreshed when it is scanned', async
 
   await scanBarcode(services, MILK.barcode);
 
-  expect(screen.getByRole('img', { name: 'Nutri-Score C' })).toBeVisible();
+  expect(screen.getByRole('group', { name: /, Nutri-Score C$/ })).toBeVisible();
 });
 
 test('a lookup that times out after 8 seconds leads to manual entry and is queued', async () => {

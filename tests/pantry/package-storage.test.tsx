@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { movePackage, setPackageOpened } from '../../src/commands/store-package';
 import { findPackage } from '../../src/storage/queries/packages';
+import { isControlChecked } from '../support/controls';
 import { consumeStock, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp } from '../support/test-app';
 import { pressButton, pressControl } from '../support/user-actions';
@@ -51,7 +52,7 @@ test('a double tap opens a package once', async () => {
   await pressControl('checkbox', 'Açıldı');
 
   expect(screen.getByText('Paket açıldı. Tahminen 3 gün dayanır.')).toBeOnTheScreen();
-  expect(screen.getByRole('checkbox', { name: 'Açıldı' })).toBeChecked();
+  expect(isControlChecked('checkbox', 'Açıldı')).toBe(true);
 });
 
 test('milk in the cupboard gets a warning', async () => {

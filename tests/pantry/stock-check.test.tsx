@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getControl } from '../support/controls';
 import { listRemainingAmounts, stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp, restartApp } from '../support/test-app';
 import { pressButton } from '../support/user-actions';
@@ -90,5 +91,5 @@ test('a product that is bought weekly and never logged is suggested on the shopp
 
   await pressButton(/Süt, haftada bir alınıyor/);
 
-  expect(screen.getByRole('checkbox', { name: /^Süt/ })).toBeVisible();
+  expect(getControl('checkbox', /^Süt/)).toBeVisible();
 });

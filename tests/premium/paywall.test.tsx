@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
+import { getControl } from '../support/controls';
 import { grantPremium } from '../support/premium';
 import { createTestApp, launchApp } from '../support/test-app';
 import { advanceTime, emitDeviceEvent, pressButton } from '../support/user-actions';
@@ -49,7 +50,7 @@ test('a purchase that completes after the Paywall was closed leaves the current 
 
   await advanceTime(2000);
 
-  expect(screen.getByRole('radio', { name: 'Nar' })).toBeVisible();
+  expect(getControl('radio', 'Nar')).toBeVisible();
 });
 
 test.each([

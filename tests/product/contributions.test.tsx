@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { reserveProductRead } from '../../src/features/lookup';
+import { queryControls } from '../support/controls';
 import { eraseAllData } from '../support/settings-actions';
 import { stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp, restartApp } from '../support/test-app';
@@ -62,7 +63,7 @@ test('a build without an account has no checkbox', async () => {
   await scanBarcode(services, BARCODE);
 
   expect(screen.getByRole('heading', { name: 'Yeni ürün' })).toBeVisible();
-  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(queryControls('checkbox')).toHaveLength(0);
 });
 
 test('no attempt is spent while offline', async () => {

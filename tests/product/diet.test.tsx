@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { ProductRecord } from '../../src/domain/product/product-record';
 import { listDietProfiles } from '../../src/storage/queries/diet-profiles';
+import { isControlChecked } from '../support/controls';
 import { addRestriction } from '../support/diet-builders';
 import { expirePremium, grantPremium } from '../support/premium';
 import { buildProductRecord, stockProduct } from '../support/stock-builders';
@@ -50,7 +51,7 @@ test('undo brings a deleted member back with their allergies', async () => {
   await pressButton('Bu kişiyi sil');
   await pressButton('Geri al');
 
-  expect(screen.getByRole('checkbox', { name: 'Sert kabuklu yemişler' })).toBeChecked();
+  expect(isControlChecked('checkbox', 'Sert kabuklu yemişler')).toBe(true);
 });
 
 test('the preferences are locked without Premium', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { addDays, getInstant } from '../../src/domain/calendar/local-date';
 import { findActiveHome } from '../../src/storage/queries/homes';
+import { isControlChecked } from '../support/controls';
 import { expirePremium, grantPremium } from '../support/premium';
 import { stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp, restartApp } from '../support/test-app';
@@ -151,7 +152,7 @@ describe('a tap', () => {
 
       await emitDeviceEvent(() => scheduler.tapNotification({ homeId: home.homeId }));
 
-      expect(screen.getByRole('radio', { name: 'Tarihi yakın 1' })).toBeChecked();
+      expect(isControlChecked('radio', 'Tarihi yakın 1')).toBe(true);
       expect(router.canDismiss()).toBe(false);
     },
   );
@@ -163,7 +164,7 @@ describe('a tap', () => {
 
     await launchApp(services);
 
-    expect(screen.getByRole('radio', { name: 'Tarihi yakın 1' })).toBeChecked();
+    expect(isControlChecked('radio', 'Tarihi yakın 1')).toBe(true);
     expect(router.canGoBack()).toBe(false);
   });
 
@@ -184,6 +185,6 @@ describe('a tap', () => {
     await emitDeviceEvent(() => scheduler.tapNotification({ homeId: 'deleted' }));
 
     expect(findActiveHome(home.connection).id).toBe(home.homeId);
-    expect(screen.getByRole('radio', { name: /^Tarihi yakın/ })).toBeChecked();
+    expect(isControlChecked('radio', /^Tarihi yakın/)).toBe(true);
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
+import { isControlChecked } from '../support/controls';
 import { eraseAllData } from '../support/settings-actions';
 import { stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
@@ -66,7 +67,7 @@ test('onboarding starts with the default theme', async () => {
 
   await eraseAllData();
 
-  expect(screen.getByRole('radio', { name: 'Fesleğen' })).toBeChecked();
+  expect(isControlChecked('radio', 'Fesleğen')).toBe(true);
 });
 
 test('scheduled notifications are cancelled', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { isControlChecked, queryControls } from '../support/controls';
 import { addTypedItems, listItems } from '../support/shopping-builders';
 import { consumeStock, stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
@@ -12,7 +13,7 @@ async function openList(text) {
 }
 
 function listRowLabels() {
-  return screen.queryAllByRole('checkbox').map((row) => row.props.accessibilityLabel);
+  return queryControls('checkbox').map((row) => row.props.accessibilityLabel);
 }
 
 test('submitting a sentence lists its items in aisle order and clears the field', async () => {
@@ -52,7 +53,7 @@ test('a checked item moves to its own group', async () => {
 
   await pressControl('checkbox', 'Domates');
 
-  expect(screen.getByRole('checkbox', { name: 'Domates' })).toBeChecked();
+  expect(isControlChecked('checkbox', 'Domates')).toBe(true);
   expect(screen.getByRole('heading', { name: 'Sepette 1' })).toBeVisible();
   expect(screen.queryByText('Meyve ve sebze')).toBeNull();
 });
@@ -65,7 +66,7 @@ test('clearing removes only the checked items, and undo restores them', async ()
   expect(listRowLabels()).toEqual(['Ekmek']);
 
   await pressButton('Geri al');
-  expect(screen.getByRole('checkbox', { name: 'Domates' })).toBeChecked();
+  expect(isControlChecked('checkbox', 'Domates')).toBe(true);
 });
 
 test('the list shows an edited amount, note and aisle', async () => {

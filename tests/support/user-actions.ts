@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
+import { getControl } from './controls';
 
 /** React renders between the steps, so a timer that an effect starts can fire in a later step. */
 const MIN_STEP_COUNT = 5;
@@ -20,7 +21,7 @@ export async function emitDeviceEvent(emitEvent: () => void): Promise<void> {
 }
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(getControl(role, name));
   await advanceTime();
 }
 

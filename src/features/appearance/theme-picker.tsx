@@ -8,6 +8,7 @@ import { Box, Text } from '../../ui/primitives';
 import type { ThemeName } from '../../ui/theme/palettes';
 import { ThemeOverride } from '../../ui/theme/theme-override';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { openPaywall } from '../premium';
 import { useThemeName } from './use-theme-name';
 
@@ -33,13 +34,14 @@ function ThemePreview() {
 type ThemeOptionProps = { name: string; isSelected: boolean; isLocked: boolean; onPress: () => void };
 
 function ThemeOption({ name, isSelected, isLocked, onPress }: ThemeOptionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
       label={joinSpokenParts([name, isLocked && premiumStrings.title])}
       aria-checked={isSelected}
       onPress={onPress}
-      width="48.5%"
+      width={isLargeText ? '100%' : '48.5%'}
       gap="s"
       padding="m"
       borderRadius="card"

@@ -1,6 +1,7 @@
 export { ConnectionContext, useConnection } from './connection-context';
 export { queryKeys } from './query-keys';
 export { QueryProvider } from './query-provider';
+export { type UndoEntry, UndoHistoryProvider, useUndoHistory } from './undo-history';
 export { useActiveHome } from './use-active-home';
 export { useExecuteCommand } from './use-execute-command';
 export { useIsOnline } from './use-is-online';

@@ -7,6 +7,7 @@ import { monthlyBudgetQuery } from '../../storage/queries/expenses';
 import { Box, Text, useAppTheme } from '../../ui/primitives';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useActiveHome, useStorageQuery } from '../data-access';
 
 function describeBudget(budgetKurus: number | null, spentKurus: number) {
@@ -21,6 +22,7 @@ function describeBudget(budgetKurus: number | null, spentKurus: number) {
 
 export function BudgetCard({ spentKurus }: { spentKurus: number }) {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const budgetKurus = useStorageQuery(monthlyBudgetQuery, useActiveHome().id);
   const { value, status, isExceeded } = describeBudget(budgetKurus, spentKurus);
 
@@ -30,7 +32,7 @@ export function BudgetCard({ spentKurus }: { spentKurus: number }) {
       label={joinSpokenParts([budgetStrings.title, value, status])}
       onPress={() => router.navigate('/budget')}
       flexGrow={1}
-      flexBasis={136}
+      flexBasis={isLargeText ? '100%' : 136}
       backgroundColor="card"
       borderRadius="card"
       padding="l"

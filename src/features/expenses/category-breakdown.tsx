@@ -8,6 +8,7 @@ import { formatPercent, formatWholeLira } from '../../i18n/format-rounded';
 import { joinSpokenParts } from '../../i18n/join-text';
 import type { ChartOption } from '../../services/chart-surface';
 import { Box, Text, useAppTheme } from '../../ui/primitives';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { Chart } from '../charts';
 
 const DONUT_HEIGHT = 180;
@@ -34,6 +35,7 @@ function LegendRow({
   slice: Slice;
   totalKurus: number;
 }) {
+  const isLargeText = useIsLargeText();
   const name = expenseCategoryNames[category];
   const percent = formatPercent(amountKurus / totalKurus);
   return (
@@ -42,11 +44,12 @@ function LegendRow({
       role="group"
       aria-label={joinSpokenParts([name, percent, formatMoney(amountKurus)])}
       flexDirection="row"
+      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
       alignItems="center"
-      gap="s"
+      columnGap="s"
     >
       <Box width={12} height={12} borderRadius="full" style={{ backgroundColor: color }} />
-      <Text variant="caption" color="text" flex={1}>
+      <Text variant="caption" color="text" flex={1} minWidth={isLargeText ? '85%' : 0}>
         {name}
       </Text>
       <Text variant="caption">{percent}</Text>

@@ -8,7 +8,7 @@ import { MEALS } from '../../domain/health/meal';
 import { sumNutrient } from '../../domain/health/nutrient-totals';
 import { foodLogStrings } from '../../i18n/food-log';
 import { formatTotal } from '../../i18n/format-intake';
-import { joinDetails } from '../../i18n/join-text';
+import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
 import { RowCard } from '../../ui/card';
 import { FloatingButton } from '../../ui/floating-button';
 import { GroupedList, type ListGroup } from '../../ui/grouped-list';
@@ -31,7 +31,11 @@ function createMealGroup(dayEntries: FoodLogEntry[], slot: MealSlot): ListGroup<
       foodLogStrings.meals[slot.meal],
       energy.value !== null && formatTotal('kcal', energy),
     ]),
-    action: { label: foodLogStrings.add, onPress: () => openFoodPicker(slot) },
+    action: {
+      label: foodLogStrings.add,
+      screenReaderLabel: joinSpokenParts([foodLogStrings.add, foodLogStrings.meals[slot.meal]]),
+      onPress: () => openFoodPicker(slot),
+    },
     items,
   };
 }

@@ -7,12 +7,14 @@ import { formStrings } from '../../i18n/forms';
 import { nutrientNames } from '../../i18n/vocabulary';
 import { Disclosure } from '../../ui/disclosure';
 import { Box } from '../../ui/primitives';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { FormTextField } from '../forms';
 import type { EntryControl } from './entry-schema';
 
 const strings = foodLogStrings.form;
 
 export function NutrientFields({ control, food }: { control: EntryControl; food: Food }) {
+  const isLargeText = useIsLargeText();
   const { errors } = useFormState({ control });
   const isCustom = food.nutrientSource === 'custom';
   const hasName = food.name !== '';
@@ -33,7 +35,7 @@ export function NutrientFields({ control, food }: { control: EntryControl; food:
       >
         <Box flexDirection="row" flexWrap="wrap" gap="m">
           {GRAM_NUTRIENTS.map((nutrient) => (
-            <Box key={nutrient} flexGrow={1} flexBasis="40%">
+            <Box key={nutrient} flexGrow={1} flexBasis={isLargeText ? '100%' : '40%'}>
               <FormTextField
                 control={control}
                 name={`nutrients.${nutrient}`}

@@ -1,5 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { ChoiceChips } from '../../ui/choice-chips';
+import { FieldError } from '../../ui/field-error';
 import { Box, Text } from '../../ui/primitives';
 import type { FieldBinding } from './form-text-field';
 
@@ -24,11 +25,7 @@ export function ChoiceField<Input extends FieldValues, Output, Option extends st
     <Box>
       <Text variant="label">{props.label}</Text>
       <ChoiceChips<Option> {...props} value={value} onChange={onChange} />
-      {error && (
-        <Text variant="caption" color="danger" role="alert">
-          {error.message}
-        </Text>
-      )}
+      <FieldError message={error?.message} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </Box>
   );

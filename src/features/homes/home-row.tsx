@@ -18,7 +18,7 @@ import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { showToast } from '../../ui/toast/show-toast';
-import { useActiveHome, useConnection, useExecuteCommand } from '../data-access';
+import { useActiveHome, useConnection, useExecuteCommand, useUndoHistory } from '../data-access';
 import { openPaywall, useIsPremium } from '../premium';
 
 const RENAME_OPTION = { value: 'rename', label: homesStrings.rename, icon: Pencil };
@@ -36,6 +36,7 @@ export function HomeRow({
   const { crypto } = useServices();
   const connection = useConnection();
   const executeCommand = useExecuteCommand();
+  const undoHistory = useUndoHistory();
   const { askChoice, askConfirmation } = useDialogs();
   const isPremium = useIsPremium();
   const isActive = useActiveHome().id === home.id;
@@ -49,7 +50,9 @@ export function HomeRow({
     const confirmation = homesStrings.deleteConfirmation(home.name, countHomeContents(connection, home.id));
     if (!(await askConfirmation(confirmation))) return;
     const { isSaved } = executeCommand(deleteHome, { homeId: home.id, newDeviceId: createDeviceId(crypto) });
-    if (isSaved) showToast(homesStrings.deleted(home.name));
+    if (!isSaved) return;
+    undoHistory.clearEntries();
+    showToast(homesStrings.deleted(home.name));
   }
 
   async function showOptions(): Promise<void> {

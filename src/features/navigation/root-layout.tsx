@@ -1,7 +1,7 @@
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '../../ui/toast/toast-host';
 import { AppThemeProvider } from '../appearance';
-import { QueryProvider } from '../data-access';
+import { QueryProvider, UndoHistoryProvider } from '../data-access';
 import { PremiumProvider } from '../premium';
 import { DatabaseGate, ResourceGate } from '../startup';
 import { RootNavigator } from './root-navigator';
@@ -17,7 +17,9 @@ export function RootLayout() {
               <ToastHost>
                 <ScreenErrorBoundary>
                   <DatabaseGate>
-                    <RootNavigator />
+                    <UndoHistoryProvider>
+                      <RootNavigator />
+                    </UndoHistoryProvider>
                   </DatabaseGate>
                 </ScreenErrorBoundary>
               </ToastHost>

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { AdSlot } from '../ads';
 import { ScreenErrorBoundary } from './screen-error-boundary';
+import { ScreenFocusProvider } from './screen-focus-provider';
 import { TabBar } from './tab-bar';
 
 const ROUTE_NAMES_WITH_AD = ['index', 'shopping-list', 'expenses'];
@@ -19,7 +20,11 @@ export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenLayout={({ children }) => (
+        <ScreenFocusProvider>
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        </ScreenFocusProvider>
+      )}
       tabBar={(props) => <TabsFooter {...props} />}
     />
   );

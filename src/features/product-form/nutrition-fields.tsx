@@ -12,6 +12,7 @@ import { productFormStrings } from '../../i18n/product-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Box, Text } from '../../ui/primitives';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { FormTextField } from '../forms';
 import { openTextCapture } from '../text-capture';
 import type { ProductFormInput } from './product-schema';
@@ -44,6 +45,7 @@ function DoubtfulEnergyNotice({ categoryTags }: Pick<Product, 'categoryTags'>) {
 }
 
 export function NutritionFields({ product, nutritionUnit }: { product: Product; nutritionUnit: string }) {
+  const isLargeText = useIsLargeText();
   const { control, setValue, trigger } = useFormContext<ProductFormInput>();
   const [readValueCount, setReadValueCount] = useState(0);
   const { isSubmitted } = useFormState({ control });
@@ -81,7 +83,7 @@ export function NutritionFields({ product, nutritionUnit }: { product: Product; 
       <Text variant="caption">{productFormStrings.nutritionHint(nutritionUnit)}</Text>
       <Box flexDirection="row" flexWrap="wrap" gap="m">
         {LABEL_ROWS.map((name) => (
-          <Box key={name} flexBasis="40%" flexGrow={1}>
+          <Box key={name} flexBasis={isLargeText ? '100%' : '40%'} flexGrow={1}>
             <FormTextField
               control={control}
               name={`product.per100.${name}`}

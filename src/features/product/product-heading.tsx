@@ -43,7 +43,7 @@ export function ProductHeading({ product }: { product: Product }) {
         </Touchable>
         <Box flex={1} gap="xxs">
           {product.brand ? <Text variant="caption">{product.brand}</Text> : null}
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
             {product.name}
           </Text>
         </Box>

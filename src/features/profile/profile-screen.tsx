@@ -3,6 +3,7 @@ import { saveProfile } from '../../commands/save-profile';
 import { calculateCalorieTarget } from '../../domain/health/calorie-target';
 import { ACTIVITY_LEVELS, GOALS, type Profile, SEXES } from '../../domain/health/profile';
 import { commonStrings } from '../../i18n/common';
+import { joinSpokenParts } from '../../i18n/join-text';
 import { profileStrings } from '../../i18n/profile';
 import { formatNutrient } from '../../i18n/vocabulary';
 import { profileQuery } from '../../storage/queries/profile';
@@ -11,6 +12,8 @@ import { Box, Text } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
 import { ScreenBody } from '../../ui/screen-body';
 import { StackHeader } from '../../ui/stack-header';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useExecuteCommand, useStorageQuery } from '../data-access';
 import { ChoiceField, FormTextField, useSheetForm } from '../forms';
 import { createProfileInput, profileSchema } from './profile-schema';
@@ -27,16 +30,10 @@ function formatTarget(profile: Profile): string {
 }
 
 function LiveTarget({ profile }: { profile?: Profile }) {
+  useAnnouncement(profile && joinSpokenParts([profileStrings.target, formatTarget(profile)]));
   if (!profile) return <Text variant="caption">{profileStrings.targetPending}</Text>;
   return (
-    <Box
-      accessible
-      aria-live="polite"
-      flexDirection="row"
-      flexWrap="wrap"
-      alignItems="center"
-      justifyContent="space-between"
-    >
+    <Box accessible flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between">
       <Text variant="label">{profileStrings.target}</Text>
       <Text variant="heading" maxFontSizeMultiplier={1.4}>
         {formatTarget(profile)}
@@ -46,6 +43,7 @@ function LiveTarget({ profile }: { profile?: Profile }) {
 }
 
 export function ProfileScreen() {
+  const isLargeText = useIsLargeText();
   const executeCommand = useExecuteCommand();
   const { control, submitForm } = useSheetForm({
     schema: profileSchema,
@@ -69,7 +67,7 @@ export function ProfileScreen() {
       >
         <Box flexDirection="row" flexWrap="wrap" gap="m">
           {MEASUREMENT_FIELDS.map((field) => (
-            <Box key={field.name} flexGrow={1} flexBasis={88}>
+            <Box key={field.name} flexGrow={1} flexBasis={isLargeText ? '100%' : 88}>
               <FormTextField control={control} selectTextOnFocus {...field} />
             </Box>
           ))}

@@ -3,7 +3,7 @@ import { takeStock } from '../../commands/take-stock';
 import { isOpened, sumRemainingMilli } from '../../domain/stock/package-order';
 import { consumeStrings } from '../../i18n/consume';
 import { formatQuantity } from '../../i18n/format-quantity';
-import { joinDetails } from '../../i18n/join-text';
+import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
 import { packageStrings } from '../../i18n/packages';
 import { pantryStrings } from '../../i18n/pantry';
 import { scanStrings } from '../../i18n/scan';
@@ -14,9 +14,11 @@ import { BadgeRow } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Box, Text } from '../../ui/primitives';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { ConsumeBar, useDoubleTapFilter, useExpiryQuestion } from '../consume';
 import { useActiveHome, useExecuteCommand, useStorageQuery, useToday } from '../data-access';
-import { DietBadge } from '../diet';
+import { DietBadge, useDietMark } from '../diet';
 
 /** An empty package was used over days and by anyone, so it is not logged as one meal of the user's. */
 function FinishPackageButton({ stock, packageId }: { stock: ProductStock; packageId: string }) {
@@ -42,6 +44,25 @@ function FinishPackageButton({ stock, packageId }: { stock: ProductStock; packag
   );
 }
 
+function StockSummary({ stock: { product, packages } }: { stock: ProductStock }) {
+  const isLargeText = useIsLargeText();
+  const dietMark = useDietMark(product.id);
+  const details = [
+    formatQuantity({ amountMilli: sumRemainingMilli(packages), unit: product.unit }),
+    pantryStrings.packageCount(packages.length),
+  ];
+  useAnnouncement(joinSpokenParts([product.name, dietMark?.label, ...details]));
+
+  return (
+    <Box accessible flex={1} minWidth={isLargeText ? '100%' : 0}>
+      <Text variant="strong" numberOfLines={2}>
+        {product.name}
+      </Text>
+      <Text variant="caption">{joinDetails(details)}</Text>
+    </Box>
+  );
+}
+
 /** The stock of the last scanned barcode, with the ways to consume it. */
 export function ConsumePanel({ barcode }: { barcode: string }) {
   const product = useStorageQuery(scannedProductQuery, barcode);
@@ -52,6 +73,9 @@ export function ConsumePanel({ barcode }: { barcode: string }) {
   });
   // An opened package is more likely the empty one than a sealed package with an earlier date.
   const emptiedPackage = stock?.packages.find(isOpened) ?? stock?.packages[0];
+  useAnnouncement(
+    emptiedPackage ? null : joinSpokenParts([scanStrings.notInPantry, product?.name ?? barcode]),
+  );
 
   if (!stock || !emptiedPackage) {
     return (
@@ -68,21 +92,11 @@ export function ConsumePanel({ barcode }: { barcode: string }) {
     );
   }
 
-  const { name, unit, id } = stock.product;
+  const { id } = stock.product;
   return (
     <Box padding="l" gap="s">
-      <Box flexDirection="row" alignItems="center" gap="m">
-        <Box flex={1} accessible aria-live="polite">
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption">
-            {joinDetails([
-              formatQuantity({ amountMilli: sumRemainingMilli(stock.packages), unit }),
-              pantryStrings.packageCount(stock.packages.length),
-            ])}
-          </Text>
-        </Box>
+      <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="m">
+        <StockSummary stock={stock} />
         <FinishPackageButton stock={stock} packageId={emptiedPackage.id} />
       </Box>
       <BadgeRow>

@@ -1,7 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import { addScan } from '../../commands/scan-batch';
 import { scanStrings } from '../../i18n/scan';
 import { getProduct } from '../../storage/queries/products';
+import { announceMessage } from '../../ui/announce-message';
 import { useActiveHome, useConnection, useExecuteCommand } from '../data-access';
 import { useBackgroundLookup } from '../lookup';
 
@@ -17,7 +17,7 @@ export function useBatchScan(): (barcode: string) => void {
     if (!outcome.isSaved) return;
     const { productId, packageCount } = outcome.result;
     const product = getProduct(connection, productId);
-    AccessibilityInfo.announceForAccessibility(scanStrings.scanned(product.name, packageCount));
+    announceMessage(scanStrings.scanned(product.name, packageCount));
     if (packageCount === 1) void startLookup(barcode, product);
   };
 }

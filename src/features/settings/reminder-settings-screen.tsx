@@ -16,6 +16,7 @@ import { ChoiceChips } from '../../ui/choice-chips';
 import { Text } from '../../ui/primitives';
 import { SheetScreen } from '../../ui/sheet-screen';
 import { Stepper } from '../../ui/stepper';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useExecuteCommand, useStorageQuery } from '../data-access';
 import { createParsedSchema, FormTextField, useSheetForm } from '../forms';
 import { NotificationPermissionBanner } from './notification-permission-banner';
@@ -36,6 +37,7 @@ export function ReminderSettingsScreen() {
     saveValues: (values) =>
       executeCommand(saveReminderSettings, values, () => reminderSettingsStrings.saved).isSaved,
   });
+  const isLargeText = useIsLargeText();
   const { field: daysField } = useController({ control, name: 'reminderDays' });
   const { field: timeField } = useController({ control, name: 'reminderMinuteOfDay' });
 
@@ -45,8 +47,8 @@ export function ReminderSettingsScreen() {
       footer={<Button label={commonStrings.save} onPress={submitForm} />}
     >
       <NotificationPermissionBanner />
-      <Card flexDirection="row" alignItems="center" gap="m">
-        <Text variant="strong" flex={1}>
+      <Card flexDirection="row" flexWrap="wrap" alignItems="center" gap="m">
+        <Text variant="strong" flex={1} minWidth={isLargeText ? '100%' : 0}>
           {reminderSettingsStrings.leadTime(daysField.value)}
         </Text>
         <Stepper

@@ -8,11 +8,13 @@ import Palette from 'lucide-react-native/icons/palette';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { ScrollView } from 'react-native';
 import { backupStrings } from '../../i18n/backup';
 import { homesStrings } from '../../i18n/homes';
 import { settingsStrings } from '../../i18n/settings';
+import { undoHistoryStrings } from '../../i18n/undo-history';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { RowCard } from '../../ui/card';
@@ -48,6 +50,12 @@ export function SettingsScreen() {
           </Section>
           <Section title={sections.data}>
             <RowCard>
+              <SettingsRow
+                icon={Undo2}
+                title={undoHistoryStrings.title}
+                subtitle={undoHistoryStrings.subtitle}
+                href="/undo-history"
+              />
               <SettingsRow icon={House} {...homesStrings.settingsRow} href="/homes" />
               <SettingsRow
                 icon={DatabaseBackup}

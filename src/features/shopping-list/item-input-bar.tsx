@@ -5,10 +5,11 @@ import X from 'lucide-react-native/icons/x';
 import { Keyboard, TextInput } from 'react-native';
 import { shoppingListStrings } from '../../i18n/shopping-list';
 import { voiceStrings } from '../../i18n/voice';
+import { FieldError } from '../../ui/field-error';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { Box, Text, useAppTheme } from '../../ui/primitives';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { Box, useAppTheme } from '../../ui/primitives';
+import { useToastClearance } from '../../ui/toast/toast-offset';
 import { useVoiceInput, VoiceButton } from '../voice';
 import type { ItemInput } from './use-item-input';
 
@@ -21,15 +22,11 @@ export function ItemInputBar({ input: { text, error, changeText, submitText } }:
   const hasText = text.trim() !== '';
   const value = voice.isListening ? voice.partialTranscript : text;
   const validBorderColor = voice.isListening ? 'primary' : 'outline';
-  useAnnouncement(error);
+  const measureBar = useToastClearance();
 
   return (
-    <Box gap="xs" paddingHorizontal="l" paddingVertical="s">
-      {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+    <Box gap="xs" paddingHorizontal="l" paddingVertical="s" onLayout={measureBar}>
+      <FieldError message={error} />
       <Box flexDirection="row" alignItems="flex-end" gap="s">
         <Box
           flex={1}

@@ -4,8 +4,7 @@ import { joinSpokenParts } from '../../i18n/join-text';
 import { stockCheckStrings } from '../../i18n/stock-check';
 import type { StockCheckQuestion } from '../../storage/queries/stock-check';
 import { Button } from '../../ui/button';
-import { Box, Text, useAppTheme } from '../../ui/primitives';
-import { useToastOffset } from '../../ui/toast/toast-offset';
+import { Box, Text } from '../../ui/primitives';
 import { Touchable } from '../../ui/touchable';
 
 type AnswerButtonsProps = {
@@ -16,9 +15,6 @@ type AnswerButtonsProps = {
 
 export function AnswerButtons({ question: { product, packages }, onAnswer, onSkip }: AnswerButtonsProps) {
   const { answers, skip } = stockCheckStrings;
-  const { sizes, spacing } = useAppTheme();
-  // A toast clears two rows of controls, and these are three.
-  useToastOffset(sizes.mainButtonHeight + spacing.s);
 
   return (
     <>

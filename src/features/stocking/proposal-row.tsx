@@ -5,12 +5,14 @@ import { isIncluded } from '../../domain/stocking/stocking-proposal';
 import { formatMoney } from '../../i18n/format-number';
 import { formatQuantity } from '../../i18n/format-quantity';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
+import { formatGrade } from '../../i18n/scores';
 import { stockingStrings } from '../../i18n/stocking';
 import { Badge, BadgeRow } from '../../ui/badge';
 import { Box, Text, useAppTheme } from '../../ui/primitives';
 import { ProductAvatar } from '../../ui/product-avatar';
 import { Stepper } from '../../ui/stepper';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useToday } from '../data-access';
 import { DietBadge, useDietMark } from '../diet';
 import { type EditRequest, openDraftEditor } from './edit-request';
@@ -28,7 +30,8 @@ export function ProposalRow({
   const { draft, product, size } = proposal;
   const { receiptLine } = draft;
   const { sizes, spacing } = useAppTheme();
-  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH;
+  const isLargeText = useIsLargeText();
+  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH && !isLargeText;
   const dietMark = useDietMark(product.id);
   const badges = listProposalBadges(proposal, useToday());
   const details = [
@@ -38,6 +41,10 @@ export function ProposalRow({
   ];
   const printedName = receiptLine && stockingStrings.printedName(receiptLine.name);
   const stepperWidth = 2 * sizes.touchTarget + spacing.xl;
+  // The stepper overlays the row, so that the badges can use the full width. Large text moves it below the row.
+  const stepperLayout = isLargeText
+    ? ({ alignSelf: 'flex-end', marginRight: 'm', marginBottom: 'm' } as const)
+    : ({ position: 'absolute', top: spacing.m, right: spacing.m } as const);
 
   return (
     <Box>
@@ -49,6 +56,7 @@ export function ProposalRow({
           ...details,
           printedName,
           ...badges.map(({ label }) => label),
+          product.nutriScore && formatGrade(product.nutriScore, product.isNutriScoreCalculated),
         ])}
         onPress={() => openDraftEditor({ proposal, changeDraft })}
         flexDirection="row"
@@ -58,7 +66,11 @@ export function ProposalRow({
       >
         {hasAvatar && <ProductAvatar product={product} />}
         <Box flex={1} gap="xs">
-          <Box justifyContent="center" minHeight={sizes.touchTarget} style={{ marginRight: stepperWidth }}>
+          <Box
+            justifyContent="center"
+            minHeight={sizes.touchTarget}
+            style={{ marginRight: isLargeText ? 0 : stepperWidth }}
+          >
             <Text variant="strong" color={isIncluded(proposal) ? 'text' : 'muted'} numberOfLines={3}>
               {product.name}
             </Text>
@@ -73,8 +85,7 @@ export function ProposalRow({
           </BadgeRow>
         </Box>
       </Touchable>
-      {/* It overlays the row, so that the badges can use the full width. */}
-      <Box position="absolute" top={spacing.m} right={spacing.m}>
+      <Box {...stepperLayout}>
         <Stepper
           // A recycled row must not continue the previous row's held button.
           key={draft.id}

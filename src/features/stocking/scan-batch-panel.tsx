@@ -9,6 +9,7 @@ import { pendingLookupsQuery } from '../../storage/queries/pending-lookups';
 import { Button } from '../../ui/button';
 import { closeScreen } from '../../ui/close-screen';
 import { Box } from '../../ui/primitives';
+import { useIsMotionReduced } from '../../ui/use-is-motion-reduced';
 import { useActiveHome, useExecuteCommand, useIsOnline, useStorageQuery } from '../data-access';
 import { checkSizes } from './edit-request';
 import { ProposalRow } from './proposal-row';
@@ -23,13 +24,14 @@ export function ScanBatchPanel({ proposals }: { proposals: StockingProposal[] })
   const executeCommand = useExecuteCommand();
   const pendingLookups = useStorageQuery(pendingLookupsQuery);
   const isOnline = useIsOnline();
+  const isMotionReduced = useIsMotionReduced();
   const list = useRef<FlashListRef<StockingProposal>>(null);
   const isSaved = useRef(false);
   const latestDraftId = proposals[0]?.draft.id;
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: true });
-  }, [latestDraftId]);
+    list.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }, [isMotionReduced, latestDraftId]);
 
   function getLookupStatus({ draft, product }: StockingProposal): string | undefined {
     if (product.hasName || draft.size !== null) return undefined;

@@ -1,7 +1,7 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { joinSpokenParts } from '../../i18n/join-text';
+import { getLastPressedControl, moveAccessibilityFocus } from '../accessibility-focus';
 import { Button } from '../button';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../double-tap-timeout';
 import { Box, Text } from '../primitives';
@@ -27,7 +27,13 @@ function DoubleTapOverlay() {
 /** A panel at the bottom of its parent, over a scrim. */
 export function DialogFrame({ title, message, dismissLabel, onDismiss, children }: DialogFrameProps) {
   const insets = useSafeAreaInsets();
-  useAnnouncement(joinSpokenParts([title, message]));
+  const heading = useRef<View>(null);
+  const [opener] = useState(getLastPressedControl);
+  useAnnouncement(message);
+
+  // `title` changes when one dialog replaces another.
+  useEffect(() => moveAccessibilityFocus(heading), [title]);
+  useEffect(() => () => moveAccessibilityFocus(opener), [opener]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -53,7 +59,7 @@ export function DialogFrame({ title, message, dismissLabel, onDismiss, children 
       >
         <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
           <Box gap="m" padding="l" paddingTop="xl">
-            <Text variant="heading" role="heading">
+            <Text ref={heading} variant="heading" role="heading">
               {title}
             </Text>
             {message ? <Text color="muted">{message}</Text> : null}

@@ -1,12 +1,12 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { commonStrings } from '../../i18n/common';
 import { Button } from '../button';
 import { RowCard } from '../card';
 import { IconTile } from '../icon-tile';
 import { ListRow } from '../list-row';
 import { Box } from '../primitives';
+import { hideToast } from '../toast/show-toast';
 import { DialogContext, type Dialogs } from './dialog-context';
 import { DialogFrame, type DialogFrameProps } from './dialog-frame';
 
@@ -20,7 +20,7 @@ function createDialogs(setDialog: (dialog: DialogFrameProps | null) => void): Di
   ): Promise<Answer | null> {
     // Both would cover the dialog's buttons.
     Keyboard.dismiss();
-    Toast.hide();
+    hideToast();
     // A dialog that is replaced counts as dismissed, so that its caller does not wait forever.
     resolvePreviousDialog?.(null);
     return new Promise((resolve) => {

@@ -1,13 +1,21 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { Action } from '../button';
 
-const VISIBILITY_TIME_MS = 6000;
+const MIN_VISIBILITY_TIME_MS = 6000;
+const READING_TIME_PER_CHARACTER_MS = 100;
 
-/** Shows `message` in place of the current toast, and has the screen reader speak it. */
-export function showToast(message: string, action?: Action): void {
-  Toast.show({ type: 'message', text1: message, props: { action }, visibilityTime: VISIBILITY_TIME_MS });
-  AccessibilityInfo.announceForAccessibility(message);
+export type ToastContent = { id: number; message: string; action?: Action; spokenHint?: string };
+
+let lastToastId = 0;
+
+/** Shows `message` in place of the current toast, and has the screen reader speak it and then `spokenHint`. */
+export function showToast(message: string, action?: Action, spokenHint?: string): void {
+  lastToastId += 1;
+  Toast.show({
+    type: 'message',
+    props: { id: lastToastId, message, action, spokenHint } satisfies ToastContent,
+    visibilityTime: Math.max(MIN_VISIBILITY_TIME_MS, message.length * READING_TIME_PER_CHARACTER_MS),
+  });
 }
 
 export function hideToast(): void {

@@ -4,51 +4,17 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import type { Action } from '../button';
-import { Box, Text, useAppTheme } from '../primitives';
-import { Touchable } from '../touchable';
+import { useAppTheme } from '../primitives';
+import { useIsMotionReduced } from '../use-is-motion-reduced';
+import type { ToastContent } from './show-toast';
+import { ToastMessage } from './toast-message';
 import { ToastOffsetContext } from './toast-offset';
 
-function renderMessage({
-  isVisible,
-  text1,
-  props: { action },
-  hide,
-}: ToastConfigParams<{ action?: Action }>) {
+function renderMessage({ isVisible, props: { id, ...content } }: ToastConfigParams<ToastContent>) {
   // The library keeps a hidden toast mounted off screen, where a screen reader could still reach it.
   if (!isVisible) return null;
-  return (
-    <Box
-      alignSelf="stretch"
-      flexDirection="row"
-      alignItems="center"
-      marginHorizontal="l"
-      paddingHorizontal="l"
-      gap="m"
-      minHeight={48}
-      borderRadius="field"
-      backgroundColor="inverseBackground"
-    >
-      <Text variant="caption" color="inverseText" flex={1} minWidth={0} paddingVertical="m" numberOfLines={4}>
-        {text1}
-      </Text>
-      {action && (
-        <Touchable
-          accessibilityRole="button"
-          label={action.label}
-          justifyContent="center"
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        >
-          <Text variant="label" color="inversePrimary">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Box>
-  );
+  // A new key has a repeated message announced again.
+  return <ToastMessage key={id} {...content} />;
 }
 
 const styles = StyleSheet.create({
@@ -56,18 +22,28 @@ const styles = StyleSheet.create({
 });
 
 const TOAST_CONFIG: ToastConfig = { message: renderMessage };
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastOverlay({ offset }: { offset: number }) {
   const { sizes, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  // The toast covers no control: one row of them sits on the keyboard, and two at the bottom of the screen.
-  const controlRowHeight = sizes.mainButtonHeight + spacing.xl;
-  const bottomOffset = Math.max(keyboardHeight, insets.bottom + controlRowHeight + offset) + controlRowHeight;
+  const isMotionReduced = useIsMotionReduced();
+  // One row of controls sits on the keyboard.
+  const keyboardOffset = keyboardHeight > 0 ? keyboardHeight + sizes.mainButtonHeight + spacing.xl : 0;
+  const bottomOffset = Math.max(keyboardOffset, insets.bottom + offset) + spacing.s;
+
   // The library reads its own `bottomOffset` only when a toast appears, and avoids the keyboard only on iOS.
   const toast = (
     <View style={[styles.frame, { bottom: bottomOffset }]}>
-      <Toast type="message" config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
     </View>
   );
 

@@ -1,0 +1,1 @@
+export { UndoHistoryScreen as default } from '../../../features/undo-history/undo-history-screen';

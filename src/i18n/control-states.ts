@@ -1,0 +1,6 @@
+export const controlStateStrings = {
+  checked: 'işaretli',
+  unchecked: 'işaretli değil',
+  expanded: 'genişletildi',
+  collapsed: 'daraltıldı',
+};
