@@ -20,7 +20,7 @@ export const storageStrings = {
   openedToggle: 'Açıldı',
   moved,
   opened: 'Paket açıldı',
-  unopened: 'Paket açılmamış sayıldı',
+  unopened: 'Paket açılmamış olarak işaretlendi',
   withNewDate: (message: string, expiry: Expiry, today: LocalDate) =>
     `${message}. ${formatExpiry(expiry, today)}.`,
   withSameDate: (message: string) => `${message}. Tarihi değişmedi.`,

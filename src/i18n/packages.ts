@@ -22,7 +22,7 @@ export const packageStrings = {
     message: 'Aynı numara başka bir mağazada başka ürün olabilir; adı ve miktarı kontrol edin.',
   },
   otherProduct: 'Bu başka bir ürün',
-  sameTrip: 'Aynı alışveriş, iki kez ekleme',
+  sameTrip: 'Aynı alışveriş, yeniden eklenmesin',
   sameTripHint: (name: string, amount: string) => `Kilere zaten eklenen: ${name}, ${amount}`,
   size: 'Paket miktarı',
   remaining: 'Kalan miktar',

@@ -12,7 +12,7 @@ export const stockingStrings = {
   fixSize: 'Miktarı düzeltin',
   sizeNeeded: (name: string) => `${name}: miktar kilerdeki birime çevrilemedi. Düzeltince hepsi eklenebilir.`,
   alreadyStocked: (matchedCount: number, packageCount: number) =>
-    matchedCount === packageCount ? 'Zaten kilerde, yinelenmez' : `${matchedCount} paketi zaten kilerde`,
+    matchedCount === packageCount ? 'Zaten kilerde, eklenmez' : `${matchedCount} paketi zaten kilerde`,
 
   giveName: 'Ad ver',
   lookupStatuses: {

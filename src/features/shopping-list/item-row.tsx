@@ -104,15 +104,16 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
         flexDirection="row"
         alignItems="center"
         justifyContent="flex-end"
-        gap="s"
+        gap="xs"
+        paddingLeft="xs"
         paddingRight="m"
       >
         {lastPrice && (
           <Box alignItems="flex-end" gap="xxs">
-            <Text variant="caption" color="text">
+            <Text variant="badge" color="text">
               {formatMoney(lastPrice.priceKurus)}
             </Text>
-            <Text variant="caption">{formatPriceDate(lastPrice.date, today)}</Text>
+            <Text variant="badge">{formatPriceDate(lastPrice.date, today)}</Text>
           </Box>
         )}
         <Icon icon={Pencil} color="muted" size={16} />
