@@ -28,7 +28,7 @@ function introspectConfig() {
   return JSON.parse(json)._internal.modResults;
 }
 
-/** Maven dependencies are not installed, so docs/releasing.md has a check of the built app for theirs. */
+/** Maven dependencies are not installed, so docs/reliability.md has a check of the built app for theirs. */
 function readLibraryManifests(): Promise<Manifest[]> {
   const paths = Object.keys(JSON.parse(readFileSync('package-lock.json', 'utf8')).packages)
     .flatMap((library) =>
