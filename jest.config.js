@@ -2,6 +2,8 @@
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
+  // Reading a global through Jest's sandbox is slow enough to double the time of the property tests.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
   testMatch: ['<rootDir>/{src,dev,tests,bench,scripts}/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/adapters/'],
   transform: { '\\.[jt]sx?$': 'babel-jest' },

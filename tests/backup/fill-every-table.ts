@@ -42,7 +42,7 @@ export async function fillEveryTable(home: TestHome): Promise<void> {
   stockFromList(home, 'pirinç');
   home.run(assignInStoreBarcode, { barcode: '2812345007501', product: { kind: 'name', name: 'Kıyma' } });
   home.run(addScan, { homeId, barcode: '2812345007501' });
-  home.run(toggleRestriction, { profileId: 'self', restriction: { kind: 'allergen', allergen: 'nuts' } });
+  home.run(toggleRestriction, { profileId: 'self', restriction: { kind: 'allergy', allergen: 'nuts' } });
   home.run(queueLookup, { barcode: '8690000000029', hasFailed: true });
   home.run(saveReminderSettings, { reminderDays: 5, reminderMinuteOfDay: 600 });
   home.run(updateBackupState, { promptDismissedOn: home.today });

@@ -74,12 +74,15 @@ export function RestoreFlow({
 
   async function startRestore(): Promise<void> {
     const file = await pickFile();
-    const outcome =
-      file && (await runTask(transferStrings.reading, () => openContainer(crypto, file, 'backup')));
+    if (!file) return;
+    const outcome = await runTask(transferStrings.reading, async () => {
+      const container = await openContainer(crypto, file, 'backup');
+      return { container, unlockedContainer: knownCode && (await unlockContainer(container, [knownCode])) };
+    });
     if (!outcome) return;
-    const container = knownCode && (await unlockContainer(outcome.result, [knownCode]));
-    if (container) await confirmRestore(container);
-    else setLockedContainer(outcome.result);
+    const { container, unlockedContainer } = outcome.result;
+    if (unlockedContainer) await confirmRestore(unlockedContainer);
+    else setLockedContainer(container);
   }
 
   if (progress) return <ProgressScreen {...progress} />;

@@ -1,10 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { Linking } from 'react-native';
 import { cameraStrings } from '../../i18n/camera';
 import { commonStrings } from '../../i18n/common';
 import type { PermissionStatus } from '../../services/permission';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { openSystemSettings } from '../../ui/open-system-settings';
 
 type CameraUnavailableProps = {
   status: PermissionStatus | null;
@@ -29,11 +29,7 @@ export function CameraUnavailable({
   return (
     <EmptyState icon={CameraOff} title={cameraStrings.permissionNeeded} message={permissionReason}>
       {status === 'denied' ? (
-        <Button
-          variant="secondary"
-          label={commonStrings.openSystemSettings}
-          onPress={() => void Linking.openSettings()}
-        />
+        <Button variant="secondary" label={commonStrings.openSystemSettings} onPress={openSystemSettings} />
       ) : (
         <Button variant="secondary" label={cameraStrings.allow} onPress={onRequestPermission} />
       )}

@@ -1,7 +1,7 @@
-import { Linking } from 'react-native';
 import { commonStrings } from '../../i18n/common';
 import { reminderSettingsStrings } from '../../i18n/settings';
 import { Banner } from '../../ui/banner';
+import { openSystemSettings } from '../../ui/open-system-settings';
 import { usePermission } from '../data-access';
 
 export function NotificationPermissionBanner() {
@@ -12,6 +12,6 @@ export function NotificationPermissionBanner() {
   const action =
     status === 'undetermined'
       ? { label: reminderSettingsStrings.grantPermission, onPress: () => void requestPermission() }
-      : { label: commonStrings.openSystemSettings, onPress: () => void Linking.openSettings() };
+      : { label: commonStrings.openSystemSettings, onPress: openSystemSettings };
   return <Banner tone="warning" {...reminderSettingsStrings.permissionMissing} action={action} />;
 }
