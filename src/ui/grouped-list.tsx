@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import type { TextAction } from './button';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
+import { EntryCountContext, ListCell } from './list-cell';
 import { Box, useAppTheme } from './primitives';
 import { SectionHeader } from './section-header';
 
@@ -47,6 +48,11 @@ export function GroupedList<Item>({
   emptyState,
 }: GroupedListProps<Item>) {
   const { spacing } = useAppTheme();
+  const entries = groups.flatMap((group) => flattenGroup(group, getItemKey));
+  const entryCountRef = useRef(entries.length);
+  useLayoutEffect(() => {
+    entryCountRef.current = entries.length;
+  }, [entries.length]);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
     if (entry.type === 'header') return <SectionHeader title={entry.title} action={entry.action} />;
@@ -69,19 +75,22 @@ export function GroupedList<Item>({
   }
 
   return (
-    <FlashList
-      data={groups.flatMap((group) => flattenGroup(group, getItemKey))}
-      renderItem={renderEntry}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
-      // The default keeps the visible rows in position, which hides a row added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-    />
+    <EntryCountContext value={entryCountRef}>
+      <FlashList
+        data={entries}
+        CellRendererComponent={ListCell}
+        renderItem={renderEntry}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={emptyState}
+        // The default keeps the visible rows in position, which hides a row added at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+      />
+    </EntryCountContext>
   );
 }
