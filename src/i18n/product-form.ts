@@ -1,5 +1,6 @@
 import type { ImpossibleNutrient } from '../domain/product/check-nutrients';
 import type { NutrientName } from '../domain/product/nutrients';
+import { joinDetails } from './join-text';
 import { formatNutrient, nutrientNames } from './vocabulary';
 
 const impossibleNutrients: Record<ImpossibleNutrient['cause'], string> = {
@@ -35,9 +36,9 @@ export const productFormStrings = {
   }),
   photographLabel: 'Etiketi fotoğrafla',
   labelInstruction: 'Besin değerleri tablosunu çerçeveye alın',
-  labelRead: (valueCount: number) => ({
-    title: `Etiketten ${valueCount} değer okundu`,
-    message: 'Kaydetmeden önce etiketle karşılaştırın.',
+  labelRead: (values: string[]) => ({
+    title: `Etiketten ${values.length} değer okundu`,
+    message: `${joinDetails(values)}. Kaydetmeden önce etiketle karşılaştırın.`,
   }),
   ingredientsAndAllergens: 'İçindekiler ve alerjenler',
   ingredients: 'İçindekiler',

@@ -170,3 +170,13 @@ test('without the camera permission the user returns to the form to type', async
 
   expect(screen.getByLabelText('Ürün adı')).toHaveDisplayValue('Bisküvi');
 });
+
+test('the values read from a label are listed together, because their fields can be out of view', async () => {
+  const { services } = await openNewProductForm();
+  services.textRecognizer.setResult(SAMPLE_NUTRITION_LABEL);
+
+  await openLabelCamera();
+  await pressButton('Fotoğraf çek');
+
+  expect(screen.getByText(/^Enerji 455 kcal .* Şeker 21,5 g/)).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { createNutrients, type NutrientName, type Nutrients } from '../../domain
 import type { Product } from '../../domain/product/product';
 import { formatNumberInput } from '../../i18n/format-number-input';
 import { productFormStrings } from '../../i18n/product-form';
+import { formatNutrient, nutrientNames } from '../../i18n/vocabulary';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Box, Text } from '../../ui/primitives';
@@ -47,7 +48,7 @@ function DoubtfulEnergyNotice({ categoryTags }: Pick<Product, 'categoryTags'>) {
 export function NutritionFields({ product, nutritionUnit }: { product: Product; nutritionUnit: string }) {
   const isLargeText = useIsLargeText();
   const { control, setValue, trigger } = useFormContext<ProductFormInput>();
-  const [readValueCount, setReadValueCount] = useState(0);
+  const [readValues, setReadValues] = useState<string[]>([]);
   const { isSubmitted } = useFormState({ control });
   const nutrientTexts = useWatch({ control, name: 'product.per100' });
 
@@ -57,15 +58,20 @@ export function NutritionFields({ product, nutritionUnit }: { product: Product; 
   }, [isSubmitted, nutrientTexts, trigger]);
 
   function fillFields(per100: Nutrients): void {
-    const readNames = LABEL_ROWS.filter((name) => per100[name] !== null);
-    for (const name of readNames) {
-      setValue(`product.per100.${name}`, formatNumberInput(per100[name]), { shouldDirty: true });
+    const valueTexts = [];
+    for (const name of LABEL_ROWS) {
+      const value = per100[name];
+      if (value === null) continue;
+      setValue(`product.per100.${name}`, formatNumberInput(value), { shouldDirty: true });
+      valueTexts.push(`${nutrientNames[name]} ${formatNutrient(name, value)}`);
     }
-    setReadValueCount(readNames.length);
+    setReadValues(valueTexts);
   }
 
   return (
     <>
+      {/* It takes the position of the button, which is in view. The fields may be out of view. */}
+      {readValues.length > 0 && <Banner tone="primary" {...productFormStrings.labelRead(readValues)} />}
       <Button
         variant="secondary"
         icon={CameraIcon}
@@ -79,7 +85,6 @@ export function NutritionFields({ product, nutritionUnit }: { product: Product; 
           })
         }
       />
-      {readValueCount > 0 && <Banner tone="primary" {...productFormStrings.labelRead(readValueCount)} />}
       <Text variant="caption">{productFormStrings.nutritionHint(nutritionUnit)}</Text>
       <Box flexDirection="row" flexWrap="wrap" gap="m">
         {LABEL_ROWS.map((name) => (
