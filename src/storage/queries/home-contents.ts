@@ -29,7 +29,10 @@ export function findUnusedHome(connection: Connection): Home | null {
   if (!home || otherHomes.length > 0) return null;
   const hasRows = USER_TABLES.some(
     ({ table, scope, columns }) =>
-      scope !== 'personal' && columns.homeId && countRows(connection, table, eq(columns.homeId, home.id)) > 0,
+      scope !== 'personal' &&
+      columns.homeId &&
+      connection.select({ id: table.id }).from(table).where(eq(columns.homeId, home.id)).limit(1).get() !==
+        undefined,
   );
   return hasRows ? null : home;
 }
