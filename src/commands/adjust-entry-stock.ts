@@ -1,3 +1,4 @@
+import { sumBy } from '../domain/collections/sum';
 import type { Food, Serving } from '../domain/health/food';
 import type { FoodLogEntry } from '../domain/health/food-log-entry';
 import { convertServing } from '../domain/health/serving';
@@ -15,8 +16,7 @@ export function calculateStockChangeMilli(
   { events, unit }: EntryStock,
   replacement: Replacement,
 ): number {
-  const previousMilli =
-    convertServing(entry, entry, unit) ?? events.reduce((sum, { takenMilli }) => sum + takenMilli, 0);
+  const previousMilli = convertServing(entry, entry, unit) ?? sumBy(events, ({ takenMilli }) => takenMilli);
   const nextMilli = replacement ? convertServing(replacement.food, replacement.serving, unit) : 0;
   if (nextMilli === null) {
     throw new RangeError(

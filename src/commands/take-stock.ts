@@ -1,3 +1,4 @@
+import { sumBy } from '../domain/collections/sum';
 import {
   type ConsumptionOutcome,
   type ConsumptionRequest,
@@ -33,5 +34,5 @@ export function takeStock(context: CommandContext, withdrawal: StockWithdrawal) 
         : { operation: 'subtract', amountMilli }),
     });
   }
-  return { actionId, takenMilli: allocations.reduce((sum, { amountMilli }) => sum + amountMilli, 0) };
+  return { actionId, takenMilli: sumBy(allocations, ({ amountMilli }) => amountMilli) };
 }

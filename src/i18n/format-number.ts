@@ -1,4 +1,4 @@
-const KURUS_PER_LIRA = 100;
+import { KURUS_PER_LIRA } from '../domain/money/kurus';
 
 // Hermes creates a native formatter for each instance, so they are shared.
 const NUMBER_FORMATS = {

@@ -1,8 +1,9 @@
+import { KURUS_PER_LIRA } from '../domain/money/kurus';
 import { formatNumber } from './format-number';
 
 /** `₺8.424`, for a summary. */
 export function formatWholeLira(amountKurus: number): string {
-  return `₺${formatNumber(amountKurus / 100)}`;
+  return `₺${formatNumber(amountKurus / KURUS_PER_LIRA)}`;
 }
 
 /** `%25` for a `fraction` of 0.25. */

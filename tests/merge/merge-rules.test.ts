@@ -6,7 +6,14 @@ import { getProduct } from '../../src/storage/queries/products';
 import { shoppingItems } from '../../src/storage/schema/shopping-items';
 import { consumeStock, listRemainingAmounts, listRows, stockProduct } from '../support/stock-builders';
 import { addTestHome, createTestHome, type TestHome } from '../support/test-database';
-import { joinHome, readUserTables, receiveHome, sendFile, writeHome } from '../support/transfer';
+import {
+  exchangeFiles,
+  joinHome,
+  readUserTables,
+  receiveHome,
+  sendFile,
+  writeHome,
+} from '../support/transfer';
 
 const EXPIRY = { date: '2027-03-01', kind: 'useBy' } as const;
 
@@ -20,12 +27,6 @@ beforeEach(async () => {
 });
 
 /** Both phones write their file before either reads the other's. */
-async function exchangeFiles(): Promise<void> {
-  const [firstFile, secondFile] = [await writeHome(first), await writeHome(second)];
-  await receiveHome(first, secondFile);
-  await receiveHome(second, firstFile);
-}
-
 function expectOnBothPhones(readValue: (phone: TestHome) => unknown, expected: unknown): void {
   expect([first, second].map(readValue)).toEqual([expected, expected]);
 }
@@ -35,14 +36,14 @@ const readPackage = (phone: TestHome) => findPackage(phone.connection, packageId
 test('the consumption of both phones counts', async () => {
   consumeStock(first, productId, { amountMilli: 300_000 });
   consumeStock(second, productId, { amountMilli: 200_000 });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones((phone) => listRemainingAmounts(phone, productId), [500_000]);
 });
 
 test('edits to different fields both survive', async () => {
   first.run(editPackage, { packageId, expiry: EXPIRY });
   second.run(editPackage, { packageId, purchasedOn: '2027-01-02' });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones(readPackage, expect.objectContaining({ expiry: EXPIRY, purchasedOn: '2027-01-02' }));
 });
 
@@ -50,33 +51,33 @@ test('an edit made after seeing another wins, although its clock is ten years be
   first.afterDays(3650).run(editPackage, { packageId, purchasedOn: '2027-01-01' });
   await sendFile(first, second);
   second.run(editPackage, { packageId, purchasedOn: '2027-01-02' });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones((phone) => readPackage(phone)?.purchasedOn, '2027-01-02');
 });
 
 test('of two concurrent edits the later one wins on both phones', async () => {
   first.afterDays(1).run(editPackage, { packageId, purchasedOn: '2027-01-01' });
   second.run(editPackage, { packageId, purchasedOn: '2027-01-02' });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones((phone) => readPackage(phone)?.purchasedOn, '2027-01-01');
 });
 
 test('a deletion holds against a later concurrent edit', async () => {
   first.run(deletePackage, { packageId });
   second.afterDays(1).run(editPackage, { packageId, expiry: EXPIRY });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones(readPackage, null);
 });
 
 test('a product that both phones finish is listed once', async () => {
   for (const phone of [first, second]) consumeStock(phone, productId);
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones((phone) => listRows(phone, shoppingItems).length, 1);
 });
 
 test('a product that only the merged consumption uses up is listed', async () => {
   for (const phone of [first, second]) consumeStock(phone, productId, { amountMilli: 500_000 });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones((phone) => listRows(phone, shoppingItems).map((row) => row.automaticReason), ['usedUp']);
 });
 
@@ -117,7 +118,7 @@ test('the receiver calculates the grade from merged nutrients', async () => {
     salt: 1,
   };
   first.run(correctProduct, { productId, correction: { per100, ingredientsText: 'Şeker, süt' } });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones(readGrade, 'E');
 });
 
@@ -125,7 +126,7 @@ test('a product keeps its allergens when another phone concurrently renames it t
   ({ productId } = stockProduct(first, { name: 'Un' }));
   stockProduct(second, { name: 'Un' });
   second.afterDays(1).run(correctProduct, { productId, correction: { name: 'Pirinç' } });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expectOnBothPhones((phone) => getProduct(phone.connection, productId).allergens, ['gluten']);
 });
 
@@ -137,14 +138,14 @@ describe('allergens that users entered', () => {
   test('are united when they were entered concurrently', async () => {
     setTraces(first, ['nuts']);
     setTraces(second, ['sesame']);
-    await exchangeFiles();
+    await exchangeFiles(first, second);
     expectOnBothPhones(readTraces, new Set(['nuts', 'sesame']));
   });
 
   test('include those of an ingredient list that a concurrent one replaced', async () => {
     first.run(correctProduct, { productId, correction: { ingredientsText: 'Süt. Fındık içerebilir.' } });
     second.afterDays(1).run(correctProduct, { productId, correction: { ingredientsText: 'Süt' } });
-    await exchangeFiles();
+    await exchangeFiles(first, second);
     expectOnBothPhones(readTraces, new Set(['nuts']));
   });
 
@@ -152,14 +153,14 @@ describe('allergens that users entered', () => {
     setTraces(first, ['nuts']);
     await sendFile(first, second);
     setTraces(second, ['sesame']);
-    await exchangeFiles();
+    await exchangeFiles(first, second);
     expectOnBothPhones(readTraces, new Set(['sesame']));
   });
 
   test('are united when one was entered before the product was in the shared home', async () => {
     const privateHome = addTestHome(first.connection);
     ({ productId } = stockProduct(privateHome, { name: 'Helva', correction: { traces: ['nuts'] } }));
-    await exchangeFiles();
+    await exchangeFiles(first, second);
     stockProduct(second, { name: 'Helva', correction: { traces: ['peanuts'] } });
 
     await sendFile(second, first);
@@ -171,7 +172,7 @@ describe('allergens that users entered', () => {
   test('are united when the product has only been sent in one direction', async () => {
     const privateHome = addTestHome(first.connection);
     ({ productId } = stockProduct(privateHome, { name: 'Helva', correction: { traces: ['nuts'] } }));
-    await exchangeFiles();
+    await exchangeFiles(first, second);
     stockProduct(second, { name: 'Helva' });
     await sendFile(second, first);
     setTraces(second, ['peanuts']);

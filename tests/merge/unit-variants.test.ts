@@ -5,7 +5,7 @@ import { getProduct } from '../../src/storage/queries/products';
 import { findScannedStock } from '../../src/storage/queries/scanned-stock';
 import { buildProductRecord, consumeStock, stockProduct } from '../support/stock-builders';
 import { createTestHome, type TestHome } from '../support/test-database';
-import { joinHome, receiveHome, sendFile, sendQrFrames, writeHome } from '../support/transfer';
+import { exchangeFiles, joinHome, sendFile, sendQrFrames } from '../support/transfer';
 
 let first: TestHome, second: TestHome, productId: string;
 
@@ -20,12 +20,6 @@ beforeEach(async () => {
 });
 
 /** Both phones write their file before either reads the other's. */
-async function exchangeFiles(): Promise<void> {
-  const [firstFile, secondFile] = [await writeHome(first), await writeHome(second)];
-  await receiveHome(first, secondFile);
-  await receiveHome(second, firstFile);
-}
-
 const listAmounts = (phone: TestHome) =>
   listPantry(phone.connection, phone)
     .map(({ product, remainingMilli }) => `${remainingMilli / 1000} ${product.unit}`)
@@ -37,31 +31,31 @@ const listTraces = (phone: TestHome) =>
   );
 
 test('each amount keeps its own unit', async () => {
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   for (const phone of [first, second]) expect(listAmounts(phone)).toEqual(['2 pcs', '700 ml']);
 });
 
 test('a consumption from a phone that has not merged yet counts', async () => {
   await sendFile(first, second);
   consumeStock(first, productId, { amountMilli: 200_000 });
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   for (const phone of [first, second]) expect(listAmounts(phone)).toEqual(['2 pcs', '500 ml']);
 });
 
 test("a scan finds the variant's package when the base product is used up", async () => {
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   consumeStock(first, productId);
   const stock = findScannedStock(first.connection, { ...first, barcode: buildProductRecord().barcode });
   expect(stock?.packages).toMatchObject([{ remainingMilli: 700_000 }]);
 });
 
 test('the variant has the allergens of its base product', async () => {
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   expect(getProduct(first.connection, `ml:${productId}`).allergens).toEqual(['milk']);
 });
 
 test('a refreshed record reaches both units', async () => {
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   first.run(saveProductRecord, buildProductRecord({ traces: ['nuts'] }));
   expect(listTraces(first)).toEqual(['nuts', 'nuts']);
 });
@@ -70,7 +64,7 @@ test.each([
   ['base product', ''],
   ['variant', 'ml:'],
 ])('a correction of the %s reaches both units on both phones', async (_, idPrefix) => {
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   first.run(correctProduct, { productId: idPrefix + productId, correction: { traces: ['nuts'] } });
   await sendQrFrames(first, second);
   for (const phone of [first, second]) expect(listTraces(phone)).toEqual(['nuts', 'nuts']);
@@ -84,7 +78,7 @@ test('a correction that is older than the variant and arrives after it reaches b
 });
 
 test('undo removes a correction from both units', async () => {
-  await exchangeFiles();
+  await exchangeFiles(first, second);
   first.undo(first.run(correctProduct, { productId, correction: { traces: ['nuts'] } }));
   expect(listTraces(first)).toEqual(['', '']);
 });

@@ -105,6 +105,13 @@ export async function sendFile(
   return receiveHome(receiver, await writeHome(sender, options));
 }
 
+/** Both phones export before either imports, so their changes are concurrent. */
+export async function exchangeFiles(first: TestHome, second: TestHome): Promise<void> {
+  const [firstFile, secondFile] = [await writeHome(first), await writeHome(second)];
+  await receiveHome(first, secondFile);
+  await receiveHome(second, firstFile);
+}
+
 function scanFramesInReverse(sealedBytes: SealedBytes): SealedBytes {
   const results = createDataFrames(sealedBytes.bytes).reverse().map(createFrameCollector());
   return { ...sealedBytes, bytes: results.at(-1)!.containerBytes! };

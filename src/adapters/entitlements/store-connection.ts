@@ -1,19 +1,13 @@
 import type { Purchase } from 'expo-iap';
+import { callWithTimeout } from '../../services/guard-calls';
 import { loadBillingModule } from '../lazy-modules';
 
-const QUERY_TIMEOUT_MS = 15_000;
+const QUERY_TIMEOUT_SECONDS = 15;
 
 type StoreListeners = {
   onPurchase: (purchase: Purchase) => void;
   onError: (error: { code?: string }) => void;
 };
-
-function rejectAfterTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`The store query exceeded ${timeoutMs} ms`)), timeoutMs);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 /** Connects at the first query, and again after a failed one. The listeners stay for the app's lifetime. */
 export function createStoreConnection({ onPurchase, onError }: StoreListeners) {
@@ -35,7 +29,8 @@ export function createStoreConnection({ onPurchase, onError }: StoreListeners) {
     async runQuery<Result>(query: () => Promise<Result>): Promise<Result | null> {
       try {
         connectionPromise ??= openConnection();
-        return await rejectAfterTimeout(connectionPromise.then(query), QUERY_TIMEOUT_MS);
+        const resultPromise = connectionPromise.then(query);
+        return await callWithTimeout(() => resultPromise, QUERY_TIMEOUT_SECONDS);
       } catch {
         connectionPromise = undefined;
         return null;

@@ -1,6 +1,6 @@
 import { parseNumber } from '../number/parse-number';
-import { countDaysInMonth } from './days-in-month';
 import { addDays, createLocalDate, getDateParts, type LocalDate } from './local-date';
+import { addMonths, getLocalMonth, getMonthRange } from './local-month';
 
 /** Expiry dates are expected in the `future`, purchase dates in the `past`. */
 export type DateDirection = 'future' | 'past';
@@ -21,12 +21,10 @@ const DAY_OFFSETS_BY_PHRASE = new Map([
 ]);
 
 /** A day that the target month lacks becomes that month's last day. */
-function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  const parts = getDateParts(date);
-  const monthIndex = parts.year * 12 + parts.month - 1 + monthCount;
-  const year = Math.floor(monthIndex / 12);
-  const month = (monthIndex % 12) + 1;
-  return createLocalDate(year, month, Math.min(parts.day, countDaysInMonth(year, month)));
+function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
+  const { endDate } = getMonthRange(addMonths(getLocalMonth(date), monthCount));
+  const { year, month, day: lastDay } = getDateParts(endDate);
+  return createLocalDate(year, month, Math.min(getDateParts(date).day, lastDay));
 }
 
 /**
@@ -51,5 +49,5 @@ export function parseRelativeDate(
   const offset = isBackward ? -count.value.numerator : count.value.numerator;
   if (period === 'gun') return addDays(today, offset);
   if (period === 'hafta') return addDays(today, offset * 7);
-  return addMonths(today, period === 'ay' ? offset : offset * 12);
+  return addMonthsToDate(today, period === 'ay' ? offset : offset * 12);
 }

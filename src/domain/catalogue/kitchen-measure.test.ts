@@ -1,4 +1,4 @@
-import { convertKitchenMeasure, listKitchenMeasures } from './kitchen-measure';
+import { convertKitchenMeasure } from './kitchen-measure';
 
 const bread = { unit: 'pcs', gramsPerSlice: 25, gramsPerMl: null } as const;
 const flour = { unit: 'g', gramsPerSlice: null, gramsPerMl: 0.55 } as const;
@@ -25,6 +25,6 @@ test('a slice of unknown weight has no conversion', () => {
   expect(convertKitchenMeasure('slice', 1, flour)).toBeNull();
 });
 
-test('a food without a density offers no volume measure', () => {
-  expect(listKitchenMeasures(bread)).toEqual(['slice']);
+test('a volume of a solid of unknown density has no conversion', () => {
+  expect(convertKitchenMeasure('bowl', 1, bread)).toBeNull();
 });

@@ -46,8 +46,3 @@ export function convertKitchenMeasure(
   if (food.unit === 'ml') return createQuantity(volumeMl, 'ml');
   return food.gramsPerMl === null ? null : createQuantity(volumeMl * food.gramsPerMl, 'g');
 }
-
-/** Returns the measures that can be converted for `food`. */
-export function listKitchenMeasures(food: MeasurableFood): KitchenMeasure[] {
-  return KITCHEN_MEASURES.filter((measure) => convertKitchenMeasure(measure, 1, food) !== null);
-}

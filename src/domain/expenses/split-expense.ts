@@ -1,4 +1,5 @@
 import { groupBy } from '../collections/group-by';
+import { sumBy } from '../collections/sum';
 import { sumPricesKurus } from '../receipt/receipt';
 import { normalizeSearchText } from '../text/normalize-search-text';
 import type { ExpenseCategory, ExpenseFields, ExpenseItem } from './expense';
@@ -10,7 +11,7 @@ type SplitFields = Pick<ExpenseFields, 'amountKurus' | 'category' | 'items'>;
 const BASKET_DISCOUNT_WORD = /sepet|toplam|kupon|genel|puan/;
 
 export function sumAmountsKurus(parts: readonly { amountKurus: number }[]): number {
-  return parts.reduce((sum, part) => sum + part.amountKurus, 0);
+  return sumBy(parts, (part) => part.amountKurus);
 }
 
 /** Returns one entry for each category with a positive amount, the largest first. */

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar/local-date';
 import { getMonthRange, type LocalMonth } from '../calendar/local-month';
+import { sumBy } from '../collections/sum';
 import { KCAL_PER_GRAM } from '../product/conversion-factors';
 import { NUTRI_SCORE_GRADES } from '../product/scores';
 import type { Intake } from './food-log-entry';
@@ -24,7 +25,7 @@ export type Share<Key> = { key: Key; fraction: number };
 /** The result is empty when no key has energy. */
 function listEnergyShares<Key>(keys: readonly Key[], getKcal: (key: Key) => number | null): Share<Key>[] {
   const parts = keys.map((key) => ({ key, kcal: getKcal(key) ?? 0 }));
-  const totalKcal = parts.reduce((sum, { kcal }) => sum + kcal, 0);
+  const totalKcal = sumBy(parts, ({ kcal }) => kcal);
   return totalKcal === 0 ? [] : parts.map(({ key, kcal }) => ({ key, fraction: kcal / totalKcal }));
 }
 

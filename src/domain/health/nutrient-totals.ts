@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween, type LocalDate } from '../calendar/local-date';
 import type { DateRange } from '../calendar/local-month';
 import { groupBy } from '../collections/group-by';
+import { sumBy, sumNumbers } from '../collections/sum';
 import type { Intake } from './food-log-entry';
 
 export const GRAM_NUTRIENTS = ['protein', 'carbs', 'fat', 'sugar'] as const;
@@ -27,7 +28,7 @@ export function mapTrackedNutrients<Value>(getValue: (nutrient: TrackedNutrient)
 export function sumNutrient(entries: Pick<Intake, 'nutrients'>[], nutrient: TrackedNutrient): NutrientTotal {
   const values = entries.map(({ nutrients }) => nutrients[nutrient]).filter((value) => value !== null);
   return {
-    value: values.length === 0 ? null : values.reduce((sum, value) => sum + value),
+    value: values.length === 0 ? null : sumNumbers(values),
     unknownEntryCount: entries.length - values.length,
   };
 }
@@ -57,8 +58,8 @@ export function averageNutrients(days: DayTotals[], today: LocalDate) {
     );
     const dayCount = totals.length;
     return {
-      value: dayCount === 0 ? null : totals.reduce((sum, { value }) => sum + value, 0) / dayCount,
-      unknownEntryCount: totals.reduce((sum, { unknownEntryCount }) => sum + unknownEntryCount, 0),
+      value: dayCount === 0 ? null : sumBy(totals, ({ value }) => value) / dayCount,
+      unknownEntryCount: sumBy(totals, ({ unknownEntryCount }) => unknownEntryCount),
       dayCount,
     };
   });

@@ -20,6 +20,7 @@ function buildIndex() {
 
 let index: ReturnType<typeof buildIndex> | undefined;
 
+/** Takes linear time, unlike `isWithinEditDistance`: it runs for every pair of an unknown and a fuzzy word. */
 function isWithinOneEdit(left: string, right: string): boolean {
   if (Math.abs(left.length - right.length) > 1) return false;
   let prefixLength = 0;

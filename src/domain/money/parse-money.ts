@@ -2,12 +2,12 @@ import { scaleFraction } from '../number/fraction';
 import { type NumberCause, parseNumber } from '../number/parse-number';
 import { type InputTextCause, normalizeInputText } from '../text/normalize-input-text';
 import type { ParseResult } from '../text/parse-result';
+import { KURUS_PER_LIRA } from './kurus';
 
 export type MoneyCause = InputTextCause | NumberCause | 'zero' | 'foreignCurrency';
 
 type MoneyResult = ParseResult<number, MoneyCause>;
 
-const KURUS_PER_LIRA = 100;
 const MAX_AMOUNT_KURUS = 10_000_000 * KURUS_PER_LIRA;
 
 const LIRA_PREFIX_PATTERN = /^(-?) ?(?:₺|tl\.?|try) ?/;

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum';
 import { matchTerms, type Term } from '../ingredients/match-terms';
 import { tokenizeIngredients } from '../ingredients/tokenize-ingredients';
 import { FRUITS_AND_VEGETABLES } from '../ingredients/vocabulary/fruits-and-vegetables';
@@ -51,7 +52,7 @@ export function estimateProducePercent(ingredientsText: string): number {
     knownPercent: findKnownPercent(ingredientsText, terms),
     isProduce: isProduce(terms),
   }));
-  const knownTotalPercent = ingredients.reduce((total, { knownPercent }) => total + (knownPercent ?? 0), 0);
+  const knownTotalPercent = sumBy(ingredients, ({ knownPercent }) => knownPercent ?? 0);
   let remainingPercent = Math.max(0, 100 - knownTotalPercent);
   let remainingCount = ingredients.filter(({ knownPercent }) => knownPercent === null).length;
   let producePercent = 0;

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum';
 import { compareCodeUnits } from '../text/compare-text';
 import { estimateSlopes } from './estimate-slopes';
 import {
@@ -58,7 +59,7 @@ function buildPositionedRows(sortedLines: PositionedLine[]): TextRow[] {
   const slopes = estimateSlopes(sortedLines, pairsByLine);
   const rowByLine = mergePairs(sortedLines, pairsByLine, slopes);
 
-  const middleX = sortedLines.reduce((sum, line) => sum + line.centerX, 0) / sortedLines.length;
+  const middleX = sumBy(sortedLines, (line) => line.centerX) / sortedLines.length;
   return sortedLines
     .flatMap((line, index) => {
       const row = rowByLine.get(line);

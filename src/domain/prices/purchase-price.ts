@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar/local-date';
+import { sumNumbers } from '../collections/sum';
 import { MILLI_PER_UNIT, type Quantity, type Unit } from '../quantity/quantity';
 
 /** What one package cost. */
@@ -22,7 +23,7 @@ export function calculateUnitPriceKurus(price: PurchasePrice): number {
 export function sumKnownCosts(costsKurus: (number | null)[]): PartialTotal {
   const knownCostsKurus = costsKurus.filter((costKurus) => costKurus !== null);
   return {
-    knownKurus: knownCostsKurus.reduce((sum, costKurus) => sum + costKurus, 0),
+    knownKurus: sumNumbers(knownCostsKurus),
     unknownCount: costsKurus.length - knownCostsKurus.length,
   };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum';
 import { calculateMacronutrientKcal, KCAL_PER_GRAM } from './conversion-factors';
 import { NUTRIENT_NAMES, type NutrientName, type Nutrients } from './nutrients';
 
@@ -38,7 +39,7 @@ function exceedsWhole(partGrams: number | null, wholeGrams: number | null): bool
 }
 
 function sumDisjointGrams(per100: Nutrients): number {
-  return DISJOINT_NUTRIENTS.reduce((totalGrams, nutrient) => totalGrams + (per100[nutrient] ?? 0), 0);
+  return sumBy(DISJOINT_NUTRIENTS, (nutrient) => per100[nutrient] ?? 0);
 }
 
 /**

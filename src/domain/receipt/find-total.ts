@@ -1,3 +1,4 @@
+import { sumNumbers } from '../collections/sum';
 import { isWithinEditDistance } from '../ocr/edit-distance';
 import type { LabelKind } from './classify-label';
 import { isVatTableRow } from './read-items';
@@ -11,10 +12,6 @@ const REFUND_TITLE =
 
 /** The amounts that each independent part of the receipt gives for the total. */
 type Evidence = Record<'totalRow' | 'payments' | 'slip' | 'items' | 'vatTable', number[]>;
-
-function sumAmounts(amountsKurus: number[]): number {
-  return amountsKurus.reduce((sum, kurus) => sum + kurus, 0);
-}
 
 function listPrices(rows: ReceiptRow[], kind: LabelKind | null): number[] {
   return rows.flatMap((row) =>
@@ -31,7 +28,7 @@ function sumVatTable(rows: ReceiptRow[]): number {
       !isVatOfSingleRate(vatKurus, largestKurus) && isVatOfSingleRate(vatKurus, largestKurus + vatKurus);
     return isNet ? largestKurus + vatKurus : largestKurus;
   });
-  return sumAmounts(grossAmounts);
+  return sumNumbers(grossAmounts);
 }
 
 /** Payment rows are either the parts of a split payment or one payment printed again. */
@@ -39,7 +36,7 @@ function listPaidAmounts(summaryRows: ReceiptRow[], printedKurus: number | undef
   const [changeKurus = 0] = listPrices(summaryRows, 'change');
   const cardPayments = listPrices(summaryRows, 'card');
   const cashPayments = listPrices(summaryRows, 'cash');
-  const paidKurus = sumAmounts([...cardPayments, ...cashPayments]) - changeKurus;
+  const paidKurus = sumNumbers([...cardPayments, ...cashPayments]) - changeKurus;
   // Points, vouchers and wallets have too many names to list, so they are recognized by paying the remainder.
   const otherPayments = [...listPrices(summaryRows, 'notice'), ...listPrices(summaryRows, null)];
   const isRemainderPaid = paidKurus > 0 && otherPayments.some((kurus) => paidKurus + kurus === printedKurus);

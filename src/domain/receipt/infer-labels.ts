@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum';
 import type { LabelKind } from './classify-label';
 import { isDiscountRow } from './read-items';
 import type { ReceiptRow } from './read-rows';
@@ -47,7 +48,7 @@ function relabelSubtotals(rows: ReceiptRow[]): ReceiptRow[] {
     totalIndexes.filter((rowIndex, index) => {
       const [totalRow, ...adjustmentRows] = rows.slice(rowIndex, totalIndexes[index + 1]);
       const nextTotalRow = rows[rowIndex + adjustmentRows.length + 1];
-      const adjustmentKurus = adjustmentRows.reduce((sum, row) => sum + getAdjustmentKurus(row), 0);
+      const adjustmentKurus = sumBy(adjustmentRows, (row) => getAdjustmentKurus(row));
       return (
         adjustmentKurus !== 0 && (totalRow?.priceKurus ?? 0) + adjustmentKurus === nextTotalRow?.priceKurus
       );

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar/local-date';
+import { sumBy } from '../collections/sum';
 import type { Quantity } from '../quantity/quantity';
 
 export type ReceiptItem = {
@@ -30,5 +31,5 @@ export type Receipt = {
 };
 
 export function sumPricesKurus(items: readonly { priceKurus: number | null }[]): number {
-  return items.reduce((sum, item) => sum + (item.priceKurus ?? 0), 0);
+  return sumBy(items, (item) => item.priceKurus ?? 0);
 }

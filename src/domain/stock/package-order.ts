@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sum';
 import { compareCodeUnits } from '../text/compare-text';
 import { compareExpiries, type Expiry } from './expiry';
 import type { StorageChange } from './package-storage';
@@ -52,5 +53,5 @@ export function allocateAmount<Stock extends PackageStock>(
 }
 
 export function sumRemainingMilli(packages: Pick<PackageStock, 'remainingMilli'>[]): number {
-  return packages.reduce((sum, stock) => sum + stock.remainingMilli, 0);
+  return sumBy(packages, (stock) => stock.remainingMilli);
 }

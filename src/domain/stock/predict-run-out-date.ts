@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../calendar/local-date';
+import { sumBy } from '../collections/sum';
 
 const RATE_WINDOW_DAYS = 28;
 const MIN_EVENT_COUNT = 2;
@@ -57,7 +58,7 @@ export function calculateDailyRateMilli({
   const meanIntervalDays = eventAges.length > 1 ? eventSpanDays / (eventAges.length - 1) : 1;
   const dayCount = Math.max(eventSpanDays + meanIntervalDays, daysSinceFirstEvent) - outOfStockDayCount;
 
-  const totalMilli = recentAmounts.reduce((sum, event) => sum + event.amountMilli, 0);
+  const totalMilli = sumBy(recentAmounts, (event) => event.amountMilli);
   // Corrections can cancel the events, up to a rounding error of their shares.
   return Math.round(totalMilli) > 0 ? totalMilli / Math.max(dayCount, 1) : null;
 }

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar/local-date';
 import { groupBy } from '../collections/group-by';
+import { sumBy } from '../collections/sum';
 import { MILLI_PER_UNIT, type Unit } from '../quantity/quantity';
 import { isPastUseBy } from './expiry';
 import { type PackageStock, sumRemainingMilli } from './package-order';
@@ -15,7 +16,7 @@ const LOW_FRACTION = 0.2;
 const MIN_COUNTED_PIECES_MILLI = 3 * MILLI_PER_UNIT;
 
 export function sumInitialMilli(packages: PackageStock[]): number {
-  return packages.reduce((sum, stock) => sum + stock.initialMilli, 0);
+  return sumBy(packages, (stock) => stock.initialMilli);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { classifyProductName } from '../catalogue/classify-product-name';
 import { groupBy } from '../collections/group-by';
+import { sumBy } from '../collections/sum';
 import { getItemKey } from '../expenses/categorize-receipt';
 import { MAX_NAME_LENGTH, MAX_PACKAGE_COUNT } from '../limits';
 import { normalizeNameCase } from '../open-food-facts/normalize-name-case';
@@ -41,7 +42,7 @@ function listPurchases(items: PrintedItem[]): Purchase[] {
   return [...groups].flatMap(([id, group]) => {
     const [firstRow] = group;
     if (!firstRow) return [];
-    const amountMilli = group.reduce((sum, row) => sum + row.quantity.amountMilli, 0);
+    const amountMilli = sumBy(group, (row) => row.quantity.amountMilli);
     const quantity = { amountMilli, unit: firstRow.quantity.unit };
     return { id, name: firstRow.name, quantity, totalKurus: sumPricesKurus(group) };
   });

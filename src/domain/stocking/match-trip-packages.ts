@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar/local-date';
+import { sumBy } from '../collections/sum';
 import type { Quantity } from '../quantity/quantity';
 import type { Expiry } from '../stock/expiry';
 import { createSimilarityCheck } from './create-similarity-check';
@@ -61,7 +62,7 @@ function countCoveredPackages(stock: TripPackage, size: Quantity): number {
 }
 
 export function countMatchedPackages(matches: TripMatch[]): number {
-  return matches.reduce((sum, match) => sum + match.packageCount, 0);
+  return sumBy(matches, (match) => match.packageCount);
 }
 
 /** Returns, for each of `reports`, the packages of the trip that are the same purchase. Each is used once. */

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar/local-date';
+import { sumBy } from '../collections/sum';
 import { convertQuantity, type Quantity } from '../quantity/quantity';
 import type { Expiry } from '../stock/expiry';
 import type { TripMatch } from './match-trip-packages';
@@ -23,7 +24,7 @@ export function isIncluded({ draft }: StockingProposal): boolean {
 }
 
 export function countPackages(proposals: StockingProposal[]): number {
-  return proposals.reduce((sum, { draft }) => sum + draft.packageCount, 0);
+  return sumBy(proposals, ({ draft }) => draft.packageCount);
 }
 
 /** Whether the size is a positive amount in the unit in which the product is stocked. */

@@ -1,3 +1,5 @@
+import { sumBy } from '../collections/sum';
+
 export const UINT32_BYTE_COUNT = 4;
 
 export type ByteSource = {
@@ -14,7 +16,7 @@ export function createByteSource(bytes: Uint8Array): ByteSource {
 }
 
 export function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

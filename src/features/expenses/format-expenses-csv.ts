@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
 import type { ExpenseFields } from '../../domain/expenses/expense';
 import { splitExpense } from '../../domain/expenses/split-expense';
+import { KURUS_PER_LIRA } from '../../domain/money/kurus';
 import { expenseCategoryNames, expenseExportStrings } from '../../i18n/expenses';
 import { formatDateInput } from '../../i18n/format-date';
 
@@ -12,7 +13,7 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 
 /** Amounts are positive, so `FORMULA_START` never turns one into text. */
 function formatAmount(amountKurus: number): string {
-  return (amountKurus / 100).toFixed(2).replace('.', ',');
+  return (amountKurus / KURUS_PER_LIRA).toFixed(2).replace('.', ',');
 }
 
 /** Returns CSV as Excel reads it under Turkish regional settings. Every line is terminated, so results can be concatenated. */

@@ -1,0 +1,7 @@
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function sumNumbers(values: readonly number[]): number {
+  return sumBy(values, (value) => value);
+}

@@ -1,0 +1,1 @@
+export const KURUS_PER_LIRA = 100;
