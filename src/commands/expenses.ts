@@ -14,7 +14,7 @@ export type SaveReceiptInput = Omit<Expense, 'id' | 'source'> & {
 };
 
 /** Remembers each category in `items` that differs from the one at the same index of `proposedItems`. */
-function rememberCorrections(
+function saveCategoryCorrections(
   context: CommandContext,
   proposedItems: ExpenseItem[],
   items: ExpenseItem[],
@@ -41,7 +41,7 @@ export function saveReceipt(
   { replacedExpenseIds, ...values }: SaveReceiptInput,
 ): string {
   for (const expenseId of replacedExpenseIds) deleteRow(context, expenses, expenseId);
-  rememberCorrections(context, suggestItemCategories(context.transaction, values.items), values.items);
+  saveCategoryCorrections(context, suggestItemCategories(context.transaction, values.items), values.items);
   return addExpense(context, { ...values, source: 'receipt' });
 }
 
@@ -51,7 +51,7 @@ export function editExpense(
 ): void {
   const expense = getRow(context.transaction, expenses, expenseId);
   assertIntegerInRange('amountKurus', values.amountKurus ?? expense.amountKurus, 1);
-  rememberCorrections(context, expense.items, values.items ?? []);
+  saveCategoryCorrections(context, expense.items, values.items ?? []);
   updateRow(context, expenses, expenseId, values);
 }
 

@@ -61,7 +61,7 @@ export function stockListItems(context: CommandContext, input: StockingInput): v
   stockProposals(context, input);
 }
 
-function rememberCorrection(
+function saveReceiptLineCorrection(
   context: CommandContext,
   draft: StockingDraft,
   initialDraft?: StockingDraft,
@@ -86,7 +86,7 @@ export function stockReceipt(
   saveReceipt(context, receipt);
   stockProposals(context, { homeId: receipt.homeId, source: 'receipt', proposals });
   for (const { draft } of proposals.filter(isIncluded)) {
-    rememberCorrection(
+    saveReceiptLineCorrection(
       context,
       draft,
       initialDrafts.find(({ id }) => id === draft.id),

@@ -8,7 +8,7 @@ import { classifyProductName } from '../../src/domain/catalogue/classify-product
 import { searchDishes } from '../../src/domain/catalogue/dishes/dishes';
 import { matchGenericFood } from '../../src/domain/catalogue/match-generic-food';
 import { searchGenericFoods } from '../../src/domain/catalogue/search-generic-foods';
-import { getItemKey, guessReceiptCategory } from '../../src/domain/expenses/categorize-receipt';
+import { getItemKey, inferReceiptCategory } from '../../src/domain/expenses/categorize-receipt';
 import { createCustomFood } from '../../src/domain/health/create-food';
 import { analyzeIngredients } from '../../src/domain/ingredients/analyze-ingredients';
 import { parseNutritionLabel } from '../../src/domain/label/parse-nutrition-label';
@@ -78,7 +78,7 @@ const PARSER_CASES = {
   describeNamedProduct: defineCase(names, describeNamedProduct),
   estimateProducePercent: defineCase(fieldTexts, estimateProducePercent),
   getItemKey: defineCase(names, getItemKey),
-  guessReceiptCategory: defineCase(names, (name) => guessReceiptCategory(name, [])),
+  inferReceiptCategory: defineCase(names, (name) => inferReceiptCategory(name, [])),
   isLocalMonth: defineCase(fieldTexts, isLocalMonth),
   matchGenericFood: defineCase(names, matchGenericFood),
   normalizeBarcode: defineCase(fieldTexts, normalizeBarcode),

@@ -1,5 +1,5 @@
 import { buildDiscount, buildItem } from '../../../tests/support/expense-builders';
-import { categorizeItems, getItemKey, guessReceiptCategory, setItemCategory } from './categorize-receipt';
+import { categorizeItems, getItemKey, inferReceiptCategory, setItemCategory } from './categorize-receipt';
 
 test.each([
   [buildItem('other', 100, 'BEYAZ PEYNIR 500G'), 'dairy'],
@@ -23,7 +23,7 @@ test.each([
   ['Şifa Eczanesi', 'other'],
   [null, 'groceries'],
 ])('the merchant %s suggests %s', (merchantName, expected) => {
-  expect(guessReceiptCategory(merchantName, [])).toBe(expected);
+  expect(inferReceiptCategory(merchantName, [])).toBe(expected);
 });
 
 test.each([
@@ -32,7 +32,7 @@ test.each([
   ['ÇAKMAK BENZİNİ', 'groceries'],
   ['YEMEKLİK TUZ', 'groceries'],
 ])('the item %s from an unknown merchant suggests %s', (name, expected) => {
-  expect(guessReceiptCategory('Çınar Gıda', [buildItem('other', 100, name)])).toBe(expected);
+  expect(inferReceiptCategory('Çınar Gıda', [buildItem('other', 100, name)])).toBe(expected);
 });
 
 test.each([

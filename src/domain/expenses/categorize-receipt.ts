@@ -30,7 +30,7 @@ export function getItemKey(name: string): string {
     .replaceAll('0', 'o');
 }
 
-export function guessReceiptCategory(
+export function inferReceiptCategory(
   merchantName: string | null,
   items: UncategorizedItem[],
 ): ExpenseCategory {
@@ -42,7 +42,7 @@ export function guessReceiptCategory(
   return itemNames.some((name) => DINING_DEPARTMENT.test(name)) ? 'dining' : 'groceries';
 }
 
-function guessItemCategory({ name, kind }: UncategorizedItem): ExpenseCategory {
+function inferItemCategory({ name, kind }: UncategorizedItem): ExpenseCategory {
   if (kind === 'bag') return 'other';
   const category = classifyProductName(name);
   // An unrecognised name, such as a corner shop's `GIDA`, is still part of a shopping trip.
@@ -57,7 +57,7 @@ export function categorizeItems(
   return items.map((item) => {
     const { name, kind, quantity, priceKurus } = item;
     const category =
-      kind === 'discount' ? null : (corrections.get(getItemKey(name)) ?? guessItemCategory(item));
+      kind === 'discount' ? null : (corrections.get(getItemKey(name)) ?? inferItemCategory(item));
     return { name, kind, quantity, priceKurus, category };
   });
 }

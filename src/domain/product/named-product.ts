@@ -10,7 +10,7 @@ import { getGenericProductId, type Product } from './product';
 export const NAMED_ID_PREFIX = 'name:';
 
 /** What can be guessed from any product's name. A guess never supplies nutrients or allergens. */
-function guessProductFields(name: string): Pick<Product, 'category' | 'genericFoodId'> {
+function inferProductFields(name: string): Pick<Product, 'category' | 'genericFoodId'> {
   return { category: classifyProductName(name), genericFoodId: matchGenericFood(name)?.id ?? null };
 }
 
@@ -25,7 +25,7 @@ export function describeNamedProduct(
   const normalizedName = normalizeSearchText(name);
   const typedIdentity = { id: NAMED_ID_PREFIX + normalizedName, name: capitalizeText(name.trim()) };
   const food = findGenericFoodByName(name);
-  if (!food) return { ...typedIdentity, ...guessProductFields(name) };
+  if (!food) return { ...typedIdentity, ...inferProductFields(name) };
 
   const isMainName = normalizeSearchText(food.name) === normalizedName;
   return {
@@ -52,7 +52,7 @@ export function describeRenamedProduct(
 > {
   const hasCategory = (stored.category ?? 'other') !== 'other';
   if (stored.barcode !== null) {
-    const { category, genericFoodId } = guessProductFields(name);
+    const { category, genericFoodId } = inferProductFields(name);
     return { genericFoodId, category: hasCategory ? undefined : category };
   }
 

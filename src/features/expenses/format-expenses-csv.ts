@@ -12,7 +12,7 @@ const NEWLINE = '\r\n';
 const FORMULA_START = /^[=+\-@\t\r]/;
 
 /** Amounts are positive, so `FORMULA_START` never turns one into text. */
-function formatAmount(amountKurus: number): string {
+function formatCsvAmount(amountKurus: number): string {
   return (amountKurus / KURUS_PER_LIRA).toFixed(2).replace('.', ',');
 }
 
@@ -34,7 +34,7 @@ export function formatCsvRows(expenses: ExpenseFields[]): string {
       date,
       expense.merchantName,
       expenseCategoryNames[category],
-      formatAmount(amountKurus),
+      formatCsvAmount(amountKurus),
       expense.note,
     ]);
   });

@@ -1,8 +1,9 @@
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { KeyValueStore } from '../../services/key-value-store';
 
 /** A record older than this is fetched again, whether it is cached or stored as a product. */
-export const MAX_RECORD_AGE_MS = 30 * 86_400_000;
+export const MAX_RECORD_AGE_MS = 30 * millisecondsInDay;
 
 /** Increment when the shape of `ProductRecord` changes. */
 const RECORD_VERSION = '1';

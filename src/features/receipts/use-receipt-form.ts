@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { stockReceipt } from '../../commands/stock-proposals';
-import { guessReceiptCategory } from '../../domain/expenses/categorize-receipt';
+import { inferReceiptCategory } from '../../domain/expenses/categorize-receipt';
 import type { ExpenseFields } from '../../domain/expenses/expense';
 import type { Receipt } from '../../domain/receipt/receipt';
 import { isIncluded } from '../../domain/stocking/stocking-proposal';
@@ -25,7 +25,7 @@ export function useReceiptForm(receipt: Receipt) {
       amountKurus: receipt.totalKurus,
       date: receipt.date,
       merchantName: receipt.merchantName,
-      category: guessReceiptCategory(receipt.merchantName, receipt.items),
+      category: inferReceiptCategory(receipt.merchantName, receipt.items),
       items: suggestItemCategories(connection, receipt.items),
     }),
   );

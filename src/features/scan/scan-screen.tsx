@@ -11,10 +11,10 @@ import { SCAN_MODES, type ScanMode, ScanModeSwitch } from './scan-mode-switch';
 import { ScanPanel } from './scan-panel';
 import { useBatchScan } from './use-batch-scan';
 
-const SCAN_MODE_PREFERENCE = definePreference('scanMode', z.enum(SCAN_MODES), 'single');
+const scanModePreference = definePreference('scanMode', z.enum(SCAN_MODES), 'single');
 
 export function ScanScreen() {
-  const [mode, setMode] = usePreference(SCAN_MODE_PREFERENCE);
+  const [mode, setMode] = usePreference(scanModePreference);
   const proposals = useStorageQuery(scanBatchQuery, { homeId: useActiveHome().id, today: useToday() });
   const addToBatch = useBatchScan();
   const [consumedBarcode, setConsumedBarcode] = useState<string | null>(null);
