@@ -8,10 +8,12 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { ScreenBody } from '../../ui/screen-body';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { invalidateStorageQueries } from '../data-access';
 
 function ErrorScreen({ onReset }: { onReset: () => void }) {
   const queryClient = useQueryClient();
+  useAnnouncement(navigationStrings.renderError.title);
 
   function retryScreen() {
     // A failed query would throw its cached error again.

@@ -14,6 +14,7 @@ import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Box, Text } from '../../ui/primitives';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { formatBrandedName } from './format-branded-name';
 
 function CheckMark({ isChecked }: { isChecked: boolean }) {
@@ -57,9 +58,10 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
   const { id: itemId, isChecked, automaticReason } = item;
   const name = formatBrandedName(item);
   const details = listDetails(item, today);
+  const isLargeText = useIsLargeText();
 
   return (
-    <Box flexDirection="row">
+    <Box flexDirection="row" flexWrap={isLargeText ? 'wrap' : 'nowrap'} justifyContent="flex-end">
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
@@ -71,6 +73,7 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
         ])}
         onPress={() => onToggle(item)}
         flex={1}
+        minWidth={isLargeText ? '100%' : 0}
         flexDirection="row"
         alignItems="center"
         gap="m"
@@ -81,7 +84,7 @@ export function ItemRow({ item, lastPrice, today, onToggle }: ItemRowProps) {
         <Box flex={1} gap="xxs">
           <Text
             variant="strong"
-            numberOfLines={3}
+            numberOfLines={isLargeText ? undefined : 3}
             color={isChecked ? 'muted' : 'text'}
             textDecorationLine={isChecked ? 'line-through' : 'none'}
           >

@@ -3,9 +3,9 @@ import { createContext, use } from 'react';
 
 export type DialogOption<Value> = { value: Value; label: string; description?: string; icon?: LucideIcon };
 
-export type Confirmation = { title: string; message: string; confirmLabel: string; isDestructive?: boolean };
+type Confirmation = { title: string; message: string; confirmLabel: string; isDestructive?: boolean };
 
-export type Choice<Value> = { title: string; message?: string; options: DialogOption<Value>[] };
+type Choice<Value> = { title: string; message?: string; options: DialogOption<Value>[] };
 
 export type Dialogs = {
   /** Resolves to `false` when the user dismisses the dialog. */
