@@ -9,6 +9,7 @@ import { Text } from '../../ui/primitives';
 import { createAppTheme } from '../../ui/theme/create-app-theme';
 import { PremiumGuard } from './premium-guard';
 import { PremiumProvider } from './premium-provider';
+import { usePremiumRefresh } from './use-premium-refresh';
 
 const THEME = createAppTheme({
   themeName: 'basil',
@@ -19,11 +20,17 @@ const THEME = createAppTheme({
 
 let services: FakeServices;
 
+function PremiumRefresh() {
+  usePremiumRefresh();
+  return null;
+}
+
 function GuardedScreen() {
   return (
     <ServicesContext value={services}>
       <ThemeProvider theme={THEME}>
         <PremiumProvider>
+          <PremiumRefresh />
           <PremiumGuard featureName="Raporlar">
             <Text>Guarded content</Text>
           </PremiumGuard>
