@@ -1,7 +1,7 @@
 import { addTypedItems, listItems } from '../../tests/support/shopping-builders';
 import { buildProductRecord, stockProduct } from '../../tests/support/stock-builders';
 import { addTestHome, createTestHome } from '../../tests/support/test-database';
-import { formatAmount } from '../domain/shopping/format-shopping-list-text';
+import { formatShoppingAmount } from '../domain/shopping/format-shopping-list-text';
 import { createProductDraft } from '../domain/shopping/shopping-item';
 import { getProduct } from '../storage/queries/products';
 import { addShoppingItems } from './add-shopping-items';
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 function listDetails() {
-  return listItems(home).map(({ amount, note }) => [amount && formatAmount(amount), note]);
+  return listItems(home).map(({ amount, note }) => [amount && formatShoppingAmount(amount), note]);
 }
 
 test.each([

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_PASTED_ITEM_COUNT } from '../domain/limits';
-import { describeNamedProduct } from '../domain/product/named-product';
+import { deriveNamedProduct } from '../domain/product/named-product';
 import {
   getShoppingItemId,
   mergeItemDetails,
@@ -29,7 +29,7 @@ function saveItem(
   }
 
   const { genericFoodId } =
-    findRow(context.transaction, products, draft.productId) ?? describeNamedProduct(draft.name);
+    findRow(context.transaction, products, draft.productId) ?? deriveNamedProduct(draft.name);
   upsertRow(context, shoppingItems, itemId, { ...draft, homeId, genericFoodId, isChecked: false });
   return { itemId, name: draft.name, wasListed: false };
 }

@@ -1,6 +1,6 @@
 import type { Allergen } from '../domain/product/allergen';
-import { listRecordAllergens, uniteAllergens } from '../domain/product/merge-allergens';
-import { describeRenamedProduct } from '../domain/product/named-product';
+import { listRecordAllergens, getAllergenUnion } from '../domain/product/merge-allergens';
+import { deriveRenamedProduct } from '../domain/product/named-product';
 import { updateCalculatedNutriScore } from '../storage/projection/calculated-nutri-score';
 import { findCorrection } from '../storage/queries/products';
 import { productCorrections, products } from '../storage/schema/products';
@@ -33,9 +33,9 @@ function addToStoredCorrection(
     per100: per100 && { ...stored?.per100, ...per100 },
     dismissedAllergens:
       dismissedAllergens &&
-      uniteAllergens(stored?.dismissedAllergens, keepDeclared(dismissedAllergens, 'allergens')),
+      getAllergenUnion(stored?.dismissedAllergens, keepDeclared(dismissedAllergens, 'allergens')),
     dismissedTraces:
-      dismissedTraces && uniteAllergens(stored?.dismissedTraces, keepDeclared(dismissedTraces, 'traces')),
+      dismissedTraces && getAllergenUnion(stored?.dismissedTraces, keepDeclared(dismissedTraces, 'traces')),
   };
 }
 
@@ -47,7 +47,7 @@ function saveCorrection(context: CommandContext, productId: string, correction: 
   upsertFields(context, productCorrections, productId, addToStoredCorrection(context, productId, correction));
   if (name) {
     const row = getRow(context.transaction, products, productId);
-    updateRow(context, products, productId, describeRenamedProduct(row, name));
+    updateRow(context, products, productId, deriveRenamedProduct(row, name));
   }
   updateCalculatedNutriScore(context, productId);
 }

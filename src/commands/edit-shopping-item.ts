@@ -1,5 +1,5 @@
 import type { Category } from '../domain/product/category';
-import { describeNamedProduct } from '../domain/product/named-product';
+import { deriveNamedProduct } from '../domain/product/named-product';
 import type { ShoppingItemDraft } from '../domain/shopping/shopping-item';
 import { normalizeSearchText } from '../domain/text/normalize-search-text';
 import { getProduct } from '../storage/queries/products';
@@ -14,7 +14,7 @@ type ItemValues = Omit<ShoppingItemDraft, 'productId'>;
 
 /** The category follows the new name, unless the user changed it too or the name is unknown. */
 function createRenamedDraft(values: ItemValues, previousCategory: Category): ShoppingItemDraft {
-  const product = describeNamedProduct(values.name);
+  const product = deriveNamedProduct(values.name);
   const keepsCategory = values.category !== previousCategory || product.category === 'other';
   return { ...values, productId: product.id, category: keepsCategory ? values.category : product.category };
 }

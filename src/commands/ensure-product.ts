@@ -1,4 +1,4 @@
-import { describeNamedProduct } from '../domain/product/named-product';
+import { deriveNamedProduct } from '../domain/product/named-product';
 import { getBarcodeProductId } from '../domain/product/product';
 import type { ProductRecord } from '../domain/product/product-record';
 import { normalizeSearchText } from '../domain/text/normalize-search-text';
@@ -25,7 +25,7 @@ function ensureNamedProduct(context: CommandContext, name: string): string {
   );
   if (renamedMatch) return renamedMatch.id;
 
-  const { id: derivedId, ...values } = describeNamedProduct(name);
+  const { id: derivedId, ...values } = deriveNamedProduct(name);
   // A renamed product keeps the id of its first name, and may be another food now.
   const takenIds = new Set(renamedProducts.map(({ id }) => id));
   let productId = derivedId;

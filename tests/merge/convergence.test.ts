@@ -7,7 +7,7 @@ import { editPackage } from '../../src/commands/edit-package';
 import { removeShoppingItems } from '../../src/commands/remove-shopping-items';
 import { renameHome } from '../../src/commands/rename-home';
 import { ALLERGENS } from '../../src/domain/product/allergen';
-import { describeNamedProduct } from '../../src/domain/product/named-product';
+import { deriveNamedProduct } from '../../src/domain/product/named-product';
 import { UNITS } from '../../src/domain/quantity/quantity';
 import { createProductDraft } from '../../src/domain/shopping/shopping-item';
 import { rebuildStockProjection } from '../../src/storage/projection/rebuild-stock-projection';
@@ -38,7 +38,7 @@ function pickItem<Item>(items: readonly Item[], seed: number): Item | undefined 
 
 function stockAnyProduct(home: TestHome, seed: number) {
   const name = pickItem(NAMES, seed)!;
-  const { id } = describeNamedProduct(name);
+  const { id } = deriveNamedProduct(name);
   const unit = hasPackages(home.connection, id)
     ? getProduct(home.connection, id).unit
     : pickItem(UNITS, seed >> 2)!;
@@ -86,7 +86,7 @@ const ACTIONS = {
   addItem: (phone: Phone, seed: number) =>
     phone.run(addShoppingItems, {
       homeId: phone.homeId,
-      drafts: [createProductDraft(describeNamedProduct(pickItem(NAMES, seed)!))],
+      drafts: [createProductDraft(deriveNamedProduct(pickItem(NAMES, seed)!))],
     }),
   checkItem: withRow(shoppingItems, (phone, row) =>
     phone.run(checkShoppingItem, { itemId: row.id, isChecked: !row.isChecked }),

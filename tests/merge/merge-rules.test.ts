@@ -135,7 +135,7 @@ describe('allergens that users entered', () => {
     phone.run(correctProduct, { productId, correction: { traces } });
   const readTraces = (phone: TestHome) => new Set(getProduct(phone.connection, productId).traces);
 
-  test('are united when they were entered concurrently', async () => {
+  test('merge to their union when they were entered concurrently', async () => {
     setTraces(first, ['nuts']);
     setTraces(second, ['sesame']);
     await exchangeFiles(first, second);
@@ -157,7 +157,7 @@ describe('allergens that users entered', () => {
     expectOnBothPhones(readTraces, new Set(['sesame']));
   });
 
-  test('are united when one was entered before the product was in the shared home', async () => {
+  test('merge to their union when one was entered before the product was in the shared home', async () => {
     const privateHome = addTestHome(first.connection);
     ({ productId } = stockProduct(privateHome, { name: 'Helva', correction: { traces: ['nuts'] } }));
     await exchangeFiles(first, second);
@@ -169,7 +169,7 @@ describe('allergens that users entered', () => {
     expectOnBothPhones(readTraces, new Set(['nuts', 'peanuts']));
   });
 
-  test('are united when the product has only been sent in one direction', async () => {
+  test('merge to their union when the product has only been sent in one direction', async () => {
     const privateHome = addTestHome(first.connection);
     ({ productId } = stockProduct(privateHome, { name: 'Helva', correction: { traces: ['nuts'] } }));
     await exchangeFiles(first, second);

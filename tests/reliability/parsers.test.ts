@@ -24,7 +24,7 @@ import { parseMoneyInput, parseMoney } from '../../src/domain/money/parse-money'
 import { parseDecimalInput } from '../../src/domain/number/parse-decimal';
 import { estimateProducePercent } from '../../src/domain/nutri-score/estimate-produce-percent';
 import { parseProductRecord } from '../../src/domain/open-food-facts/parse-product-record';
-import { describeNamedProduct } from '../../src/domain/product/named-product';
+import { deriveNamedProduct } from '../../src/domain/product/named-product';
 import { UNKNOWN_NUTRIENTS } from '../../src/domain/product/nutrients';
 import { parseQuantityInput, parseQuantity } from '../../src/domain/quantity/parse-quantity';
 import { parseReceiptPhotos } from '../../src/domain/receipt/parse-receipt';
@@ -75,7 +75,7 @@ const PARSER_CASES = {
   createCustomFood: defineCase(names, (name) => createCustomFood(name, UNKNOWN_NUTRIENTS)),
   createFrameCollector: defineCase(fieldTexts, (text) => createFrameCollector()(`AK:D:${text}`)),
   createSearchMatcher: defineCase(fieldTexts, (text) => createSearchMatcher(text)('Süt')),
-  describeNamedProduct: defineCase(names, describeNamedProduct),
+  deriveNamedProduct: defineCase(names, deriveNamedProduct),
   estimateProducePercent: defineCase(fieldTexts, estimateProducePercent),
   getItemKey: defineCase(names, getItemKey),
   inferReceiptCategory: defineCase(names, (name) => inferReceiptCategory(name, [])),

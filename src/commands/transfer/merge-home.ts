@@ -5,6 +5,7 @@ import { scaleProgress } from '../../domain/transfer/progress';
 import { upsertBatch } from '../../storage/bulk-statements';
 import { getVersionVector } from '../../storage/queries/home-shares';
 import { homeShares } from '../../storage/schema/sharing';
+import { mergeConcurrentAllergens } from '../../storage/transfer/merge-concurrent-allergens';
 import {
   type HomeTransfer,
   isRowChanged,
@@ -12,7 +13,6 @@ import {
   type RowMerge,
 } from '../../storage/transfer/read-home-changes';
 import type { TableDefinition } from '../../storage/transfer/table-definition';
-import { uniteConcurrentAllergens } from '../../storage/transfer/unite-concurrent-allergens';
 import { upsertRow } from '../../storage/write-rows';
 import { activateHome } from '../activate-home';
 import { deleteHome } from '../delete-home';
@@ -47,7 +47,7 @@ export async function mergeHome(
       effects.recordChange({ table, row: mergedRow, previousValues: storedRow ?? {} });
     if (scope === 'product') {
       for (const merge of merges)
-        uniteConcurrentAllergens(context, table, merge, { homeId, ownVector, senderVector });
+        mergeConcurrentAllergens(context, table, merge, { homeId, ownVector, senderVector });
     }
   }
 

@@ -1,4 +1,4 @@
-import { createLazyGetter } from './create-lazy-getter';
+import { createLazyGetter } from '../create-lazy-getter';
 import { splitWords } from './lexicon/split-words';
 
 type Named = { name: string; synonyms: readonly string[] };

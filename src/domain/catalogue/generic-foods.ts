@@ -1,6 +1,6 @@
+import { createLazyGetter } from '../create-lazy-getter';
 import { CATEGORIES, type Category } from '../product/category';
 import { normalizeSearchText } from '../text/normalize-search-text';
-import { createLazyGetter } from './create-lazy-getter';
 import { createGenericFood, type FoodRecord } from './food-record';
 import baby from './foods/baby.json';
 import bakery from './foods/bakery.json';

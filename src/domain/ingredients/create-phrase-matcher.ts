@@ -1,3 +1,4 @@
+import { createLazyGetter } from '../create-lazy-getter';
 import { normalizeSearchText } from '../text/normalize-search-text';
 import { listSingularStems, listTurkishStems } from './list-stems';
 import type { Token } from './tokenize-ingredients';
@@ -61,9 +62,9 @@ function matchesFollowingWords(
  * then the one with the longest first word, then the earliest entry. The index is built on the first call.
  */
 export function createPhraseMatcher<Entry extends PhraseLists>(entries: readonly Entry[]) {
-  let index: PhraseIndex<Entry> | undefined;
+  const getIndex = createLazyGetter(() => buildIndex(entries));
   return (tokens: readonly Token[], firstIndex: number): PhraseMatch<Entry> | null => {
-    index ??= buildIndex(entries);
+    const index = getIndex();
     let bestPhrase: Phrase<Entry> | null = null;
     const word = tokens[firstIndex]?.text ?? '';
     for (const language of LANGUAGES) {

@@ -1,3 +1,5 @@
+import { createLazyGetter } from '../create-lazy-getter';
+
 function combineSuffixes(slots: string[][]): Set<string> {
   return new Set(
     slots.reduce(
@@ -23,11 +25,13 @@ const UNVOICED_CONSONANTS: Partial<Record<string, string>> = { g: 'k', b: 'p', d
 /** Shorter stems keep their consonant: "edin" is not a form of "et". */
 const MIN_VOICED_STEM_LENGTH = 4;
 
-let turkishSuffixes: Set<string> | undefined;
+const getTurkishSuffixes = createLazyGetter(() =>
+  combineSuffixes(TURKISH_SUFFIX_SLOTS.map((slot) => slot.split(' '))),
+);
 
 /** Returns the folded `word` and every stem of which it can be a Turkish inflection, longest first. */
 export function listTurkishStems(word: string): string[] {
-  turkishSuffixes ??= combineSuffixes(TURKISH_SUFFIX_SLOTS.map((slot) => slot.split(' ')));
+  const turkishSuffixes = getTurkishSuffixes();
   const stems = [word];
   const minLength = Math.max(MIN_STEM_LENGTH, word.length - MAX_SUFFIX_LENGTH);
   for (let length = word.length - 1; length >= minLength; length -= 1) {

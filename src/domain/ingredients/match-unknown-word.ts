@@ -1,3 +1,4 @@
+import { createLazyGetter } from '../create-lazy-getter';
 import { splitPhraseList } from './create-phrase-matcher';
 import { VOCABULARY } from './vocabulary/vocabulary';
 import type { VocabularyEntry } from './vocabulary/vocabulary-entry';
@@ -18,7 +19,7 @@ function buildIndex() {
   };
 }
 
-let index: ReturnType<typeof buildIndex> | undefined;
+const getIndex = createLazyGetter(buildIndex);
 
 /** Takes linear time, unlike `isWithinEditDistance`: it runs for every pair of an unknown and a fuzzy word. */
 function isWithinOneEdit(left: string, right: string): boolean {
@@ -31,7 +32,7 @@ function isWithinOneEdit(left: string, right: string): boolean {
 
 /** Returns the entries found in a folded `word` that the vocabulary lacks: a compound or a misspelling. */
 export function matchUnknownWord(word: string): VocabularyEntry[] {
-  const { entriesByFragment, fragmentPattern, fuzzyWords } = (index ??= buildIndex());
+  const { entriesByFragment, fragmentPattern, fuzzyWords } = getIndex();
   const matches = [...word.matchAll(fragmentPattern)];
   if (matches.length === 0) {
     return fuzzyWords.filter(([fuzzyWord]) => isWithinOneEdit(word, fuzzyWord)).map(([, entry]) => entry);

@@ -21,7 +21,7 @@ type AllergenCorrection = AllergenSource & {
 
 type OptionalList = Allergen[] | null | undefined;
 
-export function uniteAllergens(...lists: OptionalList[]): Allergen[] {
+export function getAllergenUnion(...lists: OptionalList[]): Allergen[] {
   return ALLERGENS.filter((allergen) => lists.some((list) => list?.includes(allergen)));
 }
 
@@ -54,7 +54,7 @@ export function listRecordAllergens(record: StoredRecord): AllergenLists {
     entries.filter((entry) => entry.presence === presence).map(({ allergen }) => allergen);
   return {
     allergens: listByPresence('contains'),
-    traces: uniteAllergens(declared.traces, listByPresence('mayContain')),
+    traces: getAllergenUnion(declared.traces, listByPresence('mayContain')),
   };
 }
 
@@ -69,16 +69,16 @@ export function mergeAllergens(
   // A replaced name or ingredient list is no longer analysed with the product, so its allergens count as declared.
   const isTextReplaced = (correction?.name ?? correction?.ingredientsText ?? null) !== null;
   const declared = isTextReplaced ? listRecordAllergens(record) : listDeclaredAllergens(record);
-  const allergens = uniteAllergens(
+  const allergens = getAllergenUnion(
     correction?.allergens,
     subtractAllergens(declared.allergens, correction?.dismissedAllergens),
   );
-  const traces = uniteAllergens(
+  const traces = getAllergenUnion(
     correction?.traces,
     subtractAllergens(declared.traces, correction?.dismissedTraces),
   );
   const hiddenAllergens = subtractAllergens(
-    uniteAllergens(declared.allergens, subtractAllergens(declared.traces, traces)),
+    getAllergenUnion(declared.allergens, subtractAllergens(declared.traces, traces)),
     allergens,
   );
   return { allergens, traces, hiddenAllergens };

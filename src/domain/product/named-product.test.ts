@@ -1,7 +1,7 @@
-import { describeNamedProduct } from './named-product';
+import { deriveNamedProduct } from './named-product';
 
 test('a catalogue name gives the catalogue product', () => {
-  expect(describeNamedProduct('SUT')).toMatchObject({
+  expect(deriveNamedProduct('SUT')).toMatchObject({
     id: expect.stringMatching(/^generic:/),
     name: 'Süt',
     allergens: ['milk'],
@@ -9,18 +9,18 @@ test('a catalogue name gives the catalogue product', () => {
 });
 
 test('a synonym keeps its wording and takes the figures of the catalogue', () => {
-  expect(describeNamedProduct('ithal muz')).toEqual({
-    ...describeNamedProduct('muz'),
+  expect(deriveNamedProduct('ithal muz')).toEqual({
+    ...deriveNamedProduct('muz'),
     id: 'name:ithal muz',
     name: 'İthal muz',
   });
 });
 
 test('another name gets a category and no nutrients or allergens', () => {
-  expect(describeNamedProduct('Yaylabaşı ayran')).toEqual({
+  expect(deriveNamedProduct('Yaylabaşı ayran')).toEqual({
     id: 'name:yaylabasi ayran',
     name: 'Yaylabaşı ayran',
     category: 'dairy',
-    genericFoodId: describeNamedProduct('ayran').genericFoodId,
+    genericFoodId: deriveNamedProduct('ayran').genericFoodId,
   });
 });

@@ -15,10 +15,10 @@ function inferProductFields(name: string): Pick<Product, 'category' | 'genericFo
 }
 
 /**
- * Describes the product without a barcode that is called `name`. A catalogue name brings the catalogue's figures.
+ * Returns the product without a barcode that is called `name`. A catalogue name brings the catalogue's figures.
  * A synonym is a product of its own, because it can be a variety such as `yeşil elma`.
  */
-export function describeNamedProduct(
+export function deriveNamedProduct(
   name: string,
 ): Pick<Product, 'id' | 'name' | 'category' | 'genericFoodId'> &
   Partial<Pick<Product, 'packageSize' | 'gramsPerPiece' | 'per100' | 'allergens'>> {
@@ -42,7 +42,7 @@ export function describeNamedProduct(
 type StoredIdentity = Pick<Product, 'barcode' | 'genericFoodId'> & { category: Category | null };
 
 /** Returns the stored values that change when a product is renamed to `name`. An `undefined` field stays. */
-export function describeRenamedProduct(
+export function deriveRenamedProduct(
   stored: StoredIdentity,
   name: string,
 ): Partial<
@@ -56,8 +56,7 @@ export function describeRenamedProduct(
     return { genericFoodId, category: hasCategory ? undefined : category };
   }
 
-  const { genericFoodId, category, packageSize, gramsPerPiece, per100, allergens } =
-    describeNamedProduct(name);
+  const { genericFoodId, category, packageSize, gramsPerPiece, per100, allergens } = deriveNamedProduct(name);
   // A variety such as `kakaolu süt` keeps the sizes of its food, and has other nutrients.
   const isVariety = per100 === undefined && genericFoodId !== null && genericFoodId === stored.genericFoodId;
   if (isVariety) return { per100: null };

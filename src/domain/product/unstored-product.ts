@@ -1,4 +1,4 @@
-import { describeNamedProduct, NAMED_ID_PREFIX } from './named-product';
+import { deriveNamedProduct, NAMED_ID_PREFIX } from './named-product';
 import { UNKNOWN_NUTRIENTS } from './nutrients';
 import type { Product } from './product';
 
@@ -35,5 +35,5 @@ export function createUnstoredProduct(values: Pick<Product, 'id' | 'name'> & Par
 /** Returns the product that stocking would store under `productId`, when that id is derived from a typed name. */
 export function findUnstoredNamedProduct(productId: string): Product | null {
   if (!productId.startsWith(NAMED_ID_PREFIX)) return null;
-  return createUnstoredProduct(describeNamedProduct(productId.slice(NAMED_ID_PREFIX.length)));
+  return createUnstoredProduct(deriveNamedProduct(productId.slice(NAMED_ID_PREFIX.length)));
 }

@@ -1,4 +1,4 @@
-import { describeNamedProduct } from '../product/named-product';
+import { deriveNamedProduct } from '../product/named-product';
 import { createItemMatcher } from './create-item-matcher';
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
   ['Hamburger Ekmeği', 'ekmek', false],
   ['Elma', 'yeşil elma', false],
 ])('buying %j fulfils the item %j: %s', (productName, itemName, isExpected) => {
-  const matchesProduct = createItemMatcher({ ...describeNamedProduct(productName), brand: null });
-  const item = describeNamedProduct(itemName);
+  const matchesProduct = createItemMatcher({ ...deriveNamedProduct(productName), brand: null });
+  const item = deriveNamedProduct(itemName);
   expect(matchesProduct({ ...item, productId: item.id })).toBe(isExpected);
 });

@@ -22,7 +22,7 @@ function formatDecimal(value: number): string {
 }
 
 /** `1,5 kg`, `2 demet`. `parseShoppingAmount` reads it back. */
-export function formatAmount({ quantity: { amountMilli, unit }, unitLabel }: ShoppingAmount): string {
+export function formatShoppingAmount({ quantity: { amountMilli, unit }, unitLabel }: ShoppingAmount): string {
   if (unit === 'pcs') return `${formatDecimal(amountMilli / MILLI_PER_UNIT)} ${unitLabel ?? 'adet'}`;
   if (amountMilli < MILLI_PER_LARGE_UNIT || amountMilli % MILLI_PER_UNIT !== 0) {
     return `${formatDecimal(amountMilli / MILLI_PER_UNIT)} ${unit}`;
@@ -34,7 +34,7 @@ function formatItem({ name, quantity, unitLabel, note }: ShoppingItemText): stri
   const parts = [SHARED_ITEM_BULLET, collapseWhitespace(name)];
   // A name that contains the separator gets another, so that its end is not read as an amount.
   if (quantity || name.includes(AMOUNT_SEPARATOR)) parts.push(AMOUNT_SEPARATOR);
-  if (quantity) parts.push(formatAmount({ quantity, unitLabel }));
+  if (quantity) parts.push(formatShoppingAmount({ quantity, unitLabel }));
   const line = parts.join(' ');
   return note ? `${line}\n    ${NOTE_LABEL} ${collapseWhitespace(note)}` : line;
 }

@@ -1,7 +1,7 @@
 import type { Category } from '../product/category';
-import { describeNamedProduct } from '../product/named-product';
+import { deriveNamedProduct } from '../product/named-product';
 import type { Product } from '../product/product';
-import { formatAmount } from './format-shopping-list-text';
+import { formatShoppingAmount } from './format-shopping-list-text';
 import type { ShoppingAmount } from './parse-shopping-amount';
 import type { ShoppingItemText } from './shopping-item-text';
 
@@ -42,7 +42,7 @@ export function createTextDraft({
   note,
 }: ShoppingItemText): ShoppingItemDraft {
   const amount = quantity && { quantity, unitLabel };
-  return { ...createProductDraft(describeNamedProduct(name)), category, amount, note };
+  return { ...createProductDraft(deriveNamedProduct(name)), category, amount, note };
 }
 
 function joinNotes(notes: (string | null)[]): string | null {
@@ -57,7 +57,7 @@ export function mergeItemDetails(listed: ItemDetails, added: ItemDetails): ItemD
 
   const { quantity, unitLabel } = added.amount;
   if (quantity.unit !== listed.amount.quantity.unit || unitLabel !== listed.amount.unitLabel) {
-    return { amount: listed.amount, note: joinNotes([...notes, `+ ${formatAmount(added.amount)}`]) };
+    return { amount: listed.amount, note: joinNotes([...notes, `+ ${formatShoppingAmount(added.amount)}`]) };
   }
   const amountMilli = listed.amount.quantity.amountMilli + quantity.amountMilli;
   return { amount: { quantity: { ...quantity, amountMilli }, unitLabel }, note: joinNotes(notes) };

@@ -1,5 +1,5 @@
 import { createProductSuggester } from '../product/suggest-products';
-import { formatAmount } from './format-shopping-list-text';
+import { formatShoppingAmount } from './format-shopping-list-text';
 import { createCompletedDrafts, suggestCompletions } from './suggest-completions';
 
 const suggestProducts = createProductSuggester([
@@ -30,9 +30,9 @@ test.each([
   ['kef', [['Kefir Sade 1 L', null]]],
   ['2 şişe kef', [['Kefir Sade 1 L', '2 şişe']]],
 ])('the first suggestion for "%s" gives %j', (text, expectedItems) => {
-  expect(completeText(text).map(({ name, amount }) => [name, amount && formatAmount(amount)])).toEqual(
-    expectedItems,
-  );
+  expect(
+    completeText(text).map(({ name, amount }) => [name, amount && formatShoppingAmount(amount)]),
+  ).toEqual(expectedItems);
 });
 
 test('a completed household product keeps its id', () => {

@@ -5,7 +5,7 @@ import type { FoodChoice } from '../../domain/health/food-log-entry';
 import type { Meal } from '../../domain/health/meal';
 import { getDefaultServing } from '../../domain/health/serving';
 import { isFoodCategory } from '../../domain/product/category';
-import { describeNamedProduct } from '../../domain/product/named-product';
+import { deriveNamedProduct } from '../../domain/product/named-product';
 import { createProductSuggester } from '../../domain/product/suggest-products';
 import { createSearchMatcher } from '../../domain/text/create-search-matcher';
 import { normalizeSearchText } from '../../domain/text/normalize-search-text';
@@ -72,7 +72,7 @@ export function useFoodOptions(searchText: string, meal: Meal): ListGroup<FoodOp
     titles.foods,
     suggestProducts(searchText, SUGGESTION_COUNT)
       .filter(({ category }) => isFoodCategory(category))
-      .map(({ productId, name }) => productId ?? describeNamedProduct(name).id)
+      .map(({ productId, name }) => productId ?? deriveNamedProduct(name).id)
       .filter((foodKey) => !listedKeys.has(foodKey))
       .flatMap((foodKey) => findFoodChoice(connection, homeId, foodKey) ?? []),
   );

@@ -7,7 +7,7 @@ import { editShoppingItem } from '../../commands/edit-shopping-item';
 import { removeShoppingItems } from '../../commands/remove-shopping-items';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { CATEGORIES } from '../../domain/product/category';
-import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
+import { formatShoppingAmount } from '../../domain/shopping/format-shopping-list-text';
 import { parseShoppingAmount } from '../../domain/shopping/parse-shopping-amount';
 import { commonStrings } from '../../i18n/common';
 import { formStrings } from '../../i18n/forms';
@@ -49,7 +49,7 @@ function EditItemForm({ item: { id: itemId, name, amount, note, category } }: { 
     submitForm,
   } = useSheetForm({
     schema: itemSchema,
-    defaultValues: { name, amount: amount ? formatAmount(amount) : '', note: note ?? '', category },
+    defaultValues: { name, amount: amount ? formatShoppingAmount(amount) : '', note: note ?? '', category },
     saveValues: (values): boolean =>
       !isDirty ||
       executeCommand(editShoppingItem, { itemId, ...values }, () => shoppingListStrings.updated(values.name))

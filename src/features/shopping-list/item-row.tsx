@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { PurchasePrice } from '../../domain/prices/purchase-price';
-import { formatAmount } from '../../domain/shopping/format-shopping-list-text';
+import { formatShoppingAmount } from '../../domain/shopping/format-shopping-list-text';
 import { formatExpiry } from '../../i18n/format-expiry';
 import { formatMoney } from '../../i18n/format-number';
 import { joinDetails, joinSpokenParts } from '../../i18n/join-text';
@@ -39,7 +39,7 @@ function listDetails(
   today: LocalDate,
 ) {
   return [
-    amount && formatAmount(amount),
+    amount && formatShoppingAmount(amount),
     automaticReason === 'usedUp' ? shoppingListStrings.usedUp : null,
     automaticReason === 'expiring' && expiry ? formatExpiry(expiry, today) : null,
     note,

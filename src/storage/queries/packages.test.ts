@@ -1,7 +1,7 @@
-import { consumeStock, stockProduct } from '../../../tests/support/stock-builders';
+import { stockProduct } from '../../../tests/support/stock-builders';
 import { createTestHome } from '../../../tests/support/test-database';
 import { deletePackage } from '../../commands/delete-package';
-import { findLatestPackage, findPackage, listActivePackages } from './packages';
+import { findPackage, listActivePackages } from './packages';
 
 let home;
 beforeEach(async () => {
@@ -21,12 +21,4 @@ test('a deleted package is not found', () => {
   const { packageId } = stockProduct(home);
   home.run(deletePackage, { packageId });
   expect(findPackage(home.connection, packageId)).toBeNull();
-});
-
-test('the latest package may be finished but not deleted', () => {
-  stockProduct(home);
-  const { productId, packageId } = stockProduct(home);
-  consumeStock(home, productId);
-  home.run(deletePackage, stockProduct(home));
-  expect(findLatestPackage(home.connection, { homeId: home.homeId, productId }).id).toBe(packageId);
 });

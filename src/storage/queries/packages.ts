@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { Expiry } from '../../domain/stock/expiry';
 import { compareConsumptionOrder, type PackageStock } from '../../domain/stock/package-order';
@@ -50,14 +50,4 @@ export function listActivePackages(connection: Connection, key: StockKey): Packa
 
 export function findPackage(connection: Connection, packageId: string): Package | null {
   return selectPackages(connection).where(eq(packageBalances.packageId, packageId)).all()[0] ?? null;
-}
-
-/** Returns the most recently stocked package, active or ended. */
-export function findLatestPackage(connection: Connection, key: StockKey): Package | null {
-  const [latestPackage] = selectPackages(connection)
-    .where(matchStockKey(packages, key))
-    .orderBy(desc(packages.createdTimestamp))
-    .limit(1)
-    .all();
-  return latestPackage ?? null;
 }

@@ -1,7 +1,7 @@
 import { and, eq, exists, isNull, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
-import { createLazyGetter } from '../../domain/catalogue/create-lazy-getter';
-import { describeNamedProduct } from '../../domain/product/named-product';
+import { createLazyGetter } from '../../domain/create-lazy-getter';
+import { deriveNamedProduct } from '../../domain/product/named-product';
 import type { DraftProductReference, StockingProduct } from '../../domain/stocking/stocking-draft';
 import { normalizeSearchText } from '../../domain/text/normalize-search-text';
 import { selectBoolean } from '../aggregate-rows';
@@ -58,8 +58,8 @@ export function getStockingProducts(
   return new Map(storedProducts.map((product) => [product.id, product]));
 }
 
-function describeNewProduct(name: string): StockingProduct {
-  const { packageSize = null, gramsPerPiece = null, ...identity } = describeNamedProduct(name);
+function deriveNewProduct(name: string): StockingProduct {
+  const { packageSize = null, gramsPerPiece = null, ...identity } = deriveNamedProduct(name);
   return {
     ...identity,
     packageSize,
@@ -93,9 +93,7 @@ export function createProductLoader(
 
   return (reference: DraftProductReference): StockingProduct => {
     if (reference.kind === 'name') {
-      return (
-        getProductsByName().get(normalizeSearchText(reference.name)) ?? describeNewProduct(reference.name)
-      );
+      return getProductsByName().get(normalizeSearchText(reference.name)) ?? deriveNewProduct(reference.name);
     }
     const { productId } = reference;
     const product =

@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
-import { createLazyGetter } from '../../domain/catalogue/create-lazy-getter';
+import { createLazyGetter } from '../../domain/create-lazy-getter';
 import type { Row } from '../../domain/sync/merge-rows';
 import type { MergeableTable } from '../schema/mergeable-columns';
 import { localDateSchema, timestampSchema } from './value-schemas';

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../create-lazy-getter';
+import { createLazyGetter } from '../../create-lazy-getter';
 import { createNameSearch } from '../create-name-search';
 import { createDish, type Dish, type Recipe } from './dish';
 import desserts from './recipes/desserts.json';

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../create-lazy-getter';
+import { createLazyGetter } from '../../create-lazy-getter';
 import { listGenericFoods } from '../generic-foods';
 import { findTerm } from './lexicon';
 import { isVariantWord } from './modifier-words';

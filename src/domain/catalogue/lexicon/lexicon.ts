@@ -1,5 +1,5 @@
+import { createLazyGetter } from '../../create-lazy-getter';
 import { CATEGORIES, type Category } from '../../product/category';
-import { createLazyGetter } from '../create-lazy-getter';
 import type { GenericFood } from '../generic-food';
 import { listGenericFoods } from '../generic-foods';
 import { BRANDS, MULTI_CATEGORY_BRANDS } from './brands';

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../create-lazy-getter';
+import { createLazyGetter } from '../../create-lazy-getter';
 import { splitWords } from './split-words';
 
 /** Returns a predicate that accepts the folded form of each word in `text`. */

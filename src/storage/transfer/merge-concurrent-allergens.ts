@@ -1,6 +1,6 @@
 import { analyzeIngredients } from '../../domain/ingredients/analyze-ingredients';
 import type { Allergen } from '../../domain/product/allergen';
-import { uniteAllergens } from '../../domain/product/merge-allergens';
+import { getAllergenUnion } from '../../domain/product/merge-allergens';
 import { getFieldTimestamp, type Row } from '../../domain/sync/merge-rows';
 import { coversTimestamp, type VersionVector } from '../../domain/sync/version-vector';
 import type { Connection } from '../connection';
@@ -46,7 +46,7 @@ function findUnseenValue(
  * When two phones wrote a product's allergens or ingredients concurrently, the later write alone would drop a
  * warning. This adds the earlier one's allergens to the merged row. Call it before `home_products` is merged.
  */
-export function uniteConcurrentAllergens(
+export function mergeConcurrentAllergens(
   context: WriteContext,
   table: MergeableTable,
   merge: RowMerge,
@@ -59,7 +59,7 @@ export function uniteConcurrentAllergens(
 
   for (const field of ['allergens', 'traces'] as const) {
     const mergedList = (mergedRow[field] as Allergen[] | null) ?? [];
-    const union = uniteAllergens(mergedList, findUnseen(field) as Allergen[] | null, textAnalysis?.[field]);
+    const union = getAllergenUnion(mergedList, findUnseen(field) as Allergen[] | null, textAnalysis?.[field]);
     if (union.some((allergen) => !mergedList.includes(allergen)))
       updateRow(context, table, mergedRow.id, { [field]: union });
   }
