@@ -13,6 +13,7 @@ import { stockSummaries } from '../schema/stock-projection';
 export type StockSummary = Readonly<typeof stockSummaries.$inferSelect>;
 
 const isInHome = eq(stockSummaries.homeId, sql.placeholder('homeId'));
+const isInStock = and(isInHome, eq(stockSummaries.status, 'inStock'));
 
 /** Matches the products whose stock has the placeholder `status` in the home with the placeholder `homeId`. */
 export function matchProductStatus(connection: Connection): SQL {
@@ -27,7 +28,11 @@ const selectChecksums = defineStatement((connection) =>
   connection
     .select({ rows: aggregateRows({ id: stockSummaries.productId, checksum: stockSummaries.checksum }) })
     .from(stockSummaries)
-    .where(and(isInHome, eq(stockSummaries.status, 'inStock'))),
+    .where(isInStock),
+);
+
+const selectAllSummaries = defineStatement((connection) =>
+  connection.select().from(stockSummaries).where(isInStock),
 );
 
 const selectSummaries = defineStatement((connection) =>
@@ -43,6 +48,12 @@ const getSummaryCache = memoizeByObject<Connection, Map<string, StockSummary>>((
 /** Returns the summary of each product that the home has in stock. An unchanged row is the same object again. */
 export function listStockSummaries(connection: Connection, homeId: string): StockSummary[] {
   const cache = getSummaryCache(connection);
+  if (cache.size === 0) {
+    for (const summary of selectAllSummaries(connection).all({ homeId }))
+      cache.set(summary.productId, summary);
+    return [...cache.values()];
+  }
+
   const rows = selectChecksums(connection).get({ homeId })?.rows ?? [];
   const productIds = rows
     .filter(({ id, checksum }) => {
