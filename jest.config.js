@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 // `*.test.ts` runs in plain Node. `*.test.tsx` and adapter tests need React Native and run once per platform.
 const nodeProject = {
   displayName: 'node',
@@ -34,4 +38,7 @@ process.env.TZ = 'Europe/Istanbul';
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   testTimeout: 120_000,
+  // A worker retains each test file's modules and WebAssembly memory, so it is restarted past this heap size.
+  workerIdleMemoryLimit: '1GB',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
 };

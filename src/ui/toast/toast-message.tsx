@@ -3,11 +3,13 @@ import { commonStrings } from '../../i18n/common';
 import { Box, Text, useAppTheme } from '../primitives';
 import { Touchable } from '../touchable';
 import { useAnnouncement } from '../use-announcement';
+import { useIsLargeText } from '../use-is-large-text';
 import { hideToast, type ToastContent } from './show-toast';
 
 /** A tap on the message dismisses it. */
 export function ToastMessage({ message, action, spokenHint }: Omit<ToastContent, 'id'>) {
   const { sizes } = useAppTheme();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   useAnnouncement(spokenHint);
 
@@ -16,17 +18,17 @@ export function ToastMessage({ message, action, spokenHint }: Omit<ToastContent,
       onAccessibilityEscape={hideToast}
       collapsable={false}
       alignSelf="stretch"
-      flexDirection="row"
+      flexDirection={isLargeText ? 'column' : 'row'}
       marginHorizontal="l"
       borderRadius="field"
       backgroundColor="inverseBackground"
     >
-      <Box flex={1} justifyContent="center" minHeight={sizes.touchTarget}>
+      <Box flex={isLargeText ? undefined : 1} justifyContent="center" minHeight={sizes.touchTarget}>
         <Text
           variant="caption"
           color="inverseText"
           paddingLeft="l"
-          paddingRight={action ? 'none' : 'l'}
+          paddingRight={action && !isLargeText ? 'none' : 'l'}
           paddingVertical="s"
           numberOfLines={8}
         >
