@@ -18,7 +18,7 @@ function BannerFrame() {
   if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
   if (!hasBeenFocused) return null;
 
-  // Under another screen the banner stays mounted, so that no control moves when that screen closes.
+  // Under another screen the banner is hidden and stays mounted, so that it returns without loading again.
   return (
     <Box
       testID="ad-slot"
