@@ -23,11 +23,20 @@ function selectField(field: SQLiteColumn | SQL): SQLiteColumn | SQL {
   return field.dataType === 'boolean' ? selectBoolean(field) : selectExactValue(field);
 }
 
+function createRow(names: string[], values: unknown[]): Record<string, unknown> {
+  const row: Record<string, unknown> = {};
+  names.forEach((name, index) => (row[name] = values[index]));
+  return row;
+}
+
 /**
  * Returns an aggregate of all selected rows, in no defined order. For hundreds of rows, parsing one JSON text is
  * several times as fast as fetching and mapping each cell.
  */
 export function aggregateRows<Selection extends Fields>(fields: Selection): SQL<AggregatedRow<Selection>[]> {
-  const members = Object.entries(fields).map(([name, field]) => sql`${name}, ${selectField(field)}`);
-  return sql`json_group_array(json_object(${sql.join(members, sql`, `)}))`.mapWith(JSON.parse);
+  const names = Object.keys(fields);
+  const columns = sql.join(Object.values(fields).map(selectField), sql`, `);
+  return sql`json_group_array(json_array(${columns}))`.mapWith((json: string) =>
+    JSON.parse(json).map((values: unknown[]) => createRow(names, values)),
+  );
 }
