@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { isShopAssigned } from '../../domain/open-food-facts/is-shop-assigned';
 import { commonStrings } from '../../i18n/common';
@@ -15,7 +15,7 @@ import { SheetScreen } from '../../ui/sheet-screen';
 import { DietBanner } from '../diet';
 import { FormTextField, QuantityField } from '../forms';
 import { EstimateField, ExpiryField, PackageCountField, SameTripField } from '../packages';
-import { clearEditRequest, type EditRequest, getEditRequest } from './edit-request';
+import { type EditRequest, useEditRequest } from './edit-request';
 import { ProductSearchSheet } from './product-search-sheet';
 import { useDraftForm } from './use-draft-form';
 
@@ -88,7 +88,6 @@ function DraftForm({ request }: { request: EditRequest }) {
 
 /** Opened by `openDraftEditor`. A link to it has no draft. */
 export function EditDraftScreen() {
-  const [request] = useState(getEditRequest);
-  useEffect(() => () => clearEditRequest(request), [request]);
+  const request = useEditRequest();
   return request ? <DraftForm request={request} /> : <NotFoundScreen />;
 }

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
 import type { StockingDraft } from '../../domain/stocking/stocking-draft';
 import {
   hasConvertibleSize,
@@ -7,6 +5,7 @@ import {
   type StockingProposal,
 } from '../../domain/stocking/stocking-proposal';
 import { stockingStrings } from '../../i18n/stocking';
+import { createRequestRoute } from '../../ui/create-request-route';
 import { showToast } from '../../ui/toast/show-toast';
 
 /** The proposals of one batch, and the function that corrects one of their drafts. */
@@ -14,22 +13,8 @@ export type DraftReview = { proposals: StockingProposal[]; changeDraft: (draft: 
 
 export type EditRequest = Pick<DraftReview, 'changeDraft'> & { proposal: StockingProposal };
 
-// A route parameter cannot carry a callback.
-let pendingRequest: EditRequest | null = null;
-
-export function openDraftEditor(request: EditRequest): void {
-  pendingRequest = request;
-  Keyboard.dismiss();
-  router.navigate('/edit-draft');
-}
-
-export function getEditRequest(): EditRequest | null {
-  return pendingRequest;
-}
-
-export function clearEditRequest(request: EditRequest | null): void {
-  if (pendingRequest === request) pendingRequest = null;
-}
+export const { openRoute: openDraftEditor, useRequest: useEditRequest } =
+  createRequestRoute<EditRequest>('/edit-draft');
 
 /** Returns whether every size can be stocked. Otherwise it opens the first one that cannot, and says why. */
 export function checkSizes({ proposals, changeDraft }: DraftReview): boolean {

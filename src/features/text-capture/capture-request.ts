@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
 import type { TextLine } from '../../domain/ocr/text-line';
+import { createRequestRoute } from '../../ui/create-request-route';
 
 export type CaptureRequest<Value> = {
   instruction: string;
@@ -14,20 +13,11 @@ export type CaptureRequest<Value> = {
   onCaptured(value: Value): void;
 };
 
-// A route parameter cannot carry callbacks.
-let pendingRequest: CaptureRequest<unknown> | null = null;
+const captureRoute = createRequestRoute<CaptureRequest<unknown>>('/capture-text');
 
 /** Opens the camera above the current screen, which stays mounted and keeps its state. */
 export function openTextCapture<Value>(request: CaptureRequest<Value>): void {
-  pendingRequest = request;
-  Keyboard.dismiss();
-  router.navigate('/capture-text');
+  captureRoute.openRoute(request);
 }
 
-export function getCaptureRequest(): CaptureRequest<unknown> | null {
-  return pendingRequest;
-}
-
-export function clearCaptureRequest(request: CaptureRequest<unknown> | null): void {
-  if (pendingRequest === request) pendingRequest = null;
-}
+export const useCaptureRequest = captureRoute.useRequest;

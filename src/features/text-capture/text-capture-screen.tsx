@@ -1,5 +1,5 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { textCaptureStrings } from '../../i18n/text-capture';
 import type { PhotoCaptureHandle } from '../../services/camera';
 import { useServices } from '../../services/services-context';
@@ -11,7 +11,7 @@ import { LoadingState } from '../../ui/loading-state';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Box } from '../../ui/primitives';
 import { CameraScreen, Viewfinder } from '../camera';
-import { type CaptureRequest, clearCaptureRequest, getCaptureRequest } from './capture-request';
+import { type CaptureRequest, useCaptureRequest } from './capture-request';
 import { useCaptureSession } from './use-capture-session';
 
 const TYPE_INSTEAD_ACTION = { label: textCaptureStrings.typeInstead, onPress: closeScreen };
@@ -77,7 +77,6 @@ function TextCamera({ request }: { request: CaptureRequest<unknown> }) {
 
 /** Opened by `openTextCapture`. A link to it has no request. */
 export function TextCaptureScreen() {
-  const [request] = useState(getCaptureRequest);
-  useEffect(() => () => clearCaptureRequest(request), [request]);
+  const request = useCaptureRequest();
   return request ? <TextCamera request={request} /> : <NotFoundScreen />;
 }
