@@ -55,6 +55,5 @@ export async function lookUpProduct(
 }
 
 export function cancelLookups(queryClient: QueryClient): void {
-  const keyWithoutBarcode = queryKeys.productLookup('').slice(0, -1);
-  void queryClient.cancelQueries({ queryKey: keyWithoutBarcode }, { revert: false });
+  void queryClient.cancelQueries({ queryKey: queryKeys.allProductLookups }, { revert: false });
 }

@@ -23,45 +23,43 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       borderColor="divider"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
-        ({ routeName, label, icon }) => {
-          const isSelected = routeName === selectedRouteName;
-          const color = isSelected ? 'primary' : 'muted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              label={label}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              flex={1}
-              alignItems="center"
-              gap="xxs"
-              paddingVertical="s"
+      {TABS.map(({ routeName, label, icon }) => {
+        const isSelected = routeName === selectedRouteName;
+        const color = isSelected ? 'primary' : 'muted';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            label={label}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            flex={1}
+            alignItems="center"
+            gap="xxs"
+            paddingVertical="s"
+          >
+            <Box
+              paddingHorizontal="l"
+              paddingVertical="xs"
+              borderRadius="full"
+              backgroundColor={isSelected ? 'softPrimary' : 'card'}
             >
-              <Box
-                paddingHorizontal="l"
-                paddingVertical="xs"
-                borderRadius="full"
-                backgroundColor={isSelected ? 'softPrimary' : 'card'}
-              >
-                <Icon icon={icon} color={color} />
-              </Box>
-              <Text
-                variant="badge"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        },
-      )}
+              <Icon icon={icon} color={color} />
+            </Box>
+            <Text
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </Box>
   );
 }
