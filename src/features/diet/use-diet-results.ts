@@ -3,12 +3,16 @@ import { dietProfilesQuery, dietResultsQuery } from '../../storage/queries/diet-
 import { useStorageQuery } from '../data-access';
 import { useIsPremium } from '../premium';
 
-/** Returns the people who have a restriction, and nobody without Premium. */
+/** Returns the people who have a restriction. Allergies count without Premium too: silence would be read as safety. */
 export function useAlertedPeople(): DietPerson[] {
-  const profiles = useStorageQuery(dietProfilesQuery);
-  return useIsPremium() ? profiles.filter(({ diets, allergens }) => diets.length + allergens.length > 0) : [];
+  const isPremium = useIsPremium();
+  return useStorageQuery(dietProfilesQuery)
+    .map((profile) => (isPremium ? profile : { ...profile, diets: [] }))
+    .filter(({ diets, allergens }) => diets.length + allergens.length > 0);
 }
 
 export function useDietResults(productId: string): PersonResult[] {
-  return useStorageQuery(dietResultsQuery, { productId, people: useAlertedPeople() });
+  const results = useStorageQuery(dietResultsQuery, { productId, people: useAlertedPeople() });
+  // Without Premium the diets are not evaluated, so "no conflict with your preferences" could be false.
+  return useIsPremium() ? results : results.filter(({ status }) => status !== 'noConflictListed');
 }
