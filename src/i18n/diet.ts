@@ -1,4 +1,5 @@
 import type { Diet } from '../domain/diet/diet';
+import type { UnnamedSource } from '../domain/ingredients/find-unnamed-sources';
 import type { Presence } from '../domain/ingredients/substance';
 import type { Allergen } from '../domain/product/allergen';
 import { allergenNames } from './vocabulary';
@@ -47,6 +48,8 @@ export const allergenStrings = {
     missing: 'Alerjenler doğrulanmadı: içindekiler listesi yok.',
     unreadable: 'Alerjenler doğrulanmadı: içindekiler listesi tam okunamadı.',
   },
+  unnamedSource: ({ allergen, words }: UnnamedSource) =>
+    `${allergenNames[allergen]} doğrulanmadı: “${words}” için kaynak belirtilmemiş.`,
   hidden: (allergens: Allergen[]) =>
     `Ürün kaydından kaldırdığınız alerjenler: ${allergens.map((allergen) => allergenNames[allergen]).join(', ')}.`,
 };

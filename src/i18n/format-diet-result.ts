@@ -63,6 +63,8 @@ export function formatDietReason(reason: DietReason): string {
       return `100 ${reason.unit} için ${formatNutrient('sugar', reason.sugarGrams)} şeker; sınır ${formatNutrient('sugar', reason.limitGrams)}`;
     case 'notListed':
       return 'İçindekilerde geçmiyor';
+    case 'unnamedSource':
+      return `Kaynağı belirtilmemiş: ${reason.words}`;
     case 'missingIngredients':
       return 'İçindekiler listesi yok';
     case 'unreadableIngredients':

@@ -81,6 +81,16 @@ test.each([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
+test('lecithin of unnamed source leaves a soy allergy unverified', async () => {
+  const { services, home, stockRecord } = await createHousehold();
+  addRestriction(home, { kind: 'allergy', allergen: 'soybeans' });
+  await launchApp(services, getProductUrl(stockRecord({ ...WAFER, ingredientsText: 'Şeker, lesitin' })));
+
+  expect(screen.getByText('Doğrulanmadı: Soya')).toBeVisible();
+  expect(screen.getByText('Soya doğrulanmadı: “lesitin” için kaynak belirtilmemiş.')).toBeVisible();
+  expect(screen.queryByText('İçindekilerde alerjen geçmiyor')).toBeNull();
+});
+
 test('a conflict that arrives with a queued lookup is raised and marks the pantry row', async () => {
   const { services } = await createHousehold();
   services.productDatabase.addRecord(WAFER);

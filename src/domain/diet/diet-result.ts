@@ -14,6 +14,8 @@ export type DietReason =
   | { kind: 'sugar'; sugarGrams: number; limitGrams: number; unit: 'g' | 'ml' }
   /** The ingredient list was read and has no conflict. */
   | { kind: 'notListed' }
+  /** The list does not say what the ingredient `words` is made from. */
+  | { kind: 'unnamedSource'; words: string }
   | { kind: 'missingIngredients' | 'unreadableIngredients' | 'missingHalalLabel' | 'missingSugar' };
 
 export type DietResult = { status: DietStatus; reason: DietReason };

@@ -34,6 +34,10 @@ describe('evaluateDiet', () => {
     ['glutenFree', { ingredientsText: 'Mısır, arpa maltı', dietTags: ['en:no-gluten'] }, 'conflict'],
     ['glutenFree', { traces: ['gluten'], dietTags: ['en:no-gluten'] }, 'mayContain'],
     ['glutenFree', { dietTags: ['en:no-gluten'] }, 'noConflictListed'],
+    ['glutenFree', { ingredientsText: 'Şeker, nişasta' }, 'notVerified'],
+    ['glutenFree', { ingredientsText: 'Şeker, nişasta', dietTags: ['en:no-gluten'] }, 'noConflictListed'],
+    ['vegan', { ingredientsText: 'Şeker, nişasta, lesitin, bitkisel protein' }, 'noConflictListed'],
+    ['lactoseFree', { ingredientsText: 'Hurma, protein tozu' }, 'notVerified'],
     ['lactoseFree', { allergens: ['milk'] }, 'conflict'],
     ['lactoseFree', { ingredientsText: 'Süt, laktaz, laktoz', dietTags: ['en:no-lactose'] }, 'conflict'],
     ['lactoseFree', { ingredientsText: 'Şeker, süt tozu', dietTags: ['en:no-lactose'] }, 'conflict'],
@@ -94,6 +98,15 @@ describe('evaluateAllergy', () => {
     [{ ingredientsText: 'Nohut, su' }, 'noConflictListed'],
   ])('a milk allergy with %j is %s', (fields, status) => {
     expect(evaluateAllergy({ ...product, ...fields }, 'milk').status).toBe(status);
+  });
+
+  test.each([
+    ['soybeans', { status: 'notVerified', reason: { kind: 'unnamedSource', words: 'lesitin' } }],
+    ['nuts', { status: 'noConflictListed', reason: { kind: 'notListed' } }],
+  ])('with lecithin of unnamed source, an allergy to %s gives %j', (allergen, expectedResult) => {
+    expect(evaluateAllergy({ ...product, ingredientsText: 'Şeker, lesitin' }, allergen)).toEqual(
+      expectedResult,
+    );
   });
 });
 

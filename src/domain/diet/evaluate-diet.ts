@@ -76,10 +76,19 @@ function reportConflict(conflicts: readonly Conflict[]): DietResult | null {
   return { status: conflict.presence === 'contains' ? 'conflict' : 'mayContain', reason: conflict.reason };
 }
 
-function reportIngredientsStatus({ ingredientsStatus }: ProductEvidence): DietResult {
-  if (ingredientsStatus === 'verified') return { status: 'noConflictListed', reason: { kind: 'notListed' } };
-  const kind = ingredientsStatus === 'missing' ? 'missingIngredients' : 'unreadableIngredients';
-  return { status: 'notVerified', reason: { kind } };
+/** Reports whether the ingredient list shows that `substances`, of which there is no evidence, are absent. */
+function reportAbsence(
+  { ingredientsStatus, unnamedSources }: ProductEvidence,
+  substances: readonly Substance[],
+): DietResult {
+  if (ingredientsStatus !== 'verified') {
+    const kind = ingredientsStatus === 'missing' ? 'missingIngredients' : 'unreadableIngredients';
+    return { status: 'notVerified', reason: { kind } };
+  }
+  const source = unnamedSources.find(({ allergen }) => substances.includes(allergen));
+  return source
+    ? { status: 'notVerified', reason: { kind: 'unnamedSource', words: source.words } }
+    : { status: 'noConflictListed', reason: { kind: 'notListed' } };
 }
 
 // The `en:low-sugar` tag is ignored: every product labelled "reduced sugar" inherits it.
@@ -111,7 +120,7 @@ export function evaluateDiet(
   if (claimTag) return { status: 'noConflictListed', reason: { kind: 'tag', tag: claimTag } };
   // An ingredient list does not show how an animal was slaughtered or where an additive came from.
   if (diet === 'halal') return { status: 'notVerified', reason: { kind: 'missingHalalLabel' } };
-  return reportIngredientsStatus(evidence);
+  return reportAbsence(evidence, diet === 'lactoseFree' ? ['milk'] : EXCLUDED_SUBSTANCES[diet]);
 }
 
 /** Only a legible ingredient list shows that an allergen is not listed; an empty declaration does not. */
@@ -122,5 +131,5 @@ export function evaluateAllergy(
 ): DietResult {
   const tagConflicts = allergen === 'gluten' ? listTagConflicts(product, 'glutenFree') : [];
   const conflicts = [...listSubstanceConflicts(evidence, [allergen]), ...tagConflicts];
-  return reportConflict(conflicts) ?? reportIngredientsStatus(evidence);
+  return reportConflict(conflicts) ?? reportAbsence(evidence, [allergen]);
 }

@@ -3,7 +3,8 @@ import { MAX_INGREDIENTS_LENGTH } from '../limits';
 import { type Allergen, ALLERGENS } from '../product/allergen';
 import { findNegatedTerms } from './find-negated-terms';
 import { findTraceTerms } from './find-trace-terms';
-import { isLegibleList } from './is-legible-list';
+import { findUnnamedSources, type UnnamedSource } from './find-unnamed-sources';
+import { isLegibleList, omitNutritionTable } from './is-legible-list';
 import { type IngredientFinding, listFindings } from './list-findings';
 import { matchTerms } from './match-terms';
 import type { Presence, Substance } from './substance';
@@ -17,6 +18,8 @@ export type IngredientAnalysis = {
   conflictingDiets: Diet[];
   /** The first evidence of each substance and presence, in text order. */
   findings: IngredientFinding[];
+  /** For their allergens, the lack of a finding means nothing. */
+  unnamedSources: UnnamedSource[];
   /** Whether the text says "laktozsuz" or the like, of the product or of one ingredient. */
   hasLactoseFreeClaim: boolean;
   /** Whether the text is a legible Turkish or English list. Otherwise the lack of a finding means nothing. */
@@ -41,6 +44,7 @@ export function analyzeIngredients(ingredientsText: string | null): IngredientAn
     traces: ALLERGENS.filter((allergen) => hasFinding(allergen, 'mayContain') && !isContained(allergen)),
     conflictingDiets: DIETS.filter((diet) => EXCLUDED_SUBSTANCES[diet].some(isContained)),
     findings,
+    unnamedSources: findUnnamedSources(text, omitNutritionTable(terms)),
     hasLactoseFreeClaim: [...negatedTerms].some((term) => term.entry.substances?.includes('lactose')),
     isVerified:
       text.length < MAX_INGREDIENTS_LENGTH &&

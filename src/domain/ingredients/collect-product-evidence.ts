@@ -2,6 +2,7 @@ import { type Allergen, ALLERGENS } from '../product/allergen';
 import { isFoodCategory } from '../product/category';
 import type { ProductRecord } from '../product/product-record';
 import { analyzeIngredients } from './analyze-ingredients';
+import type { UnnamedSource } from './find-unnamed-sources';
 import type { IngredientFinding } from './list-findings';
 import type { Presence, Substance } from './substance';
 
@@ -20,6 +21,8 @@ export type ProductEvidence = {
   findings: { substance: Substance; presence: Presence; cause: EvidenceCause }[];
   /** `unreadable` is another language, a damaged text, or a text that is no ingredient list. */
   ingredientsStatus: 'verified' | 'missing' | 'unreadable';
+  /** Even a verified list does not show that their allergens are absent. */
+  unnamedSources: UnnamedSource[];
   hasLactoseFreeClaim: boolean;
 };
 
@@ -68,6 +71,7 @@ export function collectProductEvidence(product: ProductWithIngredients): Product
         : []),
     ],
     ingredientsStatus: textAnalysis.isVerified ? 'verified' : unverifiedStatus,
+    unnamedSources: textAnalysis.unnamedSources,
     hasLactoseFreeClaim: textAnalysis.hasLactoseFreeClaim || nameAnalysis.hasLactoseFreeClaim,
   };
 }

@@ -1,3 +1,4 @@
+import { hasDamagedAllergen } from './has-damaged-allergen';
 import { indicatesLanguage, type Term } from './match-terms';
 
 /** Any unrecognised word can be an allergen, so a text with more of them proves no absence. */
@@ -5,6 +6,9 @@ const MIN_RECOGNIZED_WORD_RATIO = 0.85;
 
 /** The replacement character, a letter replaced by `?`, or UTF-8 that was decoded as Latin-1. */
 const ENCODING_DAMAGE = /\ufffd|[a-z]\?[a-z]|[ÃÄÅ][\u0080-\u00bfŸœ‡–]/;
+
+/** Folding would read a "süt" that has lost its last letter as "su". */
+const TRUNCATED_MILK = /(?<!\p{L})sü(?!\p{L})/iu;
 
 const ITEM_SEPARATORS = new Set<Term['role']>([
   'comma',
@@ -76,12 +80,12 @@ function hasUnknownItem(terms: readonly Term[]): boolean {
   return hasUnknownWord && !hasFood;
 }
 
-function namesIngredient(terms: readonly Term[], isInStatement: (term: Term) => boolean): boolean {
+export function omitNutritionTable(terms: readonly Term[]): Term[] {
   let isInNutritionTable = false;
-  return terms.some((term) => {
-    if (term.role === 'nutritionHeading') isInNutritionTable = true;
-    if (term.role === 'ingredientsHeading') isInNutritionTable = false;
-    return isFood(term) && !isInNutritionTable && !isInStatement(term);
+  return terms.filter(({ role }) => {
+    if (role === 'nutritionHeading') isInNutritionTable = true;
+    if (role === 'ingredientsHeading') isInNutritionTable = false;
+    return !isInNutritionTable;
   });
 }
 
@@ -96,11 +100,13 @@ export function isLegibleList(
 ): boolean {
   return (
     !ENCODING_DAMAGE.test(text) &&
+    !TRUNCATED_MILK.test(text) &&
     !isTruncated(text, terms) &&
     isCoveredLanguage(terms) &&
     !hasUnknownItem(terms) &&
     !hasUnlistedCompound(terms) &&
     !hasUnnamedTraces(terms, isInStatement) &&
-    namesIngredient(terms, isInStatement)
+    omitNutritionTable(terms).some((term) => isFood(term) && !isInStatement(term)) &&
+    !hasDamagedAllergen(terms)
   );
 }

@@ -34,6 +34,7 @@ test('the name is evidence when there is no ingredient list', () => {
   expect(listProductAllergens({ ...product, name: 'Tam yağlı süt' })).toEqual({
     allergens: [{ allergen: 'milk', presence: 'contains', cause: { kind: 'name', words: 'süt' } }],
     ingredientsStatus: 'missing',
+    unnamedSources: [],
   });
 });
 
@@ -52,4 +53,12 @@ test('the name of a non-food product is no evidence', () => {
   expect(
     listProductAllergens({ ...product, name: 'Vücut sütü', category: 'personalCare' }).allergens,
   ).toEqual([]);
+});
+
+test('an unnamed source is left out when its allergen is already listed', () => {
+  const { unnamedSources } = listProductAllergens({
+    ...product,
+    ingredientsText: 'Buğday unu, nişasta, lesitin',
+  });
+  expect(unnamedSources).toEqual([{ allergen: 'soybeans', words: 'lesitin' }]);
 });

@@ -12,13 +12,14 @@ export type ProductAllergen = { allergen: Allergen; presence: Presence; cause: E
 
 /**
  * Returns each allergen of `product` once, the contained ones first.
- * Unless `ingredientsStatus` is `verified`, the product can have others.
+ * Unless `ingredientsStatus` is `verified`, the product can have any other, and else those of `unnamedSources`.
  */
 export function listProductAllergens(product: ProductWithIngredients): {
   allergens: ProductAllergen[];
   ingredientsStatus: ProductEvidence['ingredientsStatus'];
+  unnamedSources: ProductEvidence['unnamedSources'];
 } {
-  const { findings, ingredientsStatus } = collectProductEvidence(product);
+  const { findings, ingredientsStatus, unnamedSources } = collectProductEvidence(product);
   const allergens = ALLERGENS.flatMap((allergen) => {
     const finding = findStrongest(findings.filter(({ substance }) => substance === allergen));
     return finding ? [{ allergen, presence: finding.presence, cause: finding.cause }] : [];
@@ -29,5 +30,8 @@ export function listProductAllergens(product: ProductWithIngredients): {
       ...allergens.filter(({ presence }) => presence === 'mayContain'),
     ],
     ingredientsStatus,
+    unnamedSources: unnamedSources.filter(
+      (source) => !allergens.some(({ allergen }) => allergen === source.allergen),
+    ),
   };
 }

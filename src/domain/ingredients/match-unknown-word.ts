@@ -22,7 +22,7 @@ function buildIndex() {
 const getIndex = createLazyGetter(buildIndex);
 
 /** Takes linear time, unlike `isWithinEditDistance`: it runs for every pair of an unknown and a fuzzy word. */
-function isWithinOneEdit(left: string, right: string): boolean {
+export function isWithinOneEdit(left: string, right: string): boolean {
   if (Math.abs(left.length - right.length) > 1) return false;
   let prefixLength = 0;
   while (prefixLength < left.length && left[prefixLength] === right[prefixLength]) prefixLength += 1;

@@ -43,7 +43,10 @@ function AllergenChip({ entry, people }: { entry: ProductAllergen; people: DietP
 /** A saved allergy is marked without Premium too, because a missing mark would be read as safety. */
 export function AllergenChips({ product }: { product: Product }) {
   const people = useStorageQuery(dietProfilesQuery);
-  const { allergens, ingredientsStatus } = useMemo(() => listProductAllergens(product), [product]);
+  const { allergens, ingredientsStatus, unnamedSources } = useMemo(
+    () => listProductAllergens(product),
+    [product],
+  );
   if (allergens.length === 0 && !isFoodCategory(product.category)) return null;
 
   const isVerified = ingredientsStatus === 'verified';
@@ -53,9 +56,17 @@ export function AllergenChips({ product }: { product: Product }) {
         {allergens.map((entry) => (
           <AllergenChip key={entry.allergen} entry={entry} people={people} />
         ))}
-        {isVerified && allergens.length === 0 && <Badge label={allergenStrings.noneListed} />}
+        {isVerified && allergens.length + unnamedSources.length === 0 && (
+          <Badge label={allergenStrings.noneListed} />
+        )}
       </BadgeRow>
       {!isVerified && <Text variant="caption">{allergenStrings.notVerified[ingredientsStatus]}</Text>}
+      {isVerified &&
+        unnamedSources.map((source) => (
+          <Text key={`${source.allergen} ${source.words}`} variant="caption">
+            {allergenStrings.unnamedSource(source)}
+          </Text>
+        ))}
       {product.hiddenAllergens.length > 0 && (
         <Text variant="caption">{allergenStrings.hidden(product.hiddenAllergens)}</Text>
       )}

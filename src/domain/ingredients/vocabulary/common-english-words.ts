@@ -18,7 +18,7 @@ export const COMMON_ENGLISH_WORDS: readonly VocabularyEntry[] = [
       chive, chamomile, rosehip, citrus, berry, pulse, aloe, couverture, panela, sal, illipe, condiment,
       tarragon, lemongrass, mace, mahleb, juniper, mastic, hops, cayenne, redcurrant, konjac, icing, fondant,
       glaze, oligofructose, stearin, triacetin, lycopene, gluconate, nicotinamide, monocalcium,
-      tripolyphosphate, carboxymethylcellulose, pgpr, invertase, nitrogen, colourant`,
+      tripolyphosphate, carboxymethylcellulose, pgpr, invertase, nitrogen, colourant, co 2`,
   },
   {
     role: 'plainFood',

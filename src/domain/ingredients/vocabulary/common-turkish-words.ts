@@ -75,6 +75,6 @@ export const COMMON_TURKISH_WORDS: readonly VocabularyEntry[] = [
       porsiyon, ortalama, yaklaşık, içerisinde, üzerine, ortam, kokusuz, rutubetsiz, görmeyen, doğrudan,
       ışığına, maruz, bırakmayınız, edin, içiniz, edilmelidir, tüketilmelidir, kodlanmıştır, kullanılan,
       kullanılarak, kullanılmıştır, kodeksine, tebliğine, tett, stt, işletmeci, firma, sanayi, ticaret,
-      tarafından, karbonhidrat`,
+      tarafından, karbonhidrat, multi, altı, file`,
   },
 ];

@@ -1,0 +1,42 @@
+import { createLazyGetter } from '../create-lazy-getter';
+import { ALLERGENS } from '../product/allergen';
+import { splitPhraseList } from './create-phrase-matcher';
+import { listTurkishStems } from './list-stems';
+import { isName, type Term } from './match-terms';
+import { isWithinOneEdit } from './match-unknown-word';
+import { VOCABULARY } from './vocabulary/vocabulary';
+
+/** Almost any short word is one letter away from "un", so only a whole list item is compared with a name that short. */
+const MIN_NAME_LENGTH = 3;
+
+const ENGLISH_PARTICLE = /^(?:at|by|in|of|on|so|to)$/;
+
+/** The folded one-word Turkish and English names of everything that contains an allergen. */
+const getAllergenNames = createLazyGetter(() =>
+  VOCABULARY.filter(({ substances = [], usualSubstances = [] }) =>
+    ALLERGENS.some((allergen) => substances.includes(allergen) || usualSubstances.includes(allergen)),
+  )
+    .flatMap(({ tr, en }) => [...splitPhraseList(tr), ...splitPhraseList(en)])
+    .filter((phrase) => !phrase.includes(' '))
+    .flatMap((phrase) => phrase.split('|')),
+);
+
+function resemblesAllergen(word: string, isWholeItem: boolean): boolean {
+  const stems = listTurkishStems(word).filter((stem) => stem === word || stem.length >= MIN_NAME_LENGTH);
+  return getAllergenNames().some(
+    (name) =>
+      (isWholeItem || name.length >= MIN_NAME_LENGTH) && stems.some((stem) => isWithinOneEdit(stem, name)),
+  );
+}
+
+/**
+ * Returns whether an unknown word is one letter away from the name of an allergen: `st`, `sya lesitini`.
+ * A short word resembles too many names to count as a finding, but the list no longer shows an absence.
+ */
+export function hasDamagedAllergen(terms: readonly Term[]): boolean {
+  return terms.some(({ role, text }, index) => {
+    if (role !== 'unknownWord') return false;
+    const isWholeItem = !isName(terms[index - 1]) && !isName(terms[index + 1]);
+    return (isWholeItem || !ENGLISH_PARTICLE.test(text)) && resemblesAllergen(text, isWholeItem);
+  });
+}
