@@ -1,4 +1,6 @@
+import { sumBy } from '../domain/collections/sum';
 import { replayStockEvents } from '../domain/stock/replay-stock-events';
+import { listOverflowedEvents } from '../storage/queries/overflowed-events';
 import { listStockEventsSince } from '../storage/queries/stock-events';
 import { packages, stockEvents } from '../storage/schema/stock';
 import type { StockKey } from '../storage/stock-key';
@@ -14,15 +16,20 @@ type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey 
   gramsPerPiece?: number;
 };
 
-/** Reduces the subtractions that no longer fit in the package, which would overflow into other packages. */
+/** Reduces the subtractions that no longer fit in the package, so that other packages lose only what they had lost. */
 function clampSubtractions(context: CommandContext, packageRow: typeof packages.$inferSelect): void {
   const events = listStockEventsSince(context.transaction, packageRow, packageRow.createdTimestamp).filter(
     (event) => event.packageId === packageRow.id,
   );
   const movements = replayStockEvents([{ ...packageRow, remainingMilli: packageRow.initialMilli }], events);
+  const overflows = listOverflowedEvents(context.transaction, packageRow, packageRow.createdTimestamp);
   for (const event of events.filter(({ operation }) => operation === 'subtract')) {
     const amountMilli = movements.find((movement) => movement.event === event)?.amountMilli ?? 0;
-    updateRow(context, stockEvents, event.id, { amountMilli });
+    const overflowMilli = sumBy(
+      overflows.find((overflow) => overflow.event.id === event.id)?.movements ?? [],
+      (movement) => (movement.packageId === packageRow.id ? 0 : movement.amountMilli),
+    );
+    updateRow(context, stockEvents, event.id, { amountMilli: amountMilli + overflowMilli });
   }
 }
 
