@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { activateHome } from '../../commands/activate-home';
+import type { CommandContext } from '../../commands/command';
 import { deleteHome } from '../../commands/delete-home';
 import { createDeviceId } from '../../domain/sync/create-device-id';
 import { homesStrings } from '../../i18n/homes';
@@ -46,11 +47,15 @@ export function HomeRow({
     else if (executeCommand(activateHome, { homeId: home.id }).isSaved) closeScreen();
   }
 
+  // The id is created inside the command, so that a failure of `crypto` is reported like a failed write.
+  function deleteThisHome(context: CommandContext): void {
+    deleteHome(context, { homeId: home.id, newDeviceId: createDeviceId(crypto) });
+  }
+
   async function confirmDeletion(): Promise<void> {
     const confirmation = homesStrings.deleteConfirmation(home.name, countHomeContents(connection, home.id));
     if (!(await askConfirmation(confirmation))) return;
-    const { isSaved } = executeCommand(deleteHome, { homeId: home.id, newDeviceId: createDeviceId(crypto) });
-    if (!isSaved) return;
+    if (!executeCommand(deleteThisHome, undefined).isSaved) return;
     undoHistory.clearEntries();
     showToast(homesStrings.deleted(home.name));
   }
