@@ -3,7 +3,7 @@ import type { ProductRecord } from '../../domain/product/product-record';
 import type { ProductLookupResult } from '../../services/product-database';
 import type { Services } from '../../services/services';
 import { queryKeys } from '../data-access';
-import { createLookupPersister } from './lookup-persister';
+import { createLookupPersister, MAX_CACHE_AGE_MS } from './lookup-persister';
 import { reserveProductRead } from './reserve-product-read';
 
 export type LookupOutcome =
@@ -13,7 +13,7 @@ export type LookupOutcome =
   /** `cancelLookups` ended the lookup, and the database connection may be closed. */
   | { status: 'cancelled' };
 
-/** Carries a result other than `found` out of the query function, because the cache stores whatever that returns. */
+/** Carries a result other than `found` and `notFound` out of the query function, because the cache stores whatever that returns. */
 class UncachedLookupError extends Error {
   constructor(readonly result: LookupOutcome) {
     super(`The lookup ended with status "${result.status}"`);
@@ -34,18 +34,20 @@ export async function lookUpProduct(
   barcode: string,
 ): Promise<LookupOutcome> {
   try {
-    const record = await queryClient.query<ProductRecord>({
+    const record = await queryClient.query<ProductRecord | null>({
       queryKey: queryKeys.productLookup(barcode),
+      staleTime: MAX_CACHE_AGE_MS,
       queryFn: async ({ signal }) => {
         const result = await requestProduct(services, barcode);
         // The persister would store the record of a cancelled query too.
         if (signal.aborted) throw new CancelledError();
+        if (result.status === 'notFound') return null;
         if (result.status !== 'found') throw new UncachedLookupError(result);
         return result.record;
       },
       persister: createLookupPersister(services.keyValueStore).persisterFn,
     });
-    return { status: 'found', record };
+    return record ? { status: 'found', record } : { status: 'notFound' };
   } catch (error) {
     if (error instanceof UncachedLookupError) return error.result;
     if (error instanceof CancelledError) return { status: 'cancelled' };

@@ -1,6 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isShopAssigned } from '../../domain/open-food-facts/is-shop-assigned';
 import type { Product } from '../../domain/product/product';
-import { MAX_RECORD_AGE_MS } from './lookup-persister';
+
+const MAX_RECORD_AGE_MS = 30 * millisecondsInDay;
 
 /** A code that a shop assigned is never looked up: its record would describe another shop's product. */
 export function needsLookup(barcode: string, product: Product | null, now: Date): boolean {
