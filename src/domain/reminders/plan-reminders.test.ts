@@ -11,6 +11,7 @@ function planDigests(packages, values = {}) {
   return planReminders({
     packages,
     deliveredRecords: [],
+    restoredOn: null,
     reminderDays: 3,
     reminderMinuteOfDay: 540,
     now: NOON,
@@ -34,6 +35,15 @@ test.each([
   ['2026-11-09', 'useBy', []],
 ])('a package dated %s (%s) and added on 8 January is announced on %j', (date, kind, expectedDates) => {
   expect(listDates(planDigests([buildPackage(date, kind)]))).toEqual(expectedDates);
+});
+
+test.each([
+  ['2027-01-05', '2027-01-08', []],
+  ['2027-01-08', '2027-01-08', []],
+  ['2027-01-10', '2027-01-08', ['2027-01-09', '2027-01-10']],
+  ['2027-01-07', '2027-01-06', ['2027-01-09']],
+])('a use-by date of %s after a restore on %s is announced on %j', (date, restoredOn, expectedDates) => {
+  expect(listDates(planDigests([buildPackage(date, 'useBy')], { restoredOn }))).toEqual(expectedDates);
 });
 
 test('the next digest is today while its time is still ahead', () => {

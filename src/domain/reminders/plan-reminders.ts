@@ -24,6 +24,8 @@ type ReminderInput<Package> = {
   /** The active packages of all homes. */
   packages: Package[];
   deliveredRecords: DigestRecord[];
+  /** The day of the last restore. What was announced before it is not in `deliveredRecords`. */
+  restoredOn: LocalDate | null;
   reminderDays: number;
   reminderMinuteOfDay: number;
   now: Date;
@@ -57,6 +59,13 @@ function getNextDigestDate({
   return isDeliveredToday || getInstant(today, 0, reminderMinuteOfDay) <= now ? addDays(today, 1) : today;
 }
 
+/** A date up to the day of a restore counts as announced once it has passed. */
+function getEarliestExpiryDate(nextDigestDate: LocalDate, restoredOn: LocalDate | null): LocalDate {
+  const overdueLimit = addDays(nextDigestDate, -MAX_OVERDUE_DAYS);
+  if (restoredOn === null || restoredOn < overdueLimit) return overdueLimit;
+  return restoredOn < nextDigestDate ? addDays(restoredOn, 1) : nextDigestDate;
+}
+
 function compareUrgency({ expiry: left }: DatedPackage, { expiry: right }: DatedPackage): number {
   return (
     compareCodeUnits(left.date, right.date) || Number(right.kind === 'useBy') - Number(left.kind === 'useBy')
@@ -71,7 +80,7 @@ export function planReminders<Package extends DatedPackage>(
   input: ReminderInput<Package>,
 ): Digest<Package>[] {
   const nextDigestDate = getNextDigestDate(input);
-  const earliestExpiryDate = addDays(nextDigestDate, -MAX_OVERDUE_DAYS);
+  const earliestExpiryDate = getEarliestExpiryDate(nextDigestDate, input.restoredOn);
   const announcedKeys = new Set(input.deliveredRecords.flatMap((record) => record.packageKeys));
 
   function listReminderDates(stock: Package): LocalDate[] {

@@ -17,7 +17,8 @@ import type { Connection } from '../../storage/connection';
 import { validateBackup, type ValidatedBackup } from '../../storage/transfer/validate-backup';
 import { useDialogs } from '../../ui/dialog/dialog-context';
 import { showToast } from '../../ui/toast/show-toast';
-import { useToday } from '../data-access';
+import { usePreference, useToday } from '../data-access';
+import { restoredOnPreference } from '../reminders';
 import { CodeStep, ProgressScreen, useFilePicker, useTransferTask } from '../transfer';
 import { restorePreferences } from './backup-preferences';
 
@@ -42,6 +43,7 @@ export function RestoreFlow({
   const { crypto, keyValueStore } = useServices();
   const queryClient = useQueryClient();
   const today = useToday();
+  const [, setRestoredOn] = usePreference(restoredOnPreference);
   const { askConfirmation } = useDialogs();
   const pickFile = useFilePicker();
   const { progress, runTask } = useTransferTask();
@@ -53,6 +55,7 @@ export function RestoreFlow({
     );
     if (!outcome) return;
     restorePreferences(keyValueStore, queryClient, backup.preferences);
+    setRestoredOn(today);
     showToast(backupStrings.restored);
     onRestored?.();
   }

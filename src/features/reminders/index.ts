@@ -1,2 +1,3 @@
+export { restoredOnPreference } from './restored-on-preference';
 export { useReminderSchedule } from './use-reminder-schedule';
 export { useReminderTaps } from './use-reminder-taps';

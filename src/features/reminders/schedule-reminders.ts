@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LocalDate } from '../../domain/calendar/local-date';
 import {
   createDigestRecord,
   listDeliveredRecords,
@@ -19,6 +20,7 @@ const digestRecordsPreference = definePreference(
 type ScheduleInput = {
   packages: DatedPackage[];
   homeCount: number;
+  restoredOn: LocalDate | null;
   reminderDays: number;
   reminderMinuteOfDay: number;
 };

@@ -2,7 +2,8 @@ import { useEffect, useRef } from 'react';
 import { useServices } from '../../services/services-context';
 import { datedPackagesQuery } from '../../storage/queries/dated-packages';
 import { settingsQuery } from '../../storage/queries/settings';
-import { useStorageQuery } from '../data-access';
+import { usePreference, useStorageQuery } from '../data-access';
+import { restoredOnPreference } from './restored-on-preference';
 import { scheduleReminders } from './schedule-reminders';
 import { useReminderPermission } from './use-reminder-permission';
 
@@ -11,6 +12,7 @@ export function useReminderSchedule(): void {
   const services = useServices();
   const { packages, homeCount } = useStorageQuery(datedPackagesQuery);
   const { reminderDays, reminderMinuteOfDay } = useStorageQuery(settingsQuery);
+  const [restoredOn] = usePreference(restoredOnPreference);
   const permission = useReminderPermission(packages.length > 0);
   const previousRun = useRef(Promise.resolve());
 
@@ -20,6 +22,7 @@ export function useReminderSchedule(): void {
     const input = {
       packages: permission === 'granted' ? packages : [],
       homeCount,
+      restoredOn,
       reminderDays,
       reminderMinuteOfDay,
     };
@@ -37,5 +40,5 @@ export function useReminderSchedule(): void {
       isInputCurrent = false;
       unsubscribe();
     };
-  }, [homeCount, packages, permission, reminderDays, reminderMinuteOfDay, services]);
+  }, [homeCount, packages, permission, reminderDays, reminderMinuteOfDay, restoredOn, services]);
 }
