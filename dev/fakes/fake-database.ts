@@ -1,7 +1,7 @@
-import { drizzle } from 'drizzle-orm/sql-js';
 import type { SqlJsStatic } from 'sql.js';
 import type { Database, DatabaseOpenResult } from '../../src/services/database';
 import type { Connection } from '../../src/storage/connection';
+import { connectToSqlJs } from './connect-to-sql-js';
 import { createEmitter } from './observable';
 
 type OpenFailure = Exclude<DatabaseOpenResult['status'], 'opened'>;
@@ -22,29 +22,27 @@ export type FakeDatabase = Database & {
 export function createFakeDatabase(sqlJs: SqlJsStatic, initialFile?: Uint8Array): FakeDatabase {
   const writes = createEmitter();
   let isInTransaction = false;
-  const logger = {
-    logQuery(query: string) {
-      if (/^(begin|commit|rollback)$/i.test(query)) isInTransaction = /^begin$/i.test(query);
-      if (!isInTransaction && !/^\s*select\b/i.test(query)) writes.emit();
-    },
-  };
-  let client = new sqlJs.Database(initialFile);
-  let connection: Connection = drizzle(client, { logger });
+  function detectWrite(source: string): void {
+    if (/^(begin|commit|rollback)$/i.test(source)) isInTransaction = /^begin$/i.test(source);
+    if (!isInTransaction && !/^\s*select\b/i.test(source)) writes.emit();
+  }
+  let database = new sqlJs.Database(initialFile);
+  let client = connectToSqlJs(database, detectWrite);
   let openFailure: OpenFailure | null = null;
   let archiveCount = 0;
 
   return {
     get connection() {
-      return connection;
+      return client.connection;
     },
     get archiveCount() {
       return archiveCount;
     },
-    open: async () => (openFailure ? { status: openFailure } : { status: 'opened', connection }),
+    open: async () => (openFailure ? { status: openFailure } : { status: 'opened', connection: client.connection }),
     async archive() {
-      client.close();
-      client = new sqlJs.Database();
-      connection = drizzle(client, { logger });
+      database.close();
+      database = new sqlJs.Database();
+      client = connectToSqlJs(database, detectWrite);
       openFailure = null;
       archiveCount += 1;
     },
@@ -54,13 +52,7 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, initialFile?: Uint8Array)
     setOpenFailure(status) {
       openFailure = status;
     },
-    exportFile() {
-      // sql.js reopens the database in `export`, which resets every pragma.
-      const foreignKeys = Number(client.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0]);
-      const file = client.export();
-      client.run(`PRAGMA foreign_keys = ${foreignKeys}`);
-      return file;
-    },
+    exportFile: () => client.exportFile(),
     subscribeToWrites: writes.subscribe,
   };
 }

@@ -1,5 +1,5 @@
-import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
+import { connectToSqlJs } from '../../dev/fakes/connect-to-sql-js';
 import type { Command } from '../../src/commands/command';
 import { createHome } from '../../src/commands/create-home';
 import { runCommand } from '../../src/commands/run-command';
@@ -29,7 +29,7 @@ export type TestHome = {
 /** Returns an empty in-memory database with the production migrations applied. */
 export async function createTestDatabase(deviceId = 'a'): Promise<Connection> {
   const { Database } = await initSqlJs();
-  const connection = drizzle(new Database());
+  const { connection } = connectToSqlJs(new Database());
   await prepareDatabase(connection, deviceId);
   return connection;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { createConnection } from './create-connection';
+import { createConnection, MAX_CACHED_STATEMENT_COUNT } from './create-connection';
 
 const homes = sqliteTable('homes', { name: text('name') });
 
@@ -26,12 +26,29 @@ test('a raw get returns the first row', () => {
   expect(connection.get(sql`select name from homes`)).toEqual({ name: 'Ev' });
 });
 
-test('every statement of a transaction is finalized', () => {
-  const { connection, prepareSync, statement } = createMockConnection();
+test('a repeated query is prepared once', () => {
+  const { connection, prepareSync } = createMockConnection();
+  connection.transaction((transaction) => transaction.delete(homes).run());
   connection.transaction((transaction) => transaction.delete(homes).run());
 
   expect(prepareSync.mock.calls.flat()).toEqual(['begin', 'delete from "homes"', 'commit']);
+});
+
+test('a full cache finalizes one statement for each new one', () => {
+  const { connection, statement } = createMockConnection();
+  for (let index = 0; index < MAX_CACHED_STATEMENT_COUNT + 3; index += 1) connection.run(`select ${index}`);
+
   expect(statement.finalizeSync).toHaveBeenCalledTimes(3);
+});
+
+test('a full cache keeps a recently used statement', () => {
+  const { connection, prepareSync } = createMockConnection();
+  for (let index = 0; index < MAX_CACHED_STATEMENT_COUNT * 2; index += 1) {
+    connection.run(`select ${index}`);
+    connection.run('select null');
+  }
+
+  expect(prepareSync.mock.calls.flat().filter((source) => source === 'select null')).toHaveLength(1);
 });
 
 test('a statement that throws is finalized', () => {
@@ -42,4 +59,16 @@ test('a statement that throws is finalized', () => {
 
   expect(() => connection.delete(homes).run()).toThrow('disk is full');
   expect(statement.finalizeSync).toHaveBeenCalledTimes(1);
+});
+
+test('a statement that threw is prepared again', () => {
+  const { connection, prepareSync, statement } = createMockConnection();
+  statement.executeSync.mockImplementationOnce(() => {
+    throw new Error('disk is full');
+  });
+  expect(() => connection.delete(homes).run()).toThrow('disk is full');
+
+  connection.delete(homes).run();
+
+  expect(prepareSync).toHaveBeenCalledTimes(2);
 });

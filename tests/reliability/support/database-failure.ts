@@ -4,14 +4,17 @@ import initSqlJs from 'sql.js';
 export async function injectStatementFailure(
   shouldFail: (statement: string) => boolean,
 ): Promise<() => void> {
-  const { prototype } = (await initSqlJs()).Database;
-  const { prepare } = prototype;
-  prototype.prepare = function (statement, parameters) {
-    if (shouldFail(statement)) throw new Error('disk I/O error');
-    return prepare.call(this, statement, parameters);
+  const database = new (await initSqlJs()).Database();
+  const prototype = Object.getPrototypeOf(database.prepare('select 1'));
+  database.close();
+  // Each execution of a cached statement starts with `bind`.
+  const { bind } = prototype;
+  prototype.bind = function (parameters) {
+    if (shouldFail(this.getSQL())) throw new Error('disk I/O error');
+    return bind.call(this, parameters);
   };
   return () => {
-    prototype.prepare = prepare;
+    prototype.bind = bind;
   };
 }
 
