@@ -38,7 +38,8 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, initialFile?: Uint8Array)
     get archiveCount() {
       return archiveCount;
     },
-    open: async () => (openFailure ? { status: openFailure } : { status: 'opened', connection: client.connection }),
+    open: async () =>
+      openFailure ? { status: openFailure } : { status: 'opened', connection: client.connection },
     async archive() {
       database.close();
       database = new sqlJs.Database();

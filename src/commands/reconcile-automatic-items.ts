@@ -27,16 +27,16 @@ export function addAutomaticItem(context: CommandContext, homeId: string, produc
  */
 export function reconcileAutomaticItems(
   context: CommandContext,
-  { homeId, productId }: { homeId: string; productId?: string },
+  { homeId, productIds }: { homeId: string; productIds?: string[] },
 ): void {
   const { transaction, today } = context;
   const rows = listShoppingItemRows(transaction, homeId);
   const openManualRows = rows.filter((row) => !row.automaticReason && !row.isChecked);
   const automaticRows = rows.filter(
-    (row) => row.automaticReason && (!productId || row.productId === productId),
+    (row) => row.automaticReason && (!productIds || productIds.includes(row.productId)),
   );
   const missingProducts = new Map(
-    listNeededProducts(transaction, { homeId, productId, today })
+    listNeededProducts(transaction, { homeId, productIds, today })
       .filter((product) => !openManualRows.some(createItemMatcher(product)))
       .map((product) => [product.id, product]),
   );

@@ -1,7 +1,6 @@
-import { groupBy } from '../domain/collections/group-by';
 import { createItemMatcher } from '../domain/shopping/create-item-matcher';
-import { listStockChanges, type StockChange } from '../storage/projection/list-stock-changes';
-import { getProduct } from '../storage/queries/products';
+import { type HomeStockChange, listStockChanges } from '../storage/projection/list-stock-changes';
+import { getProductSummaries } from '../storage/queries/product-summaries';
 import { listShoppingItemRows } from '../storage/queries/shopping-items';
 import { products } from '../storage/schema/products';
 import { settings } from '../storage/schema/settings';
@@ -26,19 +25,15 @@ function affectsAllHomes({ table, previousValues }: RowChange): boolean {
   );
 }
 
-function removePurchasedItems(context: CommandContext, homeId: string, purchases: StockChange[]): void {
-  const rows = listShoppingItemRows(context.transaction, homeId);
+function removePurchasedItems(context: CommandContext, purchase: HomeStockChange): void {
+  const rows = listShoppingItemRows(context.transaction, purchase.homeId);
   if (rows.length === 0) return;
-  const matchers = purchases.map(({ productId }) =>
-    createItemMatcher(getProduct(context.transaction, productId)),
-  );
+  const purchasedProducts = getProductSummaries(context.transaction, purchase.productIds);
+  const matchers = [...purchasedProducts.values()].map(createItemMatcher);
   const purchasedRows = rows.filter((row) => matchers.some((matchesProduct) => matchesProduct(row)));
 
   // With the first package's timestamp, the dismissal applies to other brands and not to what was stocked.
-  const firstTimestamp = purchases
-    .map((purchase) => purchase.sinceTimestamp)
-    .reduce((left, right) => (left < right ? left : right));
-  dismissNeededProducts(context, purchasedRows, firstTimestamp);
+  dismissNeededProducts(context, purchasedRows, purchase.sinceTimestamp);
   for (const row of purchasedRows) deleteShoppingItemRow(context, row);
 }
 
@@ -47,11 +42,9 @@ export function updateShoppingLists(context: CommandContext, changes: RowChange[
   const editedHomeIds = new Set(
     changes.filter(({ table }) => table === shoppingItems).map(({ row }) => (row as ShoppingItemRow).homeId),
   );
-  const purchases = listStockChanges(changes.filter(isPackageInsert));
 
-  for (const [homeId, homePurchases] of groupBy(purchases, (purchase) => purchase.homeId)) {
-    removePurchasedItems(context, homeId, homePurchases);
-  }
+  for (const purchase of listStockChanges(changes.filter(isPackageInsert)))
+    removePurchasedItems(context, purchase);
   for (const stockChange of listStockChanges(changes)) reconcileAutomaticItems(context, stockChange);
   for (const homeId of editedHomeIds) reconcileAutomaticItems(context, { homeId });
   if (changes.some(affectsAllHomes)) reconcileAllHomes(context);

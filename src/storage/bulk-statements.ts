@@ -11,7 +11,7 @@ import type { MergeableTable } from './schema/mergeable-columns';
 
 const ROWS_PER_INSERT = 1000;
 
-function encodeValue(column: SQLiteColumn, value: unknown = column.default ?? null): unknown {
+export function encodeValue(column: SQLiteColumn, value: unknown = column.default ?? null): unknown {
   return value === null ? null : column.mapToDriverValue(value);
 }
 

@@ -1,3 +1,4 @@
+import { type Placeholder, sql } from 'drizzle-orm';
 import type { Connection } from './connection';
 import { memoizeByObject } from './memoize-by-object';
 
@@ -7,4 +8,9 @@ import { memoizeByObject } from './memoize-by-object';
  */
 export function defineStatement<Statement>(buildQuery: (connection: Connection) => { prepare(): Statement }) {
   return memoizeByObject((connection: Connection) => buildQuery(connection).prepare());
+}
+
+/** Returns an argument for drizzle's `limit`. With a bound limit, SQLite prepares the statement again on every run. */
+export function createLiteralLimit(rowCount: number): Placeholder {
+  return sql.raw(String(rowCount)) as unknown as Placeholder;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   getNextTimestamp,
   type HybridTimestamp,
@@ -14,6 +15,10 @@ export function registerDevice(connection: Connection, deviceId: string): void {
 }
 
 const selectDeviceState = defineStatement((connection) => connection.select().from(deviceState));
+
+const updateLatestTimestamp = defineStatement((connection) =>
+  connection.update(deviceState).set({ latestTimestamp: sql`${sql.placeholder('latestTimestamp')}` }),
+);
 
 function getDeviceState(connection: Connection) {
   const state = selectDeviceState(connection).get();
@@ -56,7 +61,7 @@ export function loadDeviceClock(transaction: Connection, now: Date) {
     },
     saveClock: (): void => {
       if (latestTimestamp !== state.latestTimestamp)
-        transaction.update(deviceState).set({ latestTimestamp }).run();
+        updateLatestTimestamp(transaction).run({ latestTimestamp });
     },
   };
 }

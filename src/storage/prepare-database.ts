@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import { configureConnection } from './configure-connection';
 import type { Connection } from './connection';
 import { registerDevice } from './device-clock';
 import migrations from './migrations/migrations';
@@ -12,6 +13,6 @@ export async function prepareDatabase(connection: Connection, newDeviceId: strin
   connection.run(sql`PRAGMA foreign_keys = OFF`);
   // The migrator uses only members that every synchronous driver has.
   await migrate(connection as ExpoSQLiteDatabase, migrations);
-  connection.run(sql`PRAGMA foreign_keys = ON`);
+  configureConnection(connection);
   registerDevice(connection, newDeviceId);
 }

@@ -1,5 +1,6 @@
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { matchAnyValue } from './bulk-statements';
 
 /** Identifies one product's stock in one home. */
 export type StockKey = { homeId: string; productId: string };
@@ -14,4 +15,15 @@ export function matchStockKey(
   key: Record<keyof StockKey, string | Placeholder>,
 ): SQL | undefined {
   return and(eq(table.homeId, key.homeId), eq(table.productId, key.productId));
+}
+
+/** Identifies the stocks of several products in one home. */
+export type StockKeys = { homeId: string; productIds: string[] };
+
+/** Run the statement with a `StockKeys`. */
+export function matchStockKeys(table: Record<keyof StockKey, SQLiteColumn>): SQL | undefined {
+  return and(
+    eq(table.homeId, sql.placeholder('homeId')),
+    matchAnyValue(table.productId, sql.placeholder('productIds')),
+  );
 }

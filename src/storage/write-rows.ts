@@ -5,6 +5,7 @@ import type { Connection } from './connection';
 import { defineStatement } from './define-statement';
 import { memoizeByObject } from './memoize-by-object';
 import type { MergeableRow, MergeableTable } from './schema/mergeable-columns';
+import { updateFields } from './update-fields';
 
 type FieldValues = Record<string, unknown>;
 
@@ -104,11 +105,7 @@ export function updateRow<Table extends MergeableTable>(
   }
 
   const changedValues = { ...Object.fromEntries(changedEntries), fieldTimestamps };
-  context.transaction
-    .update(table as MergeableTable)
-    .set(changedValues)
-    .where(eq(table.id, id))
-    .run();
+  updateFields(context.transaction, table, id, changedValues);
   context.recordChange({ table, row: { ...previousRow, ...changedValues }, previousValues });
 }
 

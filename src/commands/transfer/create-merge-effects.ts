@@ -1,7 +1,11 @@
 import { processInBatches } from '../../domain/transfer/process-in-batches';
 import { type ReportProgress, scaleProgress } from '../../domain/transfer/progress';
 import { updateCalculatedNutriScore } from '../../storage/projection/calculated-nutri-score';
-import { addStockChange, type StockChange } from '../../storage/projection/list-stock-changes';
+import {
+  addStockChange,
+  groupStockChanges,
+  type StockChange,
+} from '../../storage/projection/list-stock-changes';
 import { rebuildStockProjectionsInSteps } from '../../storage/projection/rebuild-stock-projection';
 import { updateStockProjection } from '../../storage/projection/update-stock-projection';
 import { listHomes } from '../../storage/queries/homes';
@@ -70,7 +74,7 @@ export function createMergeEffects(context: CommandContext) {
       PRODUCTS_PER_STEP,
       scaleProgress(reportProgress, 0.8, 1),
       (batch) => {
-        for (const change of batch) updateStockProjection(transaction, change);
+        for (const change of groupStockChanges(batch)) updateStockProjection(transaction, change);
       },
     );
     reconcileAllHomes(context);

@@ -76,8 +76,8 @@ export function matchTripPackages(
 
   for (const isMatch of [isSameProduct, createSimilarityCheck()]) {
     for (const { product, size, packageCount, matches } of results) {
+      let unmatchedCount = packageCount - countMatchedPackages(matches);
       for (const stock of unmatchedPackages) {
-        const unmatchedCount = packageCount - countMatchedPackages(matches);
         if (unmatchedCount === 0) break;
         if (!isMatch(product, stock.product)) continue;
 
@@ -91,6 +91,7 @@ export function matchTripPackages(
           surplusMilli: hasSurplus ? stock.size.amountMilli - unmatchedCount * size.amountMilli : 0,
         });
         unmatchedPackages.delete(stock);
+        unmatchedCount = packageCount - countMatchedPackages(matches);
       }
     }
   }

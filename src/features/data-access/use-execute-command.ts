@@ -60,7 +60,7 @@ export function useExecuteCommand() {
       }
 
       const { result, changes } = commandRun;
-      invalidateStorageQueries(queryClient, new Set(changes.map((change) => change.table)));
+      invalidateStorageQueries(queryClient, changes);
       if (getMessage) offerUndo(getMessage(result), changes);
       return { isSaved: true, result };
     }

@@ -1,6 +1,7 @@
 import { type Query, type QueryClient, useQuery } from '@tanstack/react-query';
 import type { StorageQuery } from '../../storage/queries/storage-query';
-import type { MergeableTable } from '../../storage/schema/mergeable-columns';
+import { getQueryScope, isScopeChanged, type QueryScope } from '../../storage/query-scope';
+import type { RowChange } from '../../storage/write-rows';
 import { useConnection } from './connection-context';
 import { queryKeys } from './query-keys';
 
@@ -23,20 +24,16 @@ export function useStorageQuery<Parameters>(
     queryKey: queryKeys.storageQuery(query.name, parameters),
     queryFn: readResult,
     initialData: readResult,
-    meta: { tables: query.tables },
+    meta: { scope: getQueryScope(query, parameters) },
     throwOnError: true,
   }).data;
 }
 
-/** Reruns the mounted queries that read one of `changedTables`, or all of them when it is omitted. */
-export function invalidateStorageQueries(
-  queryClient: QueryClient,
-  changedTables?: Set<MergeableTable>,
-): void {
+/** Reruns the mounted queries that read one of the rows in `changes`, or all of them when it is omitted. */
+export function invalidateStorageQueries(queryClient: QueryClient, changes?: RowChange[]): void {
   const filters = {
     queryKey: queryKeys.allStorageQueries,
-    predicate: ({ meta }: Query) =>
-      (meta?.tables as MergeableTable[]).some((table) => changedTables?.has(table) ?? true),
+    predicate: ({ meta }: Query) => !changes || isScopeChanged(meta?.scope as QueryScope, changes),
   };
   // An unmounted query is removed, so that the next screen does not start from an outdated result.
   queryClient.removeQueries({ ...filters, type: 'inactive' });

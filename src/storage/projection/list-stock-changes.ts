@@ -1,6 +1,7 @@
+import { groupBy } from '../../domain/collections/group-by';
 import type { HybridTimestamp } from '../../domain/sync/hybrid-timestamp';
 import { packages, stockEvents } from '../schema/stock';
-import type { StockKey } from '../stock-key';
+import type { StockKey, StockKeys } from '../stock-key';
 import type { RowChange } from '../write-rows';
 
 /** A stock whose projection is out of date from `sinceTimestamp` on. */
@@ -17,8 +18,21 @@ export function addStockChange(stockChanges: Map<string, StockChange>, { table, 
   }
 }
 
-export function listStockChanges(changes: RowChange[]): StockChange[] {
+/** The changed stocks of one home, with the oldest of their timestamps. */
+export type HomeStockChange = StockKeys & { sinceTimestamp: HybridTimestamp };
+
+export function groupStockChanges(stockChanges: StockChange[]): HomeStockChange[] {
+  return [...groupBy(stockChanges, ({ homeId }) => homeId)].map(([homeId, homeChanges]) => ({
+    homeId,
+    productIds: homeChanges.map(({ productId }) => productId),
+    sinceTimestamp: homeChanges
+      .map(({ sinceTimestamp }) => sinceTimestamp)
+      .reduce((left, right) => (left < right ? left : right)),
+  }));
+}
+
+export function listStockChanges(changes: RowChange[]): HomeStockChange[] {
   const stockChanges = new Map<string, StockChange>();
   for (const change of changes) addStockChange(stockChanges, change);
-  return [...stockChanges.values()];
+  return groupStockChanges([...stockChanges.values()]);
 }

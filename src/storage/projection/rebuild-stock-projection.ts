@@ -5,6 +5,7 @@ import { processInBatches, splitIntoBatches } from '../../domain/transfer/proces
 import { type ReportProgress, scaleProgress } from '../../domain/transfer/progress';
 import { insertInBatches, matchAnyValue, selectBatch } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { packages, stockEvents } from '../schema/stock';
 import { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
 import { projectStockEvents } from './project-stock-events';
@@ -27,7 +28,7 @@ function clearProjection(transaction: Connection, homeId: string): string[] {
 
 function projectProducts(transaction: Connection, homeId: string, productIds: string[]): void {
   const matchProducts = (table: typeof packages | typeof stockEvents) =>
-    and(eq(table.homeId, homeId), matchAnyValue(table.productId, productIds), eq(table.isDeleted, false));
+    and(eq(table.homeId, homeId), matchAnyValue(table.productId, productIds), matchUndeleted(table));
   const eventsByProduct = groupBy(
     selectBatch(transaction, stockEvents, matchProducts(stockEvents)),
     (row) => row.productId,

@@ -1,14 +1,16 @@
-import { and, gte, isNull, sql } from 'drizzle-orm';
+import { and, getTableColumns, gte, isNull, sql } from 'drizzle-orm';
+import { groupBy } from '../../domain/collections/group-by';
 import { insertInBatches, matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { defineRowList } from '../define-row-list';
 import { defineStatement } from '../define-statement';
 import { listStockEventsSince } from '../queries/stock-events';
 import { packages } from '../schema/stock';
 import { packageBalances, stockMovements } from '../schema/stock-projection';
-import { matchStockKey, STOCK_KEY_PLACEHOLDERS } from '../stock-key';
-import type { StockChange } from './list-stock-changes';
+import { matchStockKeys } from '../stock-key';
+import type { HomeStockChange } from './list-stock-changes';
 import { projectStockEvents } from './project-stock-events';
-import { updateStockSummary } from './update-stock-summary';
+import { updateStockSummaries } from './update-stock-summaries';
 
 const SINCE_TIMESTAMP = sql.placeholder('sinceTimestamp');
 const PACKAGE_IDS = sql.placeholder('packageIds');
@@ -16,31 +18,26 @@ const PACKAGE_IDS = sql.placeholder('packageIds');
 const deleteMovementsSince = defineStatement((connection) =>
   connection
     .delete(stockMovements)
-    .where(
-      and(
-        matchStockKey(stockMovements, STOCK_KEY_PLACEHOLDERS),
-        gte(stockMovements.eventTimestamp, SINCE_TIMESTAMP),
-      ),
-    )
+    .where(and(matchStockKeys(stockMovements), gte(stockMovements.eventTimestamp, SINCE_TIMESTAMP)))
     .returning({ packageId: stockMovements.packageId }),
 );
 
-const selectActiveOrNewPackages = defineStatement((connection) => {
-  const newPackages = connection
-    .select({ packageId: packages.id })
-    .from(packages)
-    .where(
-      and(matchStockKey(packages, STOCK_KEY_PLACEHOLDERS), gte(packages.createdTimestamp, SINCE_TIMESTAMP)),
-    );
-  return connection
-    .select({ packageId: packageBalances.packageId })
-    .from(packageBalances)
-    .where(and(matchStockKey(packageBalances, STOCK_KEY_PLACEHOLDERS), isNull(packageBalances.endedOn)))
-    .union(newPackages);
-});
+const listNewPackageIds = defineRowList(
+  packages,
+  { packageId: packages.id },
+  and(matchStockKeys(packages), gte(packages.createdTimestamp, SINCE_TIMESTAMP)),
+);
 
-const selectPackages = defineStatement((connection) =>
-  connection.select().from(packages).where(matchAnyValue(packages.id, PACKAGE_IDS)),
+const listActivePackageIds = defineRowList(
+  packageBalances,
+  { packageId: packageBalances.packageId },
+  and(matchStockKeys(packageBalances), isNull(packageBalances.endedOn)),
+);
+
+const listPackages = defineRowList(
+  packages,
+  getTableColumns(packages),
+  matchAnyValue(packages.id, PACKAGE_IDS),
 );
 
 const deleteBalances = defineStatement((connection) =>
@@ -55,32 +52,47 @@ const selectMovements = defineStatement((connection) =>
     .orderBy(stockMovements.eventTimestamp),
 );
 
+function groupByProduct<Row extends { productId: string }>(rows: Row[]): Map<string, Row[]> {
+  return groupBy(rows, ({ productId }) => productId);
+}
+
 /**
- * Rolls one stock's projection back to `change.sinceTimestamp` and replays the events from there.
+ * Rolls the stocks' projection back to `change.sinceTimestamp` and replays the events from there.
  * Packages that ended earlier are not read, so the cost does not grow with history.
- * `MIN_TIMESTAMP` rebuilds the whole stock.
  */
-export function updateStockProjection(transaction: Connection, change: StockChange): void {
-  const events = listStockEventsSince(transaction, change, change.sinceTimestamp);
-  const deletedMovements = deleteMovementsSince(transaction).all(change);
+export function updateStockProjection(transaction: Connection, change: HomeStockChange): void {
+  const events = listStockEventsSince(transaction, change);
   const packageReferences = [
     ...events,
-    ...deletedMovements,
-    ...selectActiveOrNewPackages(transaction).all(change),
+    ...deleteMovementsSince(transaction).all(change),
+    ...listNewPackageIds(transaction, change),
+    // An event can overflow into any of them. Without events, as in a purchase, their balances stay.
+    ...(events.length > 0 ? listActivePackageIds(transaction, change) : []),
   ];
-  const affectedPackages = selectPackages(transaction)
-    .all({ packageIds: packageReferences.map((row) => row.packageId) })
+  const affectedPackages = listPackages(transaction, {
+    packageIds: packageReferences.map((row) => row.packageId),
+  })
     // An imported event can name a package of another stock.
-    .filter(({ homeId, productId }) => homeId === change.homeId && productId === change.productId);
+    .filter(({ homeId, productId }) => homeId === change.homeId && change.productIds.includes(productId));
   const packageIds = affectedPackages.map(({ id }) => id);
 
-  deleteBalances(transaction).run({ packageIds });
-  const { movements, balances } = projectStockEvents(
-    affectedPackages.filter((row) => !row.isDeleted),
-    events,
-    selectMovements(transaction).all({ packageIds }),
+  const eventsByProduct = groupByProduct(events);
+  const earlierMovements = groupByProduct(selectMovements(transaction).all({ packageIds }));
+  const stocks = [...groupByProduct(affectedPackages.filter((row) => !row.isDeleted))].map(
+    ([productId, packageRows]) =>
+      projectStockEvents(packageRows, eventsByProduct.get(productId) ?? [], earlierMovements.get(productId)),
   );
-  insertInBatches(transaction, stockMovements, movements);
-  insertInBatches(transaction, packageBalances, balances);
-  updateStockSummary(transaction, change);
+
+  deleteBalances(transaction).run({ packageIds });
+  insertInBatches(
+    transaction,
+    stockMovements,
+    stocks.flatMap((stock) => stock.movements),
+  );
+  insertInBatches(
+    transaction,
+    packageBalances,
+    stocks.flatMap((stock) => stock.balances),
+  );
+  updateStockSummaries(transaction, change);
 }

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { isDietWarning } from '../../domain/diet/diet-result';
 import { type DietPerson, evaluateForPeople, type PersonResult } from '../../domain/diet/evaluate-for-people';
 import { findBundledProduct } from '../../domain/health/create-food';
@@ -6,6 +5,7 @@ import { isFoodCategory } from '../../domain/product/category';
 import { findUnstoredNamedProduct } from '../../domain/product/unstored-product';
 import type { Connection } from '../connection';
 import { dietProfiles, OWN_DIET_PROFILE_ID } from '../schema/diet-profiles';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { findProduct, PRODUCT_TABLES } from './products';
 import { defineQuery } from './storage-query';
 
@@ -16,7 +16,7 @@ export function listDietProfiles(connection: Connection): [DietProfile, ...DietP
   const profiles = connection
     .select()
     .from(dietProfiles)
-    .where(eq(dietProfiles.isDeleted, false))
+    .where(matchUndeleted(dietProfiles))
     .orderBy(dietProfiles.createdTimestamp)
     .all()
     .map(({ id, name, diets, allergens }) => ({ id, name, diets: diets ?? [], allergens: allergens ?? [] }));
@@ -45,4 +45,7 @@ export function listDietResults(
 
 export const dietProfilesQuery = defineQuery('dietProfiles', [dietProfiles], listDietProfiles);
 
-export const dietResultsQuery = defineQuery('dietResults', PRODUCT_TABLES, listDietResults);
+export const dietResultsQuery = {
+  ...defineQuery('dietResults', PRODUCT_TABLES, listDietResults),
+  getRowId: ({ productId }: { productId: string }) => productId,
+};

@@ -3,6 +3,7 @@ import { getMonthRange, type LocalMonth } from '../../domain/calendar/local-mont
 import { type PartialTotal, sumKnownCosts } from '../../domain/prices/purchase-price';
 import { isFoodCategory } from '../../domain/product/category';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { packages } from '../schema/stock';
 import { stockMovements } from '../schema/stock-projection';
 import { STOCK_TABLES } from './packages';
@@ -10,13 +11,8 @@ import { getProductSummaries } from './product-summaries';
 import { PRODUCT_TABLES } from './products';
 import { defineQuery } from './storage-query';
 
-/** Returns what the food discarded in `month` cost. `unknownCount` counts packages. */
-export function getDiscardedCost(
-  connection: Connection,
-  { homeId, month }: { homeId: string; month: LocalMonth },
-): PartialTotal {
-  const { startDate, endDate } = getMonthRange(month);
-  const discardedPackages = connection
+const selectDiscardedPackages = defineStatement((connection) =>
+  connection
     .select({
       productId: packages.productId,
       costKurus: sql<
@@ -27,13 +23,20 @@ export function getDiscardedCost(
     .innerJoin(packages, eq(packages.id, stockMovements.packageId))
     .where(
       and(
-        eq(stockMovements.homeId, homeId),
-        between(stockMovements.date, startDate, endDate),
+        eq(stockMovements.homeId, sql.placeholder('homeId')),
+        between(stockMovements.date, sql.placeholder('startDate'), sql.placeholder('endDate')),
         eq(stockMovements.kind, 'discarded'),
       ),
     )
-    .groupBy(packages.id)
-    .all();
+    .groupBy(packages.id),
+);
+
+/** Returns what the food discarded in `month` cost. `unknownCount` counts packages. */
+export function getDiscardedCost(
+  connection: Connection,
+  { homeId, month }: { homeId: string; month: LocalMonth },
+): PartialTotal {
+  const discardedPackages = selectDiscardedPackages(connection).all({ homeId, ...getMonthRange(month) });
 
   const summaries = getProductSummaries(
     connection,

@@ -4,6 +4,7 @@ import type { DateRange, LocalMonth } from '../../domain/calendar/local-month';
 import type { Expense } from '../../domain/expenses/expense';
 import type { Connection } from '../connection';
 import { budgets, expenses } from '../schema/expenses';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { findRow } from '../write-rows';
 import { defineQuery } from './storage-query';
 
@@ -12,7 +13,7 @@ const month = sql<LocalMonth>`substr(${expenses.date}, 1, 7)`;
 function matchExpenses(homeId: string, range?: DateRange): SQL | undefined {
   return and(
     eq(expenses.homeId, homeId),
-    eq(expenses.isDeleted, false),
+    matchUndeleted(expenses),
     range && between(expenses.date, range.startDate, range.endDate),
   );
 }

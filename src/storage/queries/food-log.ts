@@ -5,10 +5,11 @@ import type { FoodLogEntry, Intake } from '../../domain/health/food-log-entry';
 import type { Connection } from '../connection';
 import { defineStatement } from '../define-statement';
 import { foodLogEntries } from '../schema/food-log';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { findRow } from '../write-rows';
 import { defineQuery } from './storage-query';
 
-const isNotDeleted = eq(foodLogEntries.isDeleted, false);
+const isNotDeleted = matchUndeleted(foodLogEntries);
 
 export function findFoodLogEntry(connection: Connection, entryId: string): FoodLogEntry | null {
   const row = findRow(connection, foodLogEntries, entryId);

@@ -3,7 +3,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Connection } from '../connection';
 import { countRows } from '../count-rows';
 import { expenses } from '../schema/expenses';
-import type { MergeableTable } from '../schema/mergeable-columns';
+import { matchUndeleted, type MergeableTable } from '../schema/mergeable-columns';
 import { shoppingItems } from '../schema/shopping-items';
 import { stockEvents } from '../schema/stock';
 import { packageBalances } from '../schema/stock-projection';
@@ -13,7 +13,7 @@ import { type Home, listHomes } from './homes';
 /** Counts what deleting the home would remove. */
 export function countHomeContents(connection: Connection, homeId: string) {
   const countHomeRows = (table: MergeableTable & { homeId: SQLiteColumn }) =>
-    countRows(connection, table, and(eq(table.homeId, homeId), eq(table.isDeleted, false)));
+    countRows(connection, table, and(eq(table.homeId, homeId), matchUndeleted(table)));
   const isActivePackage = and(eq(packageBalances.homeId, homeId), isNull(packageBalances.endedOn));
   return {
     packageCount: countRows(connection, packageBalances, isActivePackage),

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
 import type { Connection } from '../connection';
 import { homes } from '../schema/homes';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { settings } from '../schema/settings';
 import { getSettings } from './settings';
 import { defineQuery } from './storage-query';
@@ -12,7 +12,7 @@ export function listHomes(connection: Connection): Home[] {
   return connection
     .select({ id: homes.id, name: homes.name })
     .from(homes)
-    .where(eq(homes.isDeleted, false))
+    .where(matchUndeleted(homes))
     .orderBy(homes.createdTimestamp)
     .all();
 }

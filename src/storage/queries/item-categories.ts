@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import {
   categorizeItems,
   getItemKey,
@@ -8,6 +8,7 @@ import type { ExpenseItem } from '../../domain/expenses/expense';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { itemCategoryCorrections } from '../schema/expenses';
+import { matchUndeleted } from '../schema/mergeable-columns';
 
 /** Gives each item the category that the user last chose for its name, or else a guess. */
 export function suggestItemCategories(connection: Connection, items: UncategorizedItem[]): ExpenseItem[] {
@@ -15,9 +16,7 @@ export function suggestItemCategories(connection: Connection, items: Uncategoriz
   const corrections = connection
     .select()
     .from(itemCategoryCorrections)
-    .where(
-      and(matchAnyValue(itemCategoryCorrections.id, itemKeys), eq(itemCategoryCorrections.isDeleted, false)),
-    )
+    .where(and(matchAnyValue(itemCategoryCorrections.id, itemKeys), matchUndeleted(itemCategoryCorrections)))
     .all();
   return categorizeItems(items, new Map(corrections.map(({ id, category }) => [id, category])));
 }

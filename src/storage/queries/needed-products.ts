@@ -2,8 +2,10 @@ import { and, eq, gt, gte, isNotNull, isNull, lte, notExists, or, type SQL, sql 
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { addDays, type LocalDate } from '../../domain/calendar/local-date';
 import type { AutomaticReason } from '../../domain/shopping/shopping-item';
+import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { defineStatement } from '../define-statement';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { shoppingItems } from '../schema/shopping-items';
 import { packages } from '../schema/stock';
 import { packageBalances, stockSummaries } from '../schema/stock-projection';
@@ -20,15 +22,18 @@ function matchSummary(table: Record<keyof StockKey, SQLiteColumn>) {
 function selectFreshPackages(connection: Connection) {
   const { effectiveExpiry } = packageBalances;
   const expiryDate = sql`json_extract(${effectiveExpiry}, '$.date')`;
+  const purchasedOn = connection
+    .select({ date: packages.purchasedOn })
+    .from(packages)
+    .where(eq(packages.id, packageBalances.packageId));
   // Minced meat is within `reminderDays` of its estimate when it is bought. It counts as fresh until its last day.
   const hasShortEstimate = and(
     eq(sql`json_extract(${effectiveExpiry}, '$.kind')`, 'estimated'),
-    lte(expiryDate, sql`date(${packages.purchasedOn}, ${sql.placeholder('reminderModifier')})`),
+    lte(expiryDate, sql`date(${purchasedOn}, ${sql.placeholder('reminderModifier')})`),
   );
   return connection
     .select({ id: packageBalances.packageId })
     .from(packageBalances)
-    .innerJoin(packages, eq(packages.id, packageBalances.packageId))
     .where(
       and(
         matchSummary(packageBalances),
@@ -50,7 +55,7 @@ function selectActiveDismissals(connection: Connection) {
       and(
         matchSummary(packages),
         gte(packages.createdTimestamp, shoppingItems.dismissedTimestamp),
-        eq(packages.isDeleted, false),
+        matchUndeleted(packages),
       ),
     );
   return connection
@@ -79,23 +84,23 @@ function defineNeededStockSelect(productCondition?: SQL) {
 }
 
 const selectNeededHomeStocks = defineNeededStockSelect();
-const selectNeededProductStock = defineNeededStockSelect(
-  eq(stockSummaries.productId, sql.placeholder('productId')),
+const selectNeededProductStocks = defineNeededStockSelect(
+  matchAnyValue(stockSummaries.productId, sql.placeholder('productIds')),
 );
 
 /**
  * Returns the products that have no fresh package, except those dismissed since they were last stocked.
- * Without `productId` the scope is the whole home.
+ * Without `productIds` the scope is the whole home.
  */
 export function listNeededProducts(
   connection: Connection,
-  { homeId, productId, today }: { homeId: string; productId?: string; today: LocalDate },
+  { homeId, productIds, today }: { homeId: string; productIds?: string[]; today: LocalDate },
 ): NeededProduct[] {
   const { reminderDays } = getSettings(connection);
-  const selectStocks = productId ? selectNeededProductStock : selectNeededHomeStocks;
+  const selectStocks = productIds ? selectNeededProductStocks : selectNeededHomeStocks;
   const stocks = selectStocks(connection).all({
     homeId,
-    productId,
+    productIds,
     today,
     lastExpiringDate: addDays(today, reminderDays),
     reminderModifier: `+${reminderDays} days`,

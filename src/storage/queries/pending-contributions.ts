@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
 import type { Connection } from '../connection';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { pendingContributions } from '../schema/pending-contributions';
 import { defineQuery } from './storage-query';
 
@@ -10,7 +10,7 @@ export function listPendingContributions(connection: Connection): PendingContrib
   return connection
     .select()
     .from(pendingContributions)
-    .where(eq(pendingContributions.isDeleted, false))
+    .where(matchUndeleted(pendingContributions))
     .orderBy(pendingContributions.nextAttemptAtMs)
     .all();
 }

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
 import type { Connection } from '../connection';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { pendingLookups } from '../schema/pending-lookups';
 import { defineQuery } from './storage-query';
 
@@ -8,7 +8,7 @@ export function listPendingLookups(connection: Connection) {
   return connection
     .select({ barcode: pendingLookups.id, nextAttemptAtMs: pendingLookups.nextAttemptAtMs })
     .from(pendingLookups)
-    .where(eq(pendingLookups.isDeleted, false))
+    .where(matchUndeleted(pendingLookups))
     .orderBy(pendingLookups.nextAttemptAtMs)
     .all();
 }

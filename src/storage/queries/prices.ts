@@ -1,33 +1,34 @@
-import { and, desc, eq, gt, gte, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { addDays } from '../../domain/calendar/local-date';
 import type { LastPrice } from '../../domain/prices/estimate-item-cost';
 import type { PurchasePrice } from '../../domain/prices/purchase-price';
 import { createItemMatcher } from '../../domain/shopping/create-item-matcher';
-import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { createLiteralLimit, defineStatement } from '../define-statement';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { productCorrections, products } from '../schema/products';
 import { shoppingItems } from '../schema/shopping-items';
 import { packages } from '../schema/stock';
 import type { StockKey } from '../stock-key';
 import { getProductSummaries } from './product-summaries';
 import { PRODUCT_TABLES } from './products';
-import { listShoppingItemRows } from './shopping-items';
+import { getItemReferences, IS_RELATED_TO_ITEMS, listShoppingItemRows } from './shopping-items';
 import { defineQuery } from './storage-query';
 
 const HISTORY_DAY_COUNT = 365;
 
 const priced = alias(packages, 'priced');
 
-function matchPricedPackages(homeId: string): SQL | undefined {
-  return and(eq(priced.homeId, homeId), eq(priced.isDeleted, false), gt(priced.priceKurus, 0));
+function matchPricedPackages(homeId: string | Placeholder): SQL | undefined {
+  return and(eq(priced.homeId, homeId), matchUndeleted(priced), gt(priced.priceKurus, 0));
 }
 
 /** Selects `column` of the latest package with a price. `priced_packages_by_date` makes it one index seek. */
 function selectLatestPackage(
   connection: Connection,
   column: 'id' | 'purchasedOn',
-  homeId: string,
+  homeId: string | Placeholder,
   condition: SQL | undefined,
 ) {
   return connection
@@ -35,12 +36,17 @@ function selectLatestPackage(
     .from(priced)
     .where(and(matchPricedPackages(homeId), condition))
     .orderBy(desc(priced.purchasedOn), desc(priced.createdTimestamp))
-    .limit(1);
+    .limit(createLiteralLimit(1));
 }
 
-/** Returns the last price of each product that matches `productCondition`, the latest purchase first. */
-function listLastPrices(connection: Connection, homeId: string, productCondition: SQL | undefined) {
-  const latestPackageId = selectLatestPackage(connection, 'id', homeId, eq(priced.productId, products.id));
+/** Selects the last price of each product that is related to the items, the latest purchase first. */
+const selectLastPrices = defineStatement((connection) => {
+  const latestPackageId = selectLatestPackage(
+    connection,
+    'id',
+    sql.placeholder('homeId'),
+    eq(priced.productId, products.id),
+  );
   return connection
     .select({
       productId: products.id,
@@ -55,13 +61,12 @@ function listLastPrices(connection: Connection, homeId: string, productCondition
     .from(products)
     .leftJoin(
       productCorrections,
-      and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)),
+      and(eq(productCorrections.id, products.id), matchUndeleted(productCorrections)),
     )
     .innerJoin(packages, eq(packages.id, latestPackageId))
-    .where(productCondition)
-    .orderBy(desc(packages.purchasedOn), desc(packages.createdTimestamp))
-    .all();
-}
+    .where(IS_RELATED_TO_ITEMS)
+    .orderBy(desc(packages.purchasedOn), desc(packages.createdTimestamp));
+});
 
 /**
  * Returns the last price of each day on which the product was bought, oldest first. It starts at the latest
@@ -101,17 +106,7 @@ export function listPriceHistory(connection: Connection, { homeId, productId }: 
 /** Returns, by list item id, the latest price among the products that fulfil the item. */
 export function getLastPrices(connection: Connection, homeId: string): Record<string, LastPrice> {
   const items = listShoppingItemRows(connection, homeId);
-  const productCondition = or(
-    matchAnyValue(
-      products.id,
-      items.map((item) => item.productId),
-    ),
-    matchAnyValue(
-      products.genericFoodId,
-      items.flatMap((item) => item.genericFoodId ?? []),
-    ),
-  );
-  const prices = listLastPrices(connection, homeId, productCondition);
+  const prices = selectLastPrices(connection).all({ homeId, ...getItemReferences(items) });
   const summaries = getProductSummaries(
     connection,
     prices.map(({ productId }) => productId),

@@ -6,8 +6,10 @@ import type { Product } from '../../domain/product/product';
 import type { NutriScoreGrade } from '../../domain/product/scores';
 import type { Unit } from '../../domain/quantity/quantity';
 import { type AggregatedRow, aggregateRows, type Fields, selectBoolean } from '../aggregate-rows';
+import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
-import { defineStatement } from '../define-statement';
+import { createLiteralLimit, defineStatement } from '../define-statement';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { productCorrections, products } from '../schema/products';
 import { packages } from '../schema/stock';
 import { findRow } from '../write-rows';
@@ -43,7 +45,7 @@ export function defineProductList<Selection extends Fields>(
       .from(products)
       .leftJoin(
         productCorrections,
-        and(eq(productCorrections.id, products.id), eq(productCorrections.isDeleted, false)),
+        and(eq(productCorrections.id, products.id), matchUndeleted(productCorrections)),
       )
       .where(createCondition(connection)),
   );
@@ -51,8 +53,8 @@ export function defineProductList<Selection extends Fields>(
     selectRows(connection).get(placeholderValues)?.rows as AggregatedRow<Selection>[];
 }
 
-const listSummariesWithId = defineProductList(SUMMARY_FIELDS, () =>
-  eq(products.id, sql.placeholder('productId')),
+const listSummariesWithIds = defineProductList(SUMMARY_FIELDS, () =>
+  matchAnyValue(products.id, sql.placeholder('productIds')),
 );
 
 export function findCorrection(connection: Connection, productId: string) {
@@ -61,7 +63,7 @@ export function findCorrection(connection: Connection, productId: string) {
 }
 
 export function findProduct(connection: Connection, productId: string): Product | null {
-  const [summary] = listSummariesWithId(connection, { productId });
+  const [summary] = listSummariesWithIds(connection, { productIds: [productId] });
   const row = findRow(connection, products, productId);
   if (!summary || !row) return null;
   const correction = findCorrection(connection, productId);
@@ -103,7 +105,7 @@ export const listRenamedProducts = defineProductList(SUMMARY_FIELDS, (connection
   const renamedIds = connection
     .select({ id: productCorrections.id })
     .from(productCorrections)
-    .where(and(isNotNull(productCorrections.name), eq(productCorrections.isDeleted, false)));
+    .where(and(isNotNull(productCorrections.name), matchUndeleted(productCorrections)));
   return and(inArray(products.id, renamedIds), isNull(products.barcode));
 });
 
@@ -111,8 +113,8 @@ const selectAnyPackage = defineStatement((connection) =>
   connection
     .select({ id: packages.id })
     .from(packages)
-    .where(and(eq(packages.productId, sql.placeholder('productId')), eq(packages.isDeleted, false)))
-    .limit(1),
+    .where(and(eq(packages.productId, sql.placeholder('productId')), matchUndeleted(packages)))
+    .limit(createLiteralLimit(1)),
 );
 
 /** A package in any home, active or ended, fixes the product's unit. */

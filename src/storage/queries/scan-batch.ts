@@ -3,6 +3,7 @@ import type { LocalDate } from '../../domain/calendar/local-date';
 import { createDraft } from '../../domain/stocking/stocking-draft';
 import type { StockingProposal } from '../../domain/stocking/stocking-proposal';
 import type { Connection } from '../connection';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { packageSources, scanDrafts } from '../schema/stocking';
 import { STOCK_TABLES } from './packages';
 import { PRODUCT_TABLES } from './products';
@@ -17,7 +18,7 @@ export function listScanBatch(
   const rows = connection
     .select()
     .from(scanDrafts)
-    .where(and(eq(scanDrafts.homeId, homeId), eq(scanDrafts.isDeleted, false)))
+    .where(and(eq(scanDrafts.homeId, homeId), matchUndeleted(scanDrafts)))
     .orderBy(desc(scanDrafts.scannedTimestamp))
     .all();
   const drafts = rows.map((row) =>

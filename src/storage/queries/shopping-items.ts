@@ -3,10 +3,11 @@ import type { LocalDate } from '../../domain/calendar/local-date';
 import { groupBy } from '../../domain/collections/group-by';
 import { type Expiry, getMostUrgentExpiry } from '../../domain/stock/expiry';
 import { compareTurkishText } from '../../domain/text/compare-text';
-import { aggregateRows } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { defineRowList } from '../define-row-list';
 import { defineStatement } from '../define-statement';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { products } from '../schema/products';
 import { type ShoppingItemRow, shoppingItems } from '../schema/shopping-items';
 import { stockSummaries } from '../schema/stock-projection';
@@ -24,25 +25,31 @@ export type ShoppingItem = ShoppingItemRow & {
   stockedAlternative: ProductSummary | null;
 };
 
-const selectItemRows = defineStatement((connection) =>
-  connection
-    .select({ rows: aggregateRows(getTableColumns(shoppingItems)) })
-    .from(shoppingItems)
-    .where(and(eq(shoppingItems.homeId, sql.placeholder('homeId')), eq(shoppingItems.isDeleted, false))),
+const listItemRows = defineRowList(
+  shoppingItems,
+  getTableColumns(shoppingItems),
+  and(eq(shoppingItems.homeId, sql.placeholder('homeId')), matchUndeleted(shoppingItems)),
 );
 
 export function listShoppingItemRows(connection: Connection, homeId: string): ShoppingItemRow[] {
-  return selectItemRows(connection).get({ homeId })?.rows ?? [];
+  return listItemRows(connection, { homeId });
 }
 
-/** Returns the products in stock that have the product id or the generic food of one of `rows`. */
-function listRelatedStocks(connection: Connection, homeId: string, rows: ShoppingItemRow[]) {
-  const productIds = rows.map((row) => row.productId);
-  const genericFoodIds = rows.flatMap((row) => row.genericFoodId ?? []);
-  const relatedProductIds = connection
-    .select({ id: products.id })
-    .from(products)
-    .where(or(matchAnyValue(products.id, productIds), matchAnyValue(products.genericFoodId, genericFoodIds)));
+/** Matches the products that have the id or the generic food of an item. Run it with `getItemReferences`. */
+export const IS_RELATED_TO_ITEMS = or(
+  matchAnyValue(products.id, sql.placeholder('productIds')),
+  matchAnyValue(products.genericFoodId, sql.placeholder('genericFoodIds')),
+);
+
+export function getItemReferences(rows: ShoppingItemRow[]) {
+  return {
+    productIds: rows.map((row) => row.productId),
+    genericFoodIds: rows.flatMap((row) => row.genericFoodId ?? []),
+  };
+}
+
+const selectRelatedStocks = defineStatement((connection) => {
+  const relatedProductIds = connection.select({ id: products.id }).from(products).where(IS_RELATED_TO_ITEMS);
   return connection
     .select({
       productId: products.id,
@@ -53,12 +60,17 @@ function listRelatedStocks(connection: Connection, homeId: string, rows: Shoppin
     .innerJoin(products, eq(products.id, stockSummaries.productId))
     .where(
       and(
-        eq(stockSummaries.homeId, homeId),
+        eq(stockSummaries.homeId, sql.placeholder('homeId')),
         eq(stockSummaries.status, 'inStock'),
         inArray(stockSummaries.productId, relatedProductIds),
       ),
-    )
-    .all()
+    );
+});
+
+/** Returns the products in stock that have the product id or the generic food of one of `rows`. */
+function listRelatedStocks(connection: Connection, homeId: string, rows: ShoppingItemRow[]) {
+  return selectRelatedStocks(connection)
+    .all({ homeId, ...getItemReferences(rows) })
     .map(({ recentStock, ...stock }) => ({
       ...stock,
       expiries: recentStock.packages.filter(({ endedOn }) => endedOn === null).map(({ expiry }) => expiry),

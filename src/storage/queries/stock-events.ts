@@ -1,9 +1,10 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, gte, sql } from 'drizzle-orm';
 import type { HybridTimestamp } from '../../domain/sync/hybrid-timestamp';
 import type { Connection } from '../connection';
 import { defineStatement } from '../define-statement';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { stockEvents } from '../schema/stock';
-import { matchStockKey, STOCK_KEY_PLACEHOLDERS, type StockKey } from '../stock-key';
+import { matchStockKeys, type StockKeys } from '../stock-key';
 
 const selectEventsSince = defineStatement((connection) =>
   connection
@@ -11,13 +12,16 @@ const selectEventsSince = defineStatement((connection) =>
     .from(stockEvents)
     .where(
       and(
-        matchStockKey(stockEvents, STOCK_KEY_PLACEHOLDERS),
+        matchStockKeys(stockEvents),
         gte(stockEvents.createdTimestamp, sql.placeholder('sinceTimestamp')),
-        eq(stockEvents.isDeleted, false),
+        matchUndeleted(stockEvents),
       ),
     ),
 );
 
-export function listStockEventsSince(connection: Connection, key: StockKey, sinceTimestamp: HybridTimestamp) {
-  return selectEventsSince(connection).all({ ...key, sinceTimestamp });
+export function listStockEventsSince(
+  connection: Connection,
+  scope: StockKeys & { sinceTimestamp: HybridTimestamp },
+) {
+  return selectEventsSince(connection).all(scope);
 }

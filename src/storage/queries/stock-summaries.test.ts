@@ -37,3 +37,22 @@ test('a result is calculated again only when an option changes', async () => {
 
   expect(calculateResult.mock.calls.map(([, today]) => today)).toEqual(['2027-01-08', '2027-01-09']);
 });
+
+test('the list is the same array while no stock changes', async () => {
+  const { home } = await stockMilk();
+  const summaries = listStockSummaries(home.connection, home.homeId);
+
+  expect(listStockSummaries(home.connection, home.homeId)).toBe(summaries);
+});
+
+test('a summary that was read inside a transaction is read again after its rollback', async () => {
+  const { home, getSummary } = await stockMilk();
+  const expectedSummary = getSummary();
+  home.connection.run('begin');
+  home.connection.run('delete from stock_summaries');
+  expect(getSummary()).toBeUndefined();
+
+  home.connection.run('rollback');
+
+  expect(getSummary()).toEqual(expectedSummary);
+});

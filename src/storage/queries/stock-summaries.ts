@@ -1,4 +1,5 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { sumBy } from '../../domain/collections/sum';
 import { aggregateRows } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
@@ -24,6 +25,13 @@ export function matchProductStatus(connection: Connection): SQL {
   return inArray(products.id, productIds);
 }
 
+const selectChecksumTotal = defineStatement((connection) =>
+  connection
+    .select({ total: sql<number>`total(${stockSummaries.checksum})` })
+    .from(stockSummaries)
+    .where(isInStock),
+);
+
 const selectChecksums = defineStatement((connection) =>
   connection
     .select({ rows: aggregateRows({ id: stockSummaries.productId, checksum: stockSummaries.checksum }) })
@@ -42,31 +50,37 @@ const selectSummaries = defineStatement((connection) =>
     .where(and(isInHome, matchAnyValue(stockSummaries.productId, sql.placeholder('productIds')))),
 );
 
-/** Holds the most recently read summary of each product. */
-const getSummaryCache = memoizeByObject<Connection, Map<string, StockSummary>>(() => new Map());
+/** Holds the most recently read summaries of each home. */
+const getSummaryCache = memoizeByObject<Connection, Map<string, readonly StockSummary[]>>(() => new Map());
 
-/** Returns the summary of each product that the home has in stock. An unchanged row is the same object again. */
-export function listStockSummaries(connection: Connection, homeId: string): StockSummary[] {
-  const cache = getSummaryCache(connection);
-  if (cache.size === 0) {
-    for (const summary of selectAllSummaries(connection).all({ homeId }))
-      cache.set(summary.productId, summary);
-    return [...cache.values()];
-  }
+function refreshSummaries(
+  connection: Connection,
+  homeId: string,
+  cachedSummaries: readonly StockSummary[],
+): readonly StockSummary[] {
+  const checksumTotal = selectChecksumTotal(connection).get({ homeId })?.total;
+  if (checksumTotal === sumBy(cachedSummaries, ({ checksum }) => checksum)) return cachedSummaries;
 
+  const summariesById = new Map(cachedSummaries.map((summary) => [summary.productId, summary]));
   const rows = selectChecksums(connection).get({ homeId })?.rows ?? [];
   const productIds = rows
-    .filter(({ id, checksum }) => {
-      const summary = cache.get(id);
-      return summary?.homeId !== homeId || summary.checksum !== checksum;
-    })
+    .filter(({ id, checksum }) => summariesById.get(id)?.checksum !== checksum)
     .map(({ id }) => id);
-  if (productIds.length > 0) {
-    for (const summary of selectSummaries(connection).all({ homeId, productIds })) {
-      cache.set(summary.productId, summary);
-    }
+  for (const summary of selectSummaries(connection).all({ homeId, productIds })) {
+    summariesById.set(summary.productId, summary);
   }
-  return rows.flatMap(({ id }) => cache.get(id) ?? []);
+  return rows.flatMap(({ id }) => summariesById.get(id) ?? []);
+}
+
+/** Returns the summary of each product that the home has in stock. An unchanged row is the same object again. */
+export function listStockSummaries(connection: Connection, homeId: string): readonly StockSummary[] {
+  const cache = getSummaryCache(connection);
+  const cachedSummaries = cache.get(homeId);
+  const summaries = cachedSummaries
+    ? refreshSummaries(connection, homeId, cachedSummaries)
+    : selectAllSummaries(connection).all({ homeId });
+  cache.set(homeId, summaries);
+  return summaries;
 }
 
 /** Keeps the latest result of the pure function `calculateResult` for each summary. */

@@ -7,6 +7,7 @@ import { normalizeSearchText } from '../../domain/text/normalize-search-text';
 import { selectBoolean } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { productCorrections, products } from '../schema/products';
 import { packages } from '../schema/stock';
 import { defineProductList, SUMMARY_FIELDS } from './products';
@@ -14,7 +15,7 @@ import { defineProductList, SUMMARY_FIELDS } from './products';
 const stockedPackages = new QueryBuilder()
   .select({ id: packages.id })
   .from(packages)
-  .where(and(eq(packages.productId, products.id), eq(packages.isDeleted, false)));
+  .where(and(eq(packages.productId, products.id), matchUndeleted(packages)));
 
 const STOCKING_FIELDS = {
   ...SUMMARY_FIELDS,

@@ -7,6 +7,8 @@ export type StorageQuery<Parameters, Result> = {
   name: string;
   /** For a projection, list the tables that it is derived from. */
   tables: MergeableTable[];
+  /** For a query that reads one row id in each of `tables`. It does not run again after a write to another id. */
+  getRowId?: (parameters: Parameters) => string;
   read: (connection: Connection, parameters: Parameters) => Result;
 };
 

@@ -5,7 +5,8 @@ import type { StockingSource } from '../../domain/stocking/stocking-draft';
 import { compareCodeUnits } from '../../domain/text/compare-text';
 import { aggregateRows } from '../aggregate-rows';
 import type { Connection } from '../connection';
-import { defineStatement } from '../define-statement';
+import { createLiteralLimit, defineStatement } from '../define-statement';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { packages } from '../schema/stock';
 import { packageBalances } from '../schema/stock-projection';
 import { packageSources } from '../schema/stocking';
@@ -22,7 +23,7 @@ const selectTripRows = defineStatement((connection) => {
     .select({ id: packages.id })
     .from(packages)
     .orderBy(desc(packages.id))
-    .limit(RECENT_PACKAGE_COUNT);
+    .limit(createLiteralLimit(RECENT_PACKAGE_COUNT));
   const sources = sql`coalesce(${packageSources.sources}, '["manual"]')`;
   const rows = aggregateRows({
     id: packages.id,
@@ -39,7 +40,7 @@ const selectTripRows = defineStatement((connection) => {
   return connection
     .select({ rows })
     .from(packages)
-    .leftJoin(packageSources, and(eq(packageSources.id, packages.id), eq(packageSources.isDeleted, false)))
+    .leftJoin(packageSources, and(eq(packageSources.id, packages.id), matchUndeleted(packageSources)))
     .innerJoin(packageBalances, eq(packageBalances.packageId, packages.id))
     .where(
       and(

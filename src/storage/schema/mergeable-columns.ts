@@ -1,3 +1,4 @@
+import { type SQL, sql } from 'drizzle-orm';
 import { integer, type SQLiteColumn, type SQLiteTable, text } from 'drizzle-orm/sqlite-core';
 import type { MergeableRow } from '../../domain/sync/merge-rows';
 
@@ -20,4 +21,9 @@ export function createMergeableColumns() {
       .notNull(),
     isDeleted: integer('is_deleted', { mode: 'boolean' }).notNull(),
   };
+}
+
+/** Matches the rows that are not deleted. With a bound value, SQLite prepares some joins again on every run. */
+export function matchUndeleted(table: { isDeleted: SQLiteColumn }): SQL {
+  return sql`${table.isDeleted} = 0`;
 }

@@ -1,5 +1,6 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { matchAnyValue } from '../bulk-statements';
+import { matchUndeleted } from '../schema/mergeable-columns';
 import { products } from '../schema/products';
 import { packages, stockEvents } from '../schema/stock';
 import { updateRow, type WriteContext } from '../write-rows';
@@ -18,7 +19,7 @@ export function separateUnitConflicts(context: WriteContext, homeId: string, pro
       and(
         eq(packages.homeId, homeId),
         matchAnyValue(packages.productId, productIds),
-        eq(packages.isDeleted, false),
+        matchUndeleted(packages),
       ),
     )
     .all();

@@ -4,6 +4,7 @@ import { type Unit, UNITS } from '../../domain/quantity/quantity';
 import { mergeRows, omitFields } from '../../domain/sync/merge-rows';
 import { upsertBatch } from '../bulk-statements';
 import type { Connection } from '../connection';
+import { defineStatement } from '../define-statement';
 import { updateCalculatedNutriScore } from '../projection/calculated-nutri-score';
 import { PRODUCT_TABLES } from '../queries/products';
 import { products } from '../schema/products';
@@ -20,15 +21,19 @@ function getBaseProductId(productId: string): string {
   return productId.replace(UNIT_PREFIX_PATTERN, '');
 }
 
-function listVariantIds(connection: Connection): string[] {
+const selectVariants = defineStatement((connection) => {
   // `;` follows `:` in ASCII. Unlike `like`, a range uses the id index.
   const ranges = UNITS.map((unit) => and(gt(products.id, `${unit}:`), lt(products.id, `${unit};`)));
-  const rows = connection
+  return connection
     .select({ id: products.id })
     .from(products)
-    .where(or(...ranges))
-    .all();
-  return rows.map(({ id }) => id);
+    .where(or(...ranges));
+});
+
+function listVariantIds(connection: Connection): string[] {
+  return selectVariants(connection)
+    .all()
+    .map(({ id }) => id);
 }
 
 /** Returns the ids of the product's base and of all its variants. */
