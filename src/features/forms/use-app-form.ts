@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { commonStrings } from '../../i18n/common';
 import { showToast } from '../../ui/toast/show-toast';
+import { createResolver } from './create-resolver';
 
 export type AppFormOptions<Input, Output> = {
   /** Turns the typed text into values. Its messages appear at the fields. */
@@ -25,7 +25,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   isReusable,
 }: AppFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
   });
   const saveStatus = useRef<'editing' | 'saving' | 'saved'>('editing');
