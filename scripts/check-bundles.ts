@@ -1,4 +1,5 @@
-// Exports the production entry to Hermes bytecode, prints each size, and fails on a module from dev/.
+// Exports the production entry to Hermes bytecode and prints each size.
+// Fails on a module from dev/, and on a bundle larger than MAX_SIZE_MB.
 import { once } from 'node:events';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -6,7 +7,7 @@ import { spawnExpo } from '../dev/spawn-expo';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
-const SIZE_GOAL_MB = 8;
+const MAX_SIZE_MB = 8;
 
 const readJson = (filePath: string) => JSON.parse(readFileSync(filePath, 'utf8'));
 
@@ -15,7 +16,7 @@ function checkBundle(platform: 'android' | 'ios'): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
   const modulePaths: string[] = readJson(`${bundlePath}.map`).sources;
   const sizeMb = statSync(bundlePath).size / 1_000_000;
-  console.log(`${platform}: ${sizeMb.toFixed(2)} MB of bytecode (goal: ${SIZE_GOAL_MB} MB)`);
+  console.log(`${platform}: ${sizeMb.toFixed(2)} MB of bytecode (limit: ${MAX_SIZE_MB} MB)`);
 
   if (!modulePaths.includes('/src/app-root.tsx')) {
     throw new Error(`The ${platform} source map lacks /src/app-root.tsx, so its path format has changed`);
@@ -23,6 +24,9 @@ function checkBundle(platform: 'android' | 'ios'): void {
   const devModulePaths = modulePaths.filter((modulePath) => modulePath.startsWith('/dev/'));
   if (devModulePaths.length > 0) {
     throw new Error(`The ${platform} bundle contains development modules: ${devModulePaths.join(', ')}`);
+  }
+  if (sizeMb > MAX_SIZE_MB) {
+    throw new Error(`The ${platform} bundle exceeds ${MAX_SIZE_MB} MB; see docs/performance.md#bytecode`);
   }
 }
 
