@@ -11,6 +11,9 @@ test.each([
   ['LALE BÜFE\nMİGROS SÜT %1 *30,00', 'Lale Büfe'],
   ['TEŞEKKÜR EDERİZ\nDENİZ KASABI', 'Deniz Kasabı'],
   ['YILDIZ FIRINI TİC.LTD.ŞTİ.', 'Yıldız Fırını'],
+  ['SATIŞ\nDENİZ KASABI', 'Deniz Kasabı'],
+  ['MÜŞTERİ NÜSHASI\nDENİZ KASABI', 'Deniz Kasabı'],
+  ['GİDER PUSULASI\nDENİZ KASABI', 'Deniz Kasabı'],
   ['DENIZ TICARET', 'Deniz Ticaret'],
   ['ET VE BALIK PAZARI', 'Et ve Balık'],
 ])('reads the merchant of %j as %s', (text, expectedName) => {

@@ -1,11 +1,13 @@
 import { normalizeSearchText } from '../text/normalize-search-text';
 import { CHAIN_STORES } from './chain-stores';
 import type { ReceiptRow } from './read-rows';
+import { isRefundTitle } from './refund-title';
 
 const MAX_HEADER_ROW_COUNT = 8;
 const MAX_NAME_WORD_COUNT = 3;
 
-const BOILERPLATE = /tesekk|hos ?geldin|bekleriz|ars[il]v|fatura|bilgi fis|mali deger|kodu ?:|adi ?:/;
+const BOILERPLATE =
+  /tesekk|hos ?geldin|bekleriz|ars[il]v|fatura|bilgi fis|mali deger|kodu ?:|adi ?:|nushasi|^\W*satis(?: fisi)?\W*$/;
 const ADDRESS_OR_DATE =
   /\b(?:mah|mh|mahallesi|cad|cd|caddesi|sk|sok|sokak|bulv|blv|bulvari|no|tel|vd|v\.d|tarih|saat)\b|\d{4}|\//;
 /** The legal form and the lines of business, which follow the name that customers know. */
@@ -55,7 +57,7 @@ export function findMerchant(rows: ReceiptRow[]): string | null {
   if (chainName) return chainName;
 
   const nameRow = headerRows.find(
-    ({ foldedText }) => /[a-z]{3}/.test(foldedText) && !BOILERPLATE.test(foldedText),
+    (row) => /[a-z]{3}/.test(row.foldedText) && !BOILERPLATE.test(row.foldedText) && !isRefundTitle(row),
   );
   if (!nameRow || nameRow.labelKind !== null || ADDRESS_OR_DATE.test(nameRow.foldedText)) return null;
   return shortenName(nameRow.name) || null;

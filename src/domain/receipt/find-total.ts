@@ -3,12 +3,11 @@ import { isWithinEditDistance } from '../ocr/edit-distance';
 import type { LabelKind } from './classify-label';
 import { isVatTableRow } from './read-items';
 import type { ReceiptRow } from './read-rows';
+import { hasRefundTitle } from './refund-title';
 import type { ReceiptSections } from './split-sections';
 import { isPossibleVat, isVatOfSingleRate } from './vat';
 
 const SMALLEST_BANKNOTE_KURUS = 500;
-const REFUND_TITLE =
-  /^\W*(?:(?:iade|iptal) (?:fisi|faturasi)|(?:fis|belge|satis) (?:iptali?|iadesi)|gider pusulasi)\W*$/;
 
 /** The amounts that each independent part of the receipt gives for the total. */
 type Evidence = Record<'totalRow' | 'payments' | 'slip' | 'items' | 'vatTable', number[]>;
@@ -103,7 +102,7 @@ function findSlipTotal(rows: ReceiptRow[]): number | null {
 /** Whether the title names a refund or a cancellation, or the items are the negative of the total. */
 export function isRefundReceipt(sections: ReceiptSections, itemSumKurus: number): boolean {
   const rows = [...sections.itemRows, ...sections.summaryRows];
-  if (rows.some(({ foldedText }) => REFUND_TITLE.test(foldedText))) return true;
+  if (hasRefundTitle(rows)) return true;
   return (
     itemSumKurus < 0 && (findAgreedTotal(sections, itemSumKurus) ?? findSlipTotal(rows)) === -itemSumKurus
   );

@@ -89,3 +89,41 @@ test('recognizes a refund by its negative items', () => {
   const lines = ['GÖMLEK %10 *-240,00', 'TOPLAM *-240,00', 'KREDİ *-240,00'].map((text) => ({ text }));
   expect(parseReceipt(lines, TODAY).isRefund).toBe(true);
 });
+
+test.each([
+  'İADE',
+  '*** İADE ***',
+  '1ADE',
+  'İPTAL',
+  'İADE İŞLEMİ',
+  'SATIŞ İADE',
+  'EŞLENİKLİ İADE',
+  'İADE FİŞİ',
+])('a card slip titled "%s" is a refund', (title) => {
+  const lines = [title, 'LALE GİYİM', 'TUTAR 240,00 TL'].map((text) => ({ text }));
+  expect(parseReceipt(lines, TODAY)).toMatchObject({
+    isRefund: true,
+    totalKurus: null,
+    merchantName: 'Lale Giyim',
+  });
+});
+
+test('a card slip with a refund amount is a refund', () => {
+  const lines = ['LALE GİYİM', 'İADE TUTARI: 240,00 TL'].map((text) => ({ text }));
+  expect(parseReceipt(lines, TODAY).isRefund).toBe(true);
+});
+
+test.each([
+  [
+    'a voided item',
+    ['ÇAY %1 *40,00', 'İPTAL', 'ÇAY %1 *-40,00', 'SU %1 *10,00', 'TOPLAM *10,00', 'KREDİ *10,00'],
+  ],
+  [
+    'a return policy',
+    ['SU %1 *10,00', 'TOPLAM *10,00', 'KREDİ *10,00', 'FİŞSİZ DEĞİŞİM VE', 'İADE', 'YAPILMAZ'],
+  ],
+  ['a refund field', ['SU %1 *10,00', 'TOPLAM *10,00', 'KREDİ *10,00', 'İADE TUTARI 0,00']],
+])('a sale with %s is not a refund', (_, texts) => {
+  const lines = texts.map((text) => ({ text }));
+  expect(parseReceipt(lines, TODAY)).toMatchObject({ isRefund: false, totalKurus: 1000 });
+});
