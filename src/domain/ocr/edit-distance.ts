@@ -18,9 +18,18 @@ export function calculateEditDistance(first: string, second: string): number {
   return previousRow[second.length] ?? 0;
 }
 
+/** Each character that `second` lacks needs an edit, so the count is a lower bound of the distance. */
+function countMissingCharacters(first: string, second: string): number {
+  let missingCount = 0;
+  for (const character of first) if (!second.includes(character)) missingCount += 1;
+  return missingCount;
+}
+
+/** The two bounds reject most pairs without the quadratic calculation. */
 export function isWithinEditDistance(first: string, second: string, maxDistance: number): boolean {
   return (
     Math.abs(first.length - second.length) <= maxDistance &&
+    countMissingCharacters(first, second) <= maxDistance &&
     calculateEditDistance(first, second) <= maxDistance
   );
 }

@@ -29,19 +29,39 @@ function estimateMarginSlope(sortedLines: PositionedLine[]): number {
   return slopes.sort((first, second) => first - second)[Math.floor(slopes.length / 2)] ?? 0;
 }
 
-function scoreAlignment(pairs: LinePair[], slope: number): number {
-  let score = 0;
+/** Returns the range of indexes into `CANDIDATE_SLOPES` outside which `pair` scores nothing. It can be empty. */
+function getScoredRange({ first, second }: LinePair): { firstIndex: number; lastIndex: number } {
+  const distanceX = second.centerX - first.centerX;
+  const slope = (second.centerY - first.centerY) / distanceX;
+  const tolerance = (MAX_SCORED_MISALIGNMENT * Math.min(first.height, second.height)) / Math.abs(distanceX);
+  return {
+    firstIndex: Math.max(0, Math.floor((slope - tolerance) / SLOPE_STEP) + MAX_SLOPE_STEP_COUNT),
+    lastIndex: Math.min(
+      CANDIDATE_SLOPES.length - 1,
+      Math.ceil((slope + tolerance) / SLOPE_STEP) + MAX_SLOPE_STEP_COUNT,
+    ),
+  };
+}
+
+/** Returns how well each of `CANDIDATE_SLOPES` aligns `pairs`. */
+function scoreAlignments(pairs: LinePair[]): number[] {
+  const scores = new Array<number>(CANDIDATE_SLOPES.length).fill(0);
   for (const pair of pairs) {
-    score += Math.max(0, 1 - (measureMisalignment(pair, slope) / MAX_SCORED_MISALIGNMENT) ** 2);
+    const { firstIndex, lastIndex } = getScoredRange(pair);
+    for (let index = firstIndex; index <= lastIndex; index += 1) {
+      const misalignment = measureMisalignment(pair, CANDIDATE_SLOPES[index] ?? 0);
+      scores[index] = (scores[index] ?? 0) + Math.max(0, 1 - (misalignment / MAX_SCORED_MISALIGNMENT) ** 2);
+    }
   }
-  return score;
+  return scores;
 }
 
 /** Continues the best of `paths` that ends at most one step from `CANDIDATE_SLOPES[slopeIndex]`. */
 function extendBestPath(paths: SlopePath[], slopeIndex: number, slope: number, lineScore: number): SlopePath {
   let previous = paths[slopeIndex];
   let score = previous?.score ?? 0;
-  for (const path of [paths[slopeIndex - 1], paths[slopeIndex + 1]]) {
+  for (let step = -1; step <= 1; step += 2) {
+    const path = paths[slopeIndex + step];
     if (path && path.score - SLOPE_CHANGE_PENALTY > score) {
       previous = path;
       score = path.score - SLOPE_CHANGE_PENALTY;
@@ -60,9 +80,10 @@ export function estimateSlopes(sortedLines: PositionedLine[], pairsByLine: LineP
   const marginSlope = estimateMarginSlope(sortedLines);
   let paths: SlopePath[] = [];
   for (const pairs of pairsByLine) {
+    const alignmentScores = scoreAlignments(pairs);
     paths = CANDIDATE_SLOPES.map((slope, slopeIndex) => {
       const lineScore =
-        scoreAlignment(pairs, slope) - MARGIN_DEVIATION_PENALTY * Math.abs(slope - marginSlope);
+        (alignmentScores[slopeIndex] ?? 0) - MARGIN_DEVIATION_PENALTY * Math.abs(slope - marginSlope);
       return extendBestPath(paths, slopeIndex, slope, lineScore);
     });
   }

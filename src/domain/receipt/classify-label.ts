@@ -1,4 +1,4 @@
-import { calculateEditDistance } from '../ocr/edit-distance';
+import { calculateEditDistance, isWithinEditDistance } from '../ocr/edit-distance';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
 export type LabelKind =
@@ -65,11 +65,8 @@ function getAllowedEditCount(label: string): number {
 }
 
 function findNearestKind(letters: string): LabelKind | undefined {
-  return KINDS_BY_LABEL.filter(
-    ([label]) => Math.abs(label.length - letters.length) <= getAllowedEditCount(label),
-  )
-    .map(([label, kind]) => ({ label, kind, distance: calculateEditDistance(letters, label) }))
-    .filter(({ label, distance }) => distance <= getAllowedEditCount(label))
+  return KINDS_BY_LABEL.filter(([label]) => isWithinEditDistance(letters, label, getAllowedEditCount(label)))
+    .map(([label, kind]) => ({ kind, distance: calculateEditDistance(letters, label) }))
     .sort((first, second) => first.distance - second.distance)[0]?.kind;
 }
 
