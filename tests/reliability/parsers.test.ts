@@ -43,8 +43,14 @@ import { listPages, listTexts } from './support/text-inputs';
 
 const TODAY = '2027-01-08';
 const BARCODE = '8690000000012';
-/** CPU time, which other processes do not affect. It detects a stall; bench/ measures speed. */
+
+// CPU time, which other processes do not affect. These limits detect a stall; bench/ measures speed.
 const MAX_CPU_TIME_MS = 5000;
+/** A call that takes longer is compared with a call on a quarter of its input. */
+const MIN_COMPARED_CPU_TIME_MS = 100;
+/** Four times the input costs 4 times as much in linear time and 16 times in quadratic time, on any machine. */
+const MAX_CPU_TIME_RATIO = 10;
+const COMPARISON_RUN_COUNT = 3;
 
 const names = listTexts(MAX_NAME_LENGTH);
 // A field parses pasted text before its form refuses the length, so typed fields get the longest text limit.
@@ -64,7 +70,7 @@ const records = listTexts(
 );
 
 function defineCase<Input>(inputs: Input[], parseInput: (input: Input) => unknown) {
-  return inputs.map((input) => ({ input, runParser: () => parseInput(input) }));
+  return inputs.map((input) => ({ input, parseInput: parseInput as (input: unknown) => unknown }));
 }
 
 const PARSER_CASES = {
@@ -111,20 +117,38 @@ const PARSER_CASES = {
   suggestCompletions: defineCase(fieldTexts, (text) => suggestCompletions(text, () => [], 10)),
 };
 
-function getCpuTimeMs(): number {
-  return process.cpuUsage().user / 1000;
+/** Shortens a text, a list of lines, or each field of a record. */
+function takeQuarter(input: unknown): unknown {
+  if (Array.isArray(input) && input.length === 1) return input.map(takeQuarter);
+  if (typeof input === 'string' || Array.isArray(input)) return input.slice(0, input.length / 4);
+  return Object.fromEntries(Object.entries(input as object).map(([key, value]) => [key, takeQuarter(value)]));
 }
 
-/** Returns `null` when `runParser` returns in time. */
-function findFailure(runParser: () => unknown): string | null {
-  const startMs = getCpuTimeMs();
-  try {
+/** Returns the shortest time of `runCount` runs. */
+function measureCpuTimeMs(runParser: () => unknown, runCount = 1): number {
+  const durationsMs = Array.from({ length: runCount }, () => {
+    const startUsage = process.cpuUsage();
     runParser();
+    return process.cpuUsage(startUsage).user / 1000;
+  });
+  return Math.min(...durationsMs);
+}
+
+/** Returns `null` when `parseInput` returns in time. */
+function findFailure(parseInput: (input: unknown) => unknown, input: unknown): string | null {
+  try {
+    const firstRunMs = measureCpuTimeMs(() => parseInput(input));
+    if (firstRunMs > MAX_CPU_TIME_MS) return `${Math.round(firstRunMs)} ms`;
+    if (firstRunMs < MIN_COMPARED_CPU_TIME_MS) return null;
+
+    const quarter = takeQuarter(input);
+    const fullMs = measureCpuTimeMs(() => parseInput(input), COMPARISON_RUN_COUNT);
+    const ratio = fullMs / measureCpuTimeMs(() => parseInput(quarter), COMPARISON_RUN_COUNT);
+    const isSuperlinear = fullMs >= MIN_COMPARED_CPU_TIME_MS && ratio > MAX_CPU_TIME_RATIO;
+    return isSuperlinear ? `${Math.round(ratio)} times the CPU time of a quarter` : null;
   } catch (error) {
     return String(error);
   }
-  const durationMs = getCpuTimeMs() - startMs;
-  return durationMs > MAX_CPU_TIME_MS ? `${Math.round(durationMs)} ms` : null;
 }
 
 test('every domain function through which another layer parses text has a case', () => {
@@ -142,8 +166,8 @@ test('every domain function through which another layer parses text has a case',
 });
 
 test.each(Object.entries(PARSER_CASES))('%s neither throws nor stalls on arbitrary text', (_, calls) => {
-  const failures = calls.flatMap(({ input, runParser }) => {
-    const failure = findFailure(runParser);
+  const failures = calls.flatMap(({ input, parseInput }) => {
+    const failure = findFailure(parseInput, input);
     return failure ? [`${failure} for ${JSON.stringify(input).slice(0, 120)}`] : [];
   });
 

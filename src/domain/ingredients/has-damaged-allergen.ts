@@ -34,9 +34,15 @@ function resemblesAllergen(word: string, isWholeItem: boolean): boolean {
  * A short word resembles too many names to count as a finding, but the list no longer shows an absence.
  */
 export function hasDamagedAllergen(terms: readonly Term[]): boolean {
-  return terms.some(({ role, text }, index) => {
-    if (role !== 'unknownWord') return false;
-    const isWholeItem = !isName(terms[index - 1]) && !isName(terms[index + 1]);
-    return (isWholeItem || !ENGLISH_PARTICLE.test(text)) && resemblesAllergen(text, isWholeItem);
+  const wholeItems = new Set<string>();
+  const otherWords = new Set<string>();
+  terms.forEach(({ role, text }, index) => {
+    if (role !== 'unknownWord') return;
+    if (!isName(terms[index - 1]) && !isName(terms[index + 1])) wholeItems.add(text);
+    else if (!ENGLISH_PARTICLE.test(text)) otherWords.add(text);
   });
+  return (
+    [...wholeItems].some((word) => resemblesAllergen(word, true)) ||
+    [...otherWords].some((word) => resemblesAllergen(word, false))
+  );
 }
