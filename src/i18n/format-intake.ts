@@ -1,8 +1,8 @@
 import type { Serving, ServingUnit } from '../domain/health/food';
 import type { NutrientTotal, TrackedNutrient } from '../domain/health/nutrient-totals';
+import { BASE_UNIT_LABELS } from '../domain/quantity/display-amount';
 import { MILLI_PER_UNIT } from '../domain/quantity/quantity';
 import { formatNumber } from './format-number';
-import { BASE_UNIT_LABELS } from './format-quantity';
 import { formatNutrient } from './vocabulary';
 
 export const servingUnitNames: Record<ServingUnit, string> = {

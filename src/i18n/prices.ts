@@ -1,17 +1,16 @@
 import { countDaysBetween, type LocalDate } from '../domain/calendar/local-date';
 import { calculateUnitPriceKurus, type PurchasePrice } from '../domain/prices/purchase-price';
-import type { Unit } from '../domain/quantity/quantity';
+import { LARGE_UNIT_LABELS } from '../domain/quantity/display-amount';
 import { formatDate, formatLongDate, formatRelativeDate } from './format-date';
 import { formatMoney } from './format-number';
 import { formatQuantity } from './format-quantity';
 import { formatPercent, formatWholeLira } from './format-rounded';
 
-const REFERENCE_UNIT_LABELS: Record<Unit, string> = { g: 'kg', ml: 'L', pcs: 'adet' };
 const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
 
 /** `₺124,94/kg` */
 export function formatUnitPrice(price: PurchasePrice): string {
-  return `${formatMoney(calculateUnitPriceKurus(price))}/${REFERENCE_UNIT_LABELS[price.size.unit]}`;
+  return `${formatMoney(calculateUnitPriceKurus(price))}/${LARGE_UNIT_LABELS[price.size.unit]}`;
 }
 
 /** `Son fiyat ₺19,99 (160 g, 2 Oca)` */

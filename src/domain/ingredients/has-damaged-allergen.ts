@@ -1,9 +1,9 @@
 import { createLazyGetter } from '../create-lazy-getter';
+import { isWithinEditDistance } from '../ocr/edit-distance';
 import { ALLERGENS } from '../product/allergen';
 import { splitPhraseList } from './create-phrase-matcher';
 import { listTurkishStems } from './list-stems';
 import { isName, type Term } from './match-terms';
-import { isWithinOneEdit } from './match-unknown-word';
 import { VOCABULARY } from './vocabulary/vocabulary';
 
 /** Almost any short word is one letter away from "un", so only a whole list item is compared with a name that short. */
@@ -25,7 +25,8 @@ function resemblesAllergen(word: string, isWholeItem: boolean): boolean {
   const stems = listTurkishStems(word).filter((stem) => stem === word || stem.length >= MIN_NAME_LENGTH);
   return getAllergenNames().some(
     (name) =>
-      (isWholeItem || name.length >= MIN_NAME_LENGTH) && stems.some((stem) => isWithinOneEdit(stem, name)),
+      (isWholeItem || name.length >= MIN_NAME_LENGTH) &&
+      stems.some((stem) => isWithinEditDistance(stem, name, 1)),
   );
 }
 

@@ -1,5 +1,5 @@
 import { CATEGORIES } from '../product/category';
-import { MILLI_PER_UNIT } from '../quantity/quantity';
+import { getDisplayAmount } from '../quantity/display-amount';
 import type { ShoppingAmount } from './parse-shopping-amount';
 import type { ShoppingItemText } from './shopping-item-text';
 import { CATEGORY_NAMES, NOTE_LABEL, SHOPPING_LIST_TITLE } from './shopping-list-labels';
@@ -10,24 +10,15 @@ export const SHARED_ITEM_BULLET = '▢';
 /** The last one on a line separates the name from the amount. */
 export const AMOUNT_SEPARATOR = '—';
 
-const MILLI_PER_LARGE_UNIT = 1000 * MILLI_PER_UNIT;
-
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** Digits are not grouped, because `1.500 kg` would be read back as 1,5 kg. */
-function formatDecimal(value: number): string {
-  return String(value).replace('.', ',');
-}
-
-/** `1,5 kg`, `2 demet`. `parseShoppingAmount` reads it back. */
-export function formatShoppingAmount({ quantity: { amountMilli, unit }, unitLabel }: ShoppingAmount): string {
-  if (unit === 'pcs') return `${formatDecimal(amountMilli / MILLI_PER_UNIT)} ${unitLabel ?? 'adet'}`;
-  if (amountMilli < MILLI_PER_LARGE_UNIT || amountMilli % MILLI_PER_UNIT !== 0) {
-    return `${formatDecimal(amountMilli / MILLI_PER_UNIT)} ${unit}`;
-  }
-  return `${formatDecimal(amountMilli / MILLI_PER_LARGE_UNIT)} ${unit === 'g' ? 'kg' : 'L'}`;
+/** `1,5 kg`, `2 demet`. Digits are not grouped, because `parseShoppingAmount` would read `1.500 kg` as 1,5 kg. */
+export function formatShoppingAmount({ quantity, unitLabel: pieceLabel }: ShoppingAmount): string {
+  const { amount, unitLabel } = getDisplayAmount(quantity);
+  const label = quantity.unit === 'pcs' ? (pieceLabel ?? unitLabel) : unitLabel;
+  return `${String(amount).replace('.', ',')} ${label}`;
 }
 
 function formatItem({ name, quantity, unitLabel, note }: ShoppingItemText): string {

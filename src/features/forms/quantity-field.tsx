@@ -1,6 +1,7 @@
 import { type FieldErrors, type FieldValues, useController } from 'react-hook-form';
+import { UNIT_LABELS, type UnitLabel } from '../../domain/quantity/display-amount';
 import type { Unit } from '../../domain/quantity/quantity';
-import { formatQuantity, UNIT_LABELS, type UnitLabel } from '../../i18n/format-quantity';
+import { formatQuantity } from '../../i18n/format-quantity';
 import { formStrings } from '../../i18n/forms';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { Box, Text } from '../../ui/primitives';

@@ -1,12 +1,8 @@
 import { z } from 'zod';
+import { BASE_UNIT_LABELS, UNIT_LABELS, type UnitLabel } from '../../domain/quantity/display-amount';
 import { parseQuantity, parseQuantityInput } from '../../domain/quantity/parse-quantity';
 import { MILLI_PER_UNIT, type Unit } from '../../domain/quantity/quantity';
-import {
-  BASE_UNIT_LABELS,
-  formatQuantityParts,
-  UNIT_LABELS,
-  type UnitLabel,
-} from '../../i18n/format-quantity';
+import { formatQuantityParts } from '../../i18n/format-quantity';
 
 /** A sack of 25 kg is the largest package that a household buys. */
 const MAX_PACKAGE_MILLI = 25_000 * MILLI_PER_UNIT;
