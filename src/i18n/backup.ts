@@ -21,7 +21,7 @@ export const backupStrings = {
   saveCode: 'Başka uygulamaya kaydet',
   codeSaved: 'Kodu sakladım',
   codeCheck: {
-    message: 'Doğru sakladığınızdan emin olalım. Sakladığınız yere bakarak kodun sonunu yazın.',
+    message: 'Kodu doğru kaydettiğinizden emin olalım. Sakladığınız yere bakıp kodun sonunu yazın.',
     label: 'Kodun son 6 karakteri',
     mismatch: 'Eşleşmedi. Sakladığınız kodu kontrol edin.',
     showAgain: 'Kodu yeniden göster',

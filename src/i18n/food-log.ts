@@ -66,7 +66,7 @@ export const foodLogStrings = {
     pieceSizeRequired: 'Kilerden düşmek için bir adedin miktarını yazın.',
     tooLarge: (maximum: number) => `En fazla ${formatNumber(maximum)} olabilir; birimi kontrol edin.`,
     dishEstimate: 'Tahmini değerler; tarife göre değişir.',
-    foodEstimate: 'Tahmini değerler; satın alındığı hâli için.',
+    foodEstimate: 'Tahmini değerler; gıdanın satın alındığı hâline aittir.',
     takeStock: 'Kilerden düş',
     adjustStock: { title: 'Kileri de güncelle', subtitle: 'Miktar değişirse fark kilere yansır.' },
     submit: 'Günlüğe ekle',

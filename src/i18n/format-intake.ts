@@ -14,7 +14,7 @@ export const servingUnitNames: Record<ServingUnit, string> = {
   tablespoon: 'yemek kaşığı',
   dessertSpoon: 'tatlı kaşığı',
   teaspoon: 'çay kaşığı',
-  bowl: 'kase',
+  bowl: 'kâse',
 };
 
 /** `300 ml`, `1,5 porsiyon` */

@@ -57,8 +57,8 @@ export const healthStrings = {
   explainFigures: 'Bu değerler nasıl hesaplanır?',
   figuresExplanation: [
     'Protein, karbonhidrat ve yağ, gıda etiketlerindeki referans alım değerleriyle karşılaştırılır. Bu değerler kalori hedefinize oranlanır.',
-    `Şekerde ${SUGAR_REFERENCE_GRAMS} g, Dünya Sağlık Örgütü’nün serbest şeker için verdiği değerdir. Buradaki toplama meyve ve sütteki doğal şeker de dahildir.`,
-    'Kayıt olmayan günler ortalamaya katılmaz. Kayıtlı başka gün varsa bugün de ancak bitince katılır.',
+    `Şeker için kullanılan ${SUGAR_REFERENCE_GRAMS} g, Dünya Sağlık Örgütü’nün serbest şeker için verdiği değerdir. Buradaki toplama meyve ve sütteki doğal şeker de dahildir.`,
+    'Kayıt olmayan günler ortalamaya katılmaz. Kayıtlı başka bir gün varsa bugünün kayıtları ancak gün bitince ortalamaya girer.',
   ].join('\n\n'),
 
   preview: {

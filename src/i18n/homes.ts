@@ -13,7 +13,9 @@ function describeContents(contents: HomeContents): string {
   const parts = (Object.keys(CONTENT_NOUNS) as (keyof HomeContents)[])
     .filter((name) => contents[name] > 0)
     .map((name) => `${formatNumber(contents[name])} ${CONTENT_NOUNS[name]}`);
-  return parts.length > 0 ? `Evle birlikte ${parts.join(', ')} silinir.` : 'Bu evde kayıt yok.';
+  const lastPart = parts.pop();
+  if (!lastPart) return 'Bu evde kayıt yok.';
+  return `Evle birlikte ${parts.length > 0 ? `${parts.join(', ')} ve ` : ''}${lastPart} silinir.`;
 }
 
 export const homesStrings = {

@@ -26,12 +26,12 @@ export const storageStrings = {
   withSameDate: (message: string) => `${message}. Tarihi değişmedi.`,
   openedOn: (date: string) => `Açıldı: ${date}`,
   frozenOn: (date: string) => `Donduruldu: ${date}`,
-  thawedOn: (date: string) => `Çözüldü: ${date}`,
+  thawedOn: (date: string) => `Çözdürüldü: ${date}`,
   printedDate: (kind: string, date: string) => `Ambalajda ${kind} ${date}`,
   tooWarm: 'Daha soğukta saklanmalı; burada tarihinden önce bozulabilir.',
   reset: {
     label: 'Saklama bilgisini sıfırla',
-    description: 'Yeri yanlış işaretlendiyse; ilk tarihine döner.',
+    description: 'Yeri yanlış işaretlendiyse seçin; paket ilk tarihine döner.',
   },
   resetDone: 'Saklama bilgisi sıfırlandı',
 };

@@ -14,7 +14,7 @@ export const packageStrings = {
     },
     queued: {
       title: 'Ürün şu an aranamıyor',
-      message: 'Adını yazıp ekleyin; diğer bilgileri ilk fırsatta aranacak.',
+      message: 'Adını yazıp ekleyin; diğer bilgiler ilk fırsatta aranacak.',
     },
   },
   inStoreNotice: {

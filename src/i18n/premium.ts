@@ -47,7 +47,7 @@ export const premiumStrings = {
   priceLoading: 'Fiyat alınıyor…',
   priceUnavailable: 'Fiyat alınamadı. Bağlantınızı kontrol edin.',
   trialTerms: `Deneme ${TRIAL_DAY_COUNT} gün sonra kendiliğinden biter; ücret alınmaz.`,
-  trialUsed: 'Ücretsiz deneme yalnızca bir kez, ilk kullanımda sunulur.',
+  trialUsed: 'Ücretsiz deneme yalnızca bir kez sunulur.',
   renewalTerms: (storeName: string) =>
     `Abonelik ücreti ${storeName} hesabınızdan alınır. Dönem bitmeden en az 24 saat önce iptal etmezseniz abonelik otomatik yenilenir. ${storeName} ayarlarından istediğiniz zaman iptal edebilirsiniz.`,
   startTrial: `${TRIAL_DAY_COUNT} gün ücretsiz dene`,
@@ -71,7 +71,7 @@ export const premiumStrings = {
     },
     notSubscribed: {
       title: 'Geri yüklenecek abonelik yok',
-      message: 'Mağazada, abone olduğunuz hesabın açık olduğundan emin olun.',
+      message: 'Mağazada, abone olduğunuz hesapla oturum açtığınızdan emin olun.',
     },
     unreachable: { title: 'Mağazaya ulaşılamadı', message: 'Bağlantınızı kontrol edip yeniden deneyin.' },
     trialRefused: { title: 'Deneme daha önce kullanılmış', message: 'Abone olarak devam edebilirsiniz.' },

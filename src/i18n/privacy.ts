@@ -48,7 +48,7 @@ export const privacyStrings = {
     ads: {
       title: 'Reklamlar',
       subtitle:
-        'Ücretsiz sürümde Google AdMob kişiselleştirilmemiş reklam gösterir. Google; IP adresinizi, cihaz bilgilerinizi ve tanımlayıcılarını, reklamla etkileşiminizi alır. Kayıtlarınız gönderilmez. Denemede ve Premium’da reklam yüklenmez.',
+        'Ücretsiz sürümde Google AdMob kişiselleştirilmemiş reklam gösterir. Google; IP adresinizi, cihazınızın bilgileri ile tanımlayıcılarını ve reklamlarla etkileşiminizi alır. Kayıtlarınız gönderilmez. Denemede ve Premium’da reklam yüklenmez.',
     },
   },
   adOptions: 'Reklam gizlilik seçenekleri',

@@ -24,7 +24,7 @@ export const forecastStrings = {
 
 export const productStrings = {
   remaining: 'Kalan',
-  outOfStock: 'Bu üründen kilerde yok',
+  outOfStock: 'Bu ürün kilerde yok',
   packages: 'Paketler',
   addPackage: 'Paket ekle',
   packageLabel: (size: string, remaining: string) => `${size} paket, kalan ${remaining}`,
@@ -33,7 +33,7 @@ export const productStrings = {
   oneOfPackages: (packageCount: number) => `${packageCount} paketten biri`,
   purchasedOn: (date: string) => `Alış: ${date}`,
   consumePackage: 'Bu paketten tüket',
-  deletePackage: { label: 'Paketi sil', description: 'Yanlış eklendiyse; tüketim ya da israf sayılmaz.' },
+  deletePackage: { label: 'Paketi sil', description: 'Yanlış eklendiyse silin; tüketim ya da israf sayılmaz.' },
   packageDeleted: 'Paket silindi',
   per100: (unit: string) => `100 ${unit} için`,
   typicalPer100: (unit: string) => `100 ${unit} için tipik değerler`,

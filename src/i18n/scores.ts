@@ -3,10 +3,10 @@ import type { NovaGroup, NutriScoreGrade } from '../domain/product/scores';
 import { formatNutriScore, nutrientNames } from './vocabulary';
 
 const NUTRI_SCORE_MEANING =
-  'Nutri-Score, benzer ürünleri besin değerine göre A’dan (en iyi) E’ye sıralar. Enerji, şeker, doymuş yağ ve tuz notu düşürür; lif, protein, meyve, sebze ve baklagil yükseltir.';
+  'Nutri-Score, benzer ürünleri besin değerine göre A’dan (en iyi) E’ye sıralar. Enerji, şeker, doymuş yağ ve tuz, notu düşürür; lif, protein, meyve, sebze ve baklagiller ise yükseltir.';
 
 const NOVA_MEANING =
-  'NOVA, bir gıdanın ne kadar işlendiğini 1’den 4’e kadar gösterir; besin değerini ölçmez.';
+  'NOVA, bir gıdanın ne kadar işlendiğini 1’den 4’e kadar bir sayıyla gösterir; besin değerini ölçmez.';
 
 const NOVA_GROUPS: Record<NovaGroup, { name: string; description: string }> = {
   1: {
@@ -19,7 +19,7 @@ const NOVA_GROUPS: Record<NovaGroup, { name: string; description: string }> = {
   },
   3: {
     name: 'işlenmiş',
-    description: 'Peynir ve konserve gibi; tuz, yağ ya da şeker eklenerek yapılan bir gıda.',
+    description: 'Tuz, yağ ya da şeker eklenerek yapılan, peynir ve konserve gibi bir gıda.',
   },
   4: {
     name: 'aşırı işlenmiş',

@@ -12,7 +12,7 @@ export const startupStrings = {
     keyUnavailable:
       'Şifreleme anahtarı şu an okunamıyor. Hiçbir şey silinmedi. Telefonun kilidini açıp yeniden deneyin.',
     keyMissing:
-      'Veri dosyası duruyor ama anahtarı bu telefonda yok. Bu, başka bir telefondan aktarımdan sonra olabilir. Hiçbir şey silinmedi.',
+      'Veri dosyası duruyor ama anahtarı bu telefonda yok. Veriler başka bir telefondan aktarıldıysa böyle olabilir. Hiçbir şey silinmedi.',
     unreadable: 'Veri dosyası okunamıyor; bozulmuş olabilir. Dosyaya dokunulmadı.',
     failed: 'Hiçbir şey silinmedi. Telefonda boş yer olduğundan emin olup yeniden deneyin.',
   },
@@ -20,7 +20,7 @@ export const startupStrings = {
   startEmptyConfirmation: {
     title: 'Boş bir kilerle başlansın mı?',
     message: 'Açılamayan dosya silinmez, telefonunuzda saklanır; ancak içindekileri uygulamada göremezsiniz.',
-    confirmLabel: 'Boş başla',
+    confirmLabel: 'Boş kilerle başla',
     isDestructive: true,
   },
 };

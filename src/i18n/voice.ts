@@ -14,7 +14,7 @@ export const voiceStrings = {
   unavailable: {
     title: 'Sesle ekleme kullanılamıyor',
     message:
-      'Bu telefon Türkçe konuşmayı internetsiz tanıyamıyor. Sesiniz telefondan çıkmasın diye yazarak ekleyin.',
+      'Bu telefon Türkçe konuşmayı internetsiz tanıyamıyor. Sesiniz telefondan çıkmasın diye bu özellik kapalı; ürünleri yazarak ekleyin.',
   },
   downloadModel: {
     title: 'Türkçe dil paketi gerekli',

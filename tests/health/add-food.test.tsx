@@ -75,11 +75,11 @@ test('a dish is logged in a kitchen measure and marked as an estimate', async ()
   await chooseFood('mercimek cor', /^Mercimek çorbası/);
 
   await typeText('Miktar', '1,5');
-  await pressControl('radio', 'kase');
+  await pressControl('radio', 'kâse');
   await pressButton('Günlüğe ekle');
 
   expect(
-    screen.getByRole('button', { name: /^Mercimek çorbası, 1,5 kase, tahmini, \d+ kcal$/ }),
+    screen.getByRole('button', { name: /^Mercimek çorbası, 1,5 kâse, tahmini, \d+ kcal$/ }),
   ).toBeVisible();
 });
 

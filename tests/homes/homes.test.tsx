@@ -73,7 +73,7 @@ describe('after Premium has expired', () => {
   test('a home is deleted after a confirmation that counts what goes', async () => {
     await pressButton('Ev: seçenekler');
     await pressWhenShown('Evi sil');
-    expect(screen.getByText(/^Evle birlikte 2 paket, 1 harcama silinir/)).toBeVisible();
+    expect(screen.getByText(/^Evle birlikte 2 paket ve 1 harcama silinir/)).toBeVisible();
     await pressWhenShown('Evi sil');
 
     expect(listHomes(home.connection).map(({ name }) => name)).toEqual(['Yazlık']);

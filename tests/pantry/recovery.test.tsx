@@ -42,7 +42,7 @@ test('starting empty archives the old file and shows onboarding', async () => {
   const database = await launchWithFailure('unreadable');
 
   await pressButton('Boş bir kilerle başla');
-  await pressButton('Boş başla');
+  await pressButton('Boş kilerle başla');
 
   expect(database.archiveCount).toBe(1);
   expect(screen.getByRole('button', { name: 'Başla' })).toBeVisible();

@@ -50,7 +50,7 @@ export const STARTUP_SCENARIOS: ServiceScenario[] = [
     url: '/',
     members: ['database.archive'],
     prepareApp: ({ services }) => services.database.setOpenFailure('unreadable'),
-    steps: ['Boş bir kilerle başla', 'Boş başla'],
+    steps: ['Boş bir kilerle başla', 'Boş kilerle başla'],
     expectedButton: 'Yeniden dene',
     expectedText: commonStrings.saveFailed,
   },
