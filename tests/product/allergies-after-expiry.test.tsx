@@ -43,6 +43,16 @@ test('the pantry row marks the allergy and not the diet', async () => {
   expect(screen.queryByText(/Vegan/)).toBeNull();
 });
 
+test('the list of what to eat first marks the allergy', async () => {
+  stockProduct(home, {
+    product: { kind: 'record', record: WAFER },
+    expiry: { date: '2027-01-10', kind: 'useBy' },
+  });
+  await launchApp(services, '/leftovers');
+
+  expect(screen.getByText(ALLERGY_MARK)).toBeVisible();
+});
+
 test('Product Detail marks the allergy in the banner and on the chip', async () => {
   await launchApp(services, getProductUrl(stockWafer()));
 

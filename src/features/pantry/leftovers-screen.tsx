@@ -8,7 +8,7 @@ import { leftoverStrings } from '../../i18n/leftovers';
 import { pantryStrings } from '../../i18n/pantry';
 import { leftoversQuery, type ProductLeftover } from '../../storage/queries/leftovers';
 import { settingsQuery } from '../../storage/queries/settings';
-import { BadgeRow } from '../../ui/badge';
+import { Badge, BadgeRow } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { ExpiryBadge } from '../../ui/expiry-badge';
 import { GroupedList } from '../../ui/grouped-list';
@@ -17,6 +17,7 @@ import { ProductAvatar } from '../../ui/product-avatar';
 import { Screen } from '../../ui/screen';
 import { StackHeader } from '../../ui/stack-header';
 import { useActiveHome, useStorageQuery, useToday } from '../data-access';
+import { useDietMark } from '../diet';
 
 /** A prediction is shown in whole pieces, or with two significant digits. */
 function formatLeftover({
@@ -38,6 +39,7 @@ function LeftoverRow({ leftover }: { leftover: ProductLeftover }) {
   const { product, expiry, packageCount, remainingMilli } = leftover;
   const today = useToday();
   const { reminderDays } = useStorageQuery(settingsQuery);
+  const dietMark = useDietMark(product.id);
   const details = [
     formatQuantity({ amountMilli: remainingMilli, unit: product.unit }),
     packageCount > 1 && pantryStrings.packageCount(packageCount),
@@ -48,10 +50,16 @@ function LeftoverRow({ leftover }: { leftover: ProductLeftover }) {
       leading={<ProductAvatar product={product} />}
       title={product.name}
       subtitle={joinDetails(details)}
-      screenReaderLabel={joinSpokenParts([product.name, ...details, formatExpiry(expiry, today)])}
+      screenReaderLabel={joinSpokenParts([
+        product.name,
+        dietMark?.label,
+        ...details,
+        formatExpiry(expiry, today),
+      ])}
       onPress={() => router.navigate({ pathname: '/product', params: { productId: product.id } })}
     >
       <BadgeRow>
+        {dietMark && <Badge {...dietMark} />}
         <ExpiryBadge expiry={expiry} today={today} reminderDays={reminderDays} />
       </BadgeRow>
     </ListRow>
