@@ -2,17 +2,19 @@ import { formatNumber } from './format-number';
 
 const CONTENT_NOUNS = {
   packageCount: 'paket',
-  stockEventCount: 'tüketim kaydı',
   shoppingItemCount: 'liste kaydı',
   expenseCount: 'harcama',
 };
 
-type HomeContents = Record<keyof typeof CONTENT_NOUNS, number>;
+type CountName = keyof typeof CONTENT_NOUNS;
+
+type HomeContents = Record<CountName, number> & { hasStockEvents: boolean };
 
 function describeContents(contents: HomeContents): string {
-  const parts = (Object.keys(CONTENT_NOUNS) as (keyof HomeContents)[])
+  const parts = (Object.keys(CONTENT_NOUNS) as CountName[])
     .filter((name) => contents[name] > 0)
     .map((name) => `${formatNumber(contents[name])} ${CONTENT_NOUNS[name]}`);
+  if (contents.hasStockEvents) parts.push('tüketim geçmişi');
   const lastPart = parts.pop();
   if (!lastPart) return 'Bu evde kayıt yok.';
   return `Evle birlikte ${parts.length > 0 ? `${parts.join(', ')} ve ` : ''}${lastPart} silinir.`;
@@ -37,6 +39,7 @@ export const homesStrings = {
     confirmLabel: 'Evi sil',
     isDestructive: true,
   }),
+  deleting: 'Ev siliniyor',
   deleted: (name: string) => `${name} silindi`,
   sharingSection: 'Ailenizle birlikte kullanın',
   share: (name: string) => ({ title: 'Evi paylaş', subtitle: `${name} için davet gönderin, eşitleyin` }),

@@ -3,7 +3,7 @@ import { findActiveHome, listHomes } from '../../src/storage/queries/homes';
 import { getControl, isControlChecked } from '../support/controls';
 import { recordExpense } from '../support/expense-builders';
 import { expirePremium, grantPremium } from '../support/premium';
-import { stockProduct } from '../support/stock-builders';
+import { consumeStock, stockProduct } from '../support/stock-builders';
 import { createTestApp, launchApp } from '../support/test-app';
 import { addTestHome } from '../support/test-database';
 import { pressWhenShown } from '../support/transfer-actions';
@@ -76,6 +76,15 @@ describe('after Premium has expired', () => {
     expect(screen.getByText(/^Evle birlikte 2 paket ve 1 harcama silinir/)).toBeVisible();
     await pressWhenShown('Evi sil');
 
+    expect(await screen.findByText('Ev silindi')).toBeOnTheScreen();
     expect(listHomes(home.connection).map(({ name }) => name)).toEqual(['Yazlık']);
+  });
+
+  test('the confirmation names the consumption history', async () => {
+    consumeStock(home, stockProduct(home, { name: 'Ayran' }).productId);
+    await pressButton('Ev: seçenekler');
+    await pressWhenShown('Evi sil');
+
+    expect(screen.getByText(/tüketim geçmişi silinir/)).toBeVisible();
   });
 });

@@ -1,9 +1,11 @@
 import initSqlJs from 'sql.js';
 import { createSeededRandom } from '../../bench/seeded-random';
 import { createFakeDatabase } from '../../dev/fakes/fake-database';
+import { deleteHomeInSteps } from '../../src/commands/delete-home-in-steps';
 import { addDietMember } from '../../src/commands/diet-profiles';
 import { addScan } from '../../src/commands/scan-batch';
 import { setPackageOpened } from '../../src/commands/store-package';
+import { runLongCommand } from '../../src/commands/transfer/run-long-command';
 import { prepareDatabase } from '../../src/storage/prepare-database';
 import { fillEveryTable } from '../backup/fill-every-table';
 import { addTypedItems } from '../support/shopping-builders';
@@ -21,6 +23,11 @@ const MIN_WRITE_COUNT = 4;
 
 /** Each returns the action to run on `home`. */
 const LONG_COMMAND_CASES: Record<string, (home: TestHome) => Promise<() => Promise<unknown>>> = {
+  async deleteHomeInSteps(home) {
+    addTestHome(home.connection, { name: 'Yazlık' });
+    const input = { homeId: home.homeId, newDeviceId: 'b' };
+    return () => runLongCommand({ ...home, reportProgress: () => {} }, deleteHomeInSteps, input);
+  },
   exportBackup: async (home) => () => writeBackup(home),
   exportHome: async (home) => () => writeHome(home),
   async mergeHome(home) {

@@ -31,7 +31,8 @@ export function useExpenseExport() {
   }
 
   async function shareMonth(month: LocalMonth): Promise<void> {
-    if (!listExpenseMonths(connection, homeId).includes(month)) return showToast(strings.nothingToExport);
+    if (listExpenses(connection, homeId, getMonthRange(month)).length === 0)
+      return showToast(strings.nothingToExport);
     await sharing.shareFile(await writeFile(strings.fileName(month), [month]));
   }
 

@@ -16,18 +16,22 @@ import { Section } from '../../ui/section';
 import { StackHeader } from '../../ui/stack-header';
 import { useActiveHome, useStorageQuery } from '../data-access';
 import { openPaywall, useIsPremium } from '../premium';
+import { ProgressScreen } from '../transfer';
 import { HomeRow } from './home-row';
+import { useHomeDeletion } from './use-home-deletion';
 
 export function HomesScreen() {
   const homes = useStorageQuery(homesQuery);
   const shares = useStorageQuery(homeSharesQuery);
   const activeHome = useActiveHome();
   const isPremium = useIsPremium();
+  const { progress, confirmDeletion } = useHomeDeletion();
   const sharedHomeIds = shares
     .filter((share) => share.lastSentAtMs ?? share.lastReceivedAtMs)
     .map((share) => share.homeId);
   const openNewHome = () => (isPremium ? router.navigate('/home-name') : openPaywall());
 
+  if (progress) return <ProgressScreen {...progress} />;
   return (
     <Screen>
       <StackHeader title={homesStrings.title} />
@@ -41,6 +45,7 @@ export function HomesScreen() {
               home={home}
               isShared={sharedHomeIds.includes(home.id)}
               isOnlyHome={homes.length === 1}
+              onDelete={() => confirmDeletion(home)}
             />
           ))}
         </RowCard>

@@ -1,23 +1,32 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { sumBy } from '../../domain/collections/sum';
 import type { Connection } from '../connection';
 import { countRows } from '../count-rows';
 import { expenses } from '../schema/expenses';
 import { matchUndeleted, type MergeableTable } from '../schema/mergeable-columns';
 import { shoppingItems } from '../schema/shopping-items';
-import { stockEvents } from '../schema/stock';
-import { packageBalances } from '../schema/stock-projection';
+import { stockSummaries } from '../schema/stock-projection';
 import { USER_TABLES } from '../transfer/table-registry';
 import { type Home, listHomes } from './homes';
+import { listStockSummaries } from './stock-summaries';
 
-/** Counts what deleting the home would remove. */
-export function countHomeContents(connection: Connection, homeId: string) {
+/** Returns what deleting the home would remove. Stock events are not counted, because that reads all of them. */
+export function getHomeContents(connection: Connection, homeId: string) {
   const countHomeRows = (table: MergeableTable & { homeId: SQLiteColumn }) =>
     countRows(connection, table, and(eq(table.homeId, homeId), matchUndeleted(table)));
-  const isActivePackage = and(eq(packageBalances.homeId, homeId), isNull(packageBalances.endedOn));
+  const movedStocks = connection
+    .select({ status: stockSummaries.status })
+    .from(stockSummaries)
+    .where(and(eq(stockSummaries.homeId, homeId), isNotNull(stockSummaries.lastMovedOn)))
+    .limit(1)
+    .all();
   return {
-    packageCount: countRows(connection, packageBalances, isActivePackage),
-    stockEventCount: countHomeRows(stockEvents),
+    packageCount: sumBy(
+      listStockSummaries(connection, homeId),
+      ({ recentStock }) => recentStock.packages.filter(({ endedOn }) => endedOn === null).length,
+    ),
+    hasStockEvents: movedStocks.length > 0,
     shoppingItemCount: countHomeRows(shoppingItems),
     expenseCount: countHomeRows(expenses),
   };
