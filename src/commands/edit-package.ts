@@ -18,11 +18,9 @@ type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey 
 
 /** Reduces the subtractions that no longer fit in the package, so that other packages lose only what they had lost. */
 function clampSubtractions(context: CommandContext, packageRow: typeof packages.$inferSelect): void {
-  const events = listStockEventsSince(context.transaction, {
-    homeId: packageRow.homeId,
-    productIds: [packageRow.productId],
-    sinceTimestamp: packageRow.createdTimestamp,
-  }).filter((event) => event.packageId === packageRow.id);
+  const events = listStockEventsSince(context.transaction, packageRow, packageRow.createdTimestamp).filter(
+    (event) => event.packageId === packageRow.id,
+  );
   const movements = replayStockEvents([{ ...packageRow, remainingMilli: packageRow.initialMilli }], events);
   const overflows = listOverflowedEvents(context.transaction, packageRow, packageRow.createdTimestamp);
   for (const event of events.filter(({ operation }) => operation === 'subtract')) {

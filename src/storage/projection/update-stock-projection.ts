@@ -4,7 +4,7 @@ import { insertInBatches, matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { defineRowList } from '../define-row-list';
 import { defineStatement } from '../define-statement';
-import { listStockEventsSince } from '../queries/stock-events';
+import { listEventsOfStocks } from '../queries/stock-events';
 import { packages } from '../schema/stock';
 import { packageBalances, stockMovements } from '../schema/stock-projection';
 import { matchStockKeys } from '../stock-key';
@@ -61,7 +61,7 @@ function groupByProduct<Row extends { productId: string }>(rows: Row[]): Map<str
  * Packages that ended earlier are not read, so the cost does not grow with history.
  */
 export function updateStockProjection(transaction: Connection, change: HomeStockChange): void {
-  const events = listStockEventsSince(transaction, change);
+  const events = listEventsOfStocks(transaction, change);
   const packageReferences = [
     ...events,
     ...deleteMovementsSince(transaction).all(change),

@@ -18,8 +18,8 @@ function matchExpenses(homeId: string, range?: DateRange): SQL | undefined {
   );
 }
 
-/** Newest first. Without `range` it reads the whole history. */
-export function listExpenses(connection: Connection, homeId: string, range?: DateRange): Expense[] {
+/** Newest first. */
+export function listExpenses(connection: Connection, homeId: string, range: DateRange): Expense[] {
   return connection
     .select()
     .from(expenses)

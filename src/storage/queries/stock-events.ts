@@ -4,7 +4,7 @@ import type { Connection } from '../connection';
 import { defineStatement } from '../define-statement';
 import { matchUndeleted } from '../schema/mergeable-columns';
 import { stockEvents } from '../schema/stock';
-import { matchStockKeys, type StockKeys } from '../stock-key';
+import { matchStockKeys, type StockKey, type StockKeys } from '../stock-key';
 
 const selectEventsSince = defineStatement((connection) =>
   connection
@@ -19,9 +19,13 @@ const selectEventsSince = defineStatement((connection) =>
     ),
 );
 
-export function listStockEventsSince(
+export function listEventsOfStocks(
   connection: Connection,
   scope: StockKeys & { sinceTimestamp: HybridTimestamp },
 ) {
   return selectEventsSince(connection).all(scope);
+}
+
+export function listStockEventsSince(connection: Connection, key: StockKey, sinceTimestamp: HybridTimestamp) {
+  return listEventsOfStocks(connection, { homeId: key.homeId, productIds: [key.productId], sinceTimestamp });
 }
