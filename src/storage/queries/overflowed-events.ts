@@ -14,7 +14,7 @@ export function listOverflowedEvents(connection: Connection, key: StockKey, sinc
     .where(and(matchStockKey(stockMovements, key), gte(stockMovements.eventTimestamp, sinceTimestamp)))
     .all();
   const movementsByEvent = groupBy(allMovements, ({ eventTimestamp }) => eventTimestamp);
-  return listStockEventsSince(connection, { homeId: key.homeId, productIds: [key.productId], sinceTimestamp })
+  return listStockEventsSince(connection, key, sinceTimestamp)
     .map((event) => ({ event, movements: movementsByEvent.get(event.createdTimestamp) ?? [] }))
     .filter(({ event, movements }) => movements.some(({ packageId }) => packageId !== event.packageId));
 }
