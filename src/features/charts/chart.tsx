@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { use, useMemo, useState } from 'react';
 import type { ChartOption } from '../../services/chart-surface';
 import { useServices } from '../../services/services-context';
 import { Box, useAppTheme } from '../../ui/primitives';
+import { ScreenFocusContext } from '../../ui/screen-focus-context';
 
 type ChartProps = {
   /** Memoize it: the chart redraws when its identity changes. */
@@ -24,6 +25,10 @@ export function Chart({ option, height, textAlternative }: ChartProps) {
     }),
     [chartColors, colors, textVariants, option],
   );
+  // A drawing takes most of a frame, so a hidden tab keeps its last one until it is shown again.
+  const isScreenFocused = use(ScreenFocusContext);
+  const [drawnOption, setDrawnOption] = useState(themedOption);
+  if (isScreenFocused && drawnOption !== themedOption) setDrawnOption(themedOption);
 
   return (
     <Box
@@ -33,7 +38,7 @@ export function Chart({ option, height, textAlternative }: ChartProps) {
       height={height}
       onLayout={(event) => setWidth(Math.floor(event.nativeEvent.layout.width))}
     >
-      {width > 0 && <chartSurface.Chart option={themedOption} width={width} height={height} />}
+      {width > 0 && <chartSurface.Chart option={drawnOption} width={width} height={height} />}
     </Box>
   );
 }
