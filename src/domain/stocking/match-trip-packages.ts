@@ -72,14 +72,19 @@ export function matchTripPackages(
   source: StockingSource,
 ): TripMatch[][] {
   const unmatchedPackages = new Set(tripPackages.filter((stock) => canBeReportedBy(source, stock)));
+  const tripProducts = [...new Set(tripPackages.map((stock) => stock.product))];
   const results = reports.map((report) => ({ ...report, matches: [] as TripMatch[] }));
 
   for (const isMatch of [isSameProduct, createSimilarityCheck()]) {
     for (const { product, size, packageCount, matches } of results) {
       let unmatchedCount = packageCount - countMatchedPackages(matches);
+      if (unmatchedCount === 0) continue;
+      const matchingProducts = tripProducts.filter((tripProduct) => isMatch(product, tripProduct));
+      if (matchingProducts.length === 0) continue;
+
       for (const stock of unmatchedPackages) {
         if (unmatchedCount === 0) break;
-        if (!isMatch(product, stock.product)) continue;
+        if (!matchingProducts.includes(stock.product)) continue;
 
         const coveredCount = countCoveredPackages(stock, size);
         // A receipt lists the whole purchase, and a scan can be a part of it.
