@@ -1,5 +1,6 @@
 import { consumeStock, stockProduct } from '../../../tests/support/stock-builders';
 import { createTestHome } from '../../../tests/support/test-database';
+import { stockSummaries } from '../schema/stock-projection';
 import { listStockSummaries, memoizeBySummary } from './stock-summaries';
 
 async function stockMilk() {
@@ -55,4 +56,17 @@ test('a summary that was read inside a transaction is read again after its rollb
   home.connection.run('rollback');
 
   expect(getSummary()).toEqual(expectedSummary);
+});
+
+test('a summary that moves to another product with the same values is read again', async () => {
+  const { home } = await stockMilk();
+  const otherStock = stockProduct(home, { name: 'Ayran' });
+  home.undo(otherStock);
+  listStockSummaries(home.connection, home.homeId);
+
+  home.connection.update(stockSummaries).set({ productId: otherStock.productId }).run();
+
+  expect(listStockSummaries(home.connection, home.homeId)).toMatchObject([
+    { productId: otherStock.productId },
+  ]);
 });

@@ -1,6 +1,4 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { sumBy } from '../../domain/collections/sum';
-import { aggregateRows } from '../aggregate-rows';
 import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { defineStatement } from '../define-statement';
@@ -25,22 +23,11 @@ export function matchProductStatus(connection: Connection): SQL {
   return inArray(products.id, productIds);
 }
 
-const selectChecksumTotal = defineStatement((connection) =>
-  connection
-    .select({ total: sql<number>`total(${stockSummaries.checksum})` })
-    .from(stockSummaries)
-    .where(isInStock),
-);
-
 const selectChecksums = defineStatement((connection) =>
   connection
-    .select({ rows: aggregateRows({ id: stockSummaries.productId, checksum: stockSummaries.checksum }) })
+    .select({ json: sql<string>`json_group_object(${stockSummaries.productId}, ${stockSummaries.checksum})` })
     .from(stockSummaries)
     .where(isInStock),
-);
-
-const selectAllSummaries = defineStatement((connection) =>
-  connection.select().from(stockSummaries).where(isInStock),
 );
 
 const selectSummaries = defineStatement((connection) =>
@@ -50,36 +37,41 @@ const selectSummaries = defineStatement((connection) =>
     .where(and(isInHome, matchAnyValue(stockSummaries.productId, sql.placeholder('productIds')))),
 );
 
-/** Holds the most recently read summaries of each home. */
-const getSummaryCache = memoizeByObject<Connection, Map<string, readonly StockSummary[]>>(() => new Map());
+type SummaryList = { checksumsJson: string; summaries: readonly StockSummary[] };
 
+/** Holds the most recently read list of each home. */
+const getSummaryCache = memoizeByObject<Connection, Map<string, SummaryList>>(() => new Map());
+
+/** Reads the rows of `checksums`, by product id, that `cachedSummaries` lacks or has in another version. */
 function refreshSummaries(
   connection: Connection,
   homeId: string,
+  checksums: Record<string, number>,
   cachedSummaries: readonly StockSummary[],
-): readonly StockSummary[] {
-  const checksumTotal = selectChecksumTotal(connection).get({ homeId })?.total;
-  if (checksumTotal === sumBy(cachedSummaries, ({ checksum }) => checksum)) return cachedSummaries;
-
+): StockSummary[] {
   const summariesById = new Map(cachedSummaries.map((summary) => [summary.productId, summary]));
-  const rows = selectChecksums(connection).get({ homeId })?.rows ?? [];
-  const productIds = rows
-    .filter(({ id, checksum }) => summariesById.get(id)?.checksum !== checksum)
-    .map(({ id }) => id);
+  const allProductIds = Object.keys(checksums);
+  const productIds = allProductIds.filter((id) => summariesById.get(id)?.checksum !== checksums[id]);
   for (const summary of selectSummaries(connection).all({ homeId, productIds })) {
     summariesById.set(summary.productId, summary);
   }
-  return rows.flatMap(({ id }) => summariesById.get(id) ?? []);
+  return allProductIds.flatMap((id) => summariesById.get(id) ?? []);
 }
 
 /** Returns the summary of each product that the home has in stock. An unchanged row is the same object again. */
 export function listStockSummaries(connection: Connection, homeId: string): readonly StockSummary[] {
   const cache = getSummaryCache(connection);
-  const cachedSummaries = cache.get(homeId);
-  const summaries = cachedSummaries
-    ? refreshSummaries(connection, homeId, cachedSummaries)
-    : selectAllSummaries(connection).all({ homeId });
-  cache.set(homeId, summaries);
+  const cachedList = cache.get(homeId);
+  const checksumsJson = selectChecksums(connection).get({ homeId })?.json ?? '{}';
+  if (checksumsJson === cachedList?.checksumsJson) return cachedList.summaries;
+
+  const summaries = refreshSummaries(
+    connection,
+    homeId,
+    JSON.parse(checksumsJson),
+    cachedList?.summaries ?? [],
+  );
+  cache.set(homeId, { checksumsJson, summaries });
   return summaries;
 }
 
