@@ -11,6 +11,7 @@ import {
 } from '../tests/accessibility/visits';
 import { pressButton, typeText } from './support/actions';
 import { getDevPanel } from './support/dev-panel';
+import { setFontScale, waitForStableLayout } from './support/font-scale';
 import { findOverflows, findSmallTargets, scaleText } from './support/layout-checks';
 import { test } from './support/test';
 
@@ -20,31 +21,6 @@ const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 
 test.use({ viewport: TALL_VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
 test.describe.configure({ timeout: 900_000 });
-
-/** `onLayout` and the list's measurements take several frames to settle. */
-async function waitForStableLayout(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    const readLayout = () =>
-      [...document.querySelectorAll('[dir]')].map((text) => text.getBoundingClientRect().y).join();
-    for (let stableFrameCount = 0; stableFrameCount < 4;) {
-      const previousLayout = readLayout();
-      await new Promise(requestAnimationFrame);
-      stableFrameCount = readLayout() === previousLayout ? stableFrameCount + 1 : 0;
-    }
-  });
-}
-
-/** Sets the `fontScale` that the app reads. `scaleText` changes the text itself. */
-async function setFontScale(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate(
-    (fontSize) => {
-      document.documentElement.style.fontSize = fontSize;
-      visualViewport!.dispatchEvent(new Event('resize'));
-    },
-    `${fontScale * 100}%`,
-  );
-  await waitForStableLayout(page);
-}
 
 async function prepareHousehold(page: Page): Promise<void> {
   const devPanel = getDevPanel(page);

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { commonStrings } from '../../i18n/common';
 import { Box, Text, useAppTheme } from '../primitives';
 import { Touchable } from '../touchable';
@@ -6,12 +6,26 @@ import { useAnnouncement } from '../use-announcement';
 import { useIsLargeText } from '../use-is-large-text';
 import { hideToast, type ToastContent } from './show-toast';
 
-/** A tap on the message dismisses it. */
-export function ToastMessage({ message, action, spokenHint }: Omit<ToastContent, 'id'>) {
-  const { sizes } = useAppTheme();
+const MAX_LINE_COUNT = 8;
+const INLINE_ACTION_LAYOUT = { maxWidth: '50%' } as const;
+const STACKED_ACTION_LAYOUT = { alignSelf: 'flex-end', paddingBottom: 's' } as const;
+
+type ToastMessageProps = Omit<ToastContent, 'id'> & { maxHeight: number };
+
+/** A tap on the message dismisses it. A message that exceeds `maxHeight` is truncated. */
+export function ToastMessage({ message, action, spokenHint, maxHeight }: ToastMessageProps) {
+  const { sizes, spacing, textVariants } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   useAnnouncement(message);
   useAnnouncement(spokenHint);
+
+  const stackedActionHeight = Math.max(
+    sizes.touchTarget,
+    textVariants.label.lineHeight * fontScale + spacing.s,
+  );
+  const maxTextHeight = maxHeight - 2 * spacing.s - (action && isLargeText ? stackedActionHeight : 0);
+  const fittingLineCount = Math.floor(maxTextHeight / (textVariants.caption.lineHeight * fontScale));
 
   return (
     <Box
@@ -30,7 +44,7 @@ export function ToastMessage({ message, action, spokenHint }: Omit<ToastContent,
           paddingLeft="l"
           paddingRight={action && !isLargeText ? 'none' : 'l'}
           paddingVertical="s"
-          numberOfLines={8}
+          numberOfLines={Math.min(Math.max(fittingLineCount, 1), MAX_LINE_COUNT)}
         >
           {message}
         </Text>
@@ -49,7 +63,7 @@ export function ToastMessage({ message, action, spokenHint }: Omit<ToastContent,
           label={action.label}
           justifyContent="center"
           paddingHorizontal="l"
-          maxWidth="50%"
+          {...(isLargeText ? STACKED_ACTION_LAYOUT : INLINE_ACTION_LAYOUT)}
           onPress={() => {
             hideToast();
             action.onPress();
