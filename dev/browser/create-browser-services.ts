@@ -1,4 +1,5 @@
 import './accessibility-polyfills';
+import './keep-covered-screen-layout';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { createDevProductDatabase } from '../create-dev-product-database';
