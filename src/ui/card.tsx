@@ -5,7 +5,7 @@ export function Card(props: ComponentProps<typeof Box>) {
   return <Box backgroundColor="card" borderRadius="card" padding="l" {...props} />;
 }
 
-/** A card of a few rows with dividers between them. Use `GroupedList` for rows that the user can add to. */
+/** A card of a few rows with dividers between them. Use `GroupedList` or `ScreenList` for rows that the user can add to. */
 export function RowCard({ children }: PropsWithChildren) {
   return (
     <Card padding="none" overflow="hidden">

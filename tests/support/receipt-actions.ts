@@ -18,6 +18,12 @@ export const RECEIPT_ROWS = [
   'KREDİ KARTI *200,00',
 ];
 
+/** Returns a receipt of `itemCount` items for ₺1 each: `MAKARNA 200G`, `MAKARNA 201G` and so on. */
+export function buildReceiptRows(itemCount: number): string[] {
+  const itemRows = Array.from({ length: itemCount }, (_, index) => `MAKARNA ${200 + index}G %1 *1,00`);
+  return ['YILDIZ MARKET', 'TARİH: 08.01.2027', ...itemRows, `TOPLAM *${itemCount},00`];
+}
+
 /** Opens the camera from the Expenses tab and takes one photo of `rows`. */
 export async function scanReceipt(services: FakeServices, rows = RECEIPT_ROWS): Promise<void> {
   services.textRecognizer.setResult(rows.join('\n'));

@@ -10,7 +10,9 @@ import { expenseQuery } from '../../storage/queries/expenses';
 import { Button } from '../../ui/button';
 import { closeScreen } from '../../ui/close-screen';
 import { NotFoundScreen } from '../../ui/not-found-screen';
-import { SheetScreen } from '../../ui/sheet-screen';
+import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
+import { SheetHeader } from '../../ui/sheet-screen';
 import { useExecuteCommand, useStorageQuery, useToday } from '../data-access';
 import {
   AmountField,
@@ -18,10 +20,10 @@ import {
   createExpenseInput,
   createExpenseSchema,
   ExpenseDateField,
-  ItemsSection,
   MerchantField,
   NoteField,
   returnToExpenses,
+  useItemEntries,
 } from '../expense-form';
 import { useSheetForm } from '../forms';
 
@@ -36,6 +38,7 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
       executeCommand(editExpense, { ...values, expenseId }, () => expenseStrings.edited).isSaved,
     onSaved: (): void => returnToExpenses(form.getValues(), today),
   });
+  const itemEntries = useItemEntries(form.control);
 
   function deleteAndClose(): void {
     if (!executeCommand(deleteExpense, { expenseId }, () => expenseStrings.deleted).isSaved) return;
@@ -46,18 +49,23 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
 
   return (
     <FormProvider {...form}>
-      <SheetScreen
-        title={expenseStrings.edit}
-        footer={<Button label={commonStrings.save} onPress={form.submitForm} />}
-      >
-        <AmountField />
-        <ExpenseDateField />
-        <MerchantField />
-        <NoteField />
-        <CategoryField />
-        <Button variant="danger" icon={Trash} label={expenseStrings.delete} onPress={deleteAndClose} />
-        <ItemsSection />
-      </SheetScreen>
+      <Screen isSheet>
+        <SheetHeader title={expenseStrings.edit} />
+        <ScreenList
+          contentAbove={
+            <>
+              <AmountField />
+              <ExpenseDateField />
+              <MerchantField />
+              <NoteField />
+              <CategoryField />
+              <Button variant="danger" icon={Trash} label={expenseStrings.delete} onPress={deleteAndClose} />
+            </>
+          }
+          entries={itemEntries}
+          footer={<Button label={commonStrings.save} onPress={form.submitForm} />}
+        />
+      </Screen>
     </FormProvider>
   );
 }

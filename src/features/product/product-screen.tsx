@@ -1,34 +1,28 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { isFoodCategory } from '../../domain/product/category';
 import { productStrings } from '../../i18n/product';
 import { productFormStrings } from '../../i18n/product-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
-import { openLink } from '../../ui/open-link';
-import { Text } from '../../ui/primitives';
 import { Screen } from '../../ui/screen';
-import { ScreenBody } from '../../ui/screen-body';
-import { Section } from '../../ui/section';
+import { ScreenList } from '../../ui/screen-list';
 import { StackHeader } from '../../ui/stack-header';
 import { ConsumeBar } from '../consume';
 import { useProductStock } from '../data-access';
 import { AllergenChips, DietBanner } from '../diet';
-import { PriceSection } from '../prices';
 import { AddToListButton } from '../shopping-list';
-import { NutritionSection } from './nutrition-section';
-import { PackagesSection } from './packages-section';
+import { createPackageEntries } from './package-entries';
+import { ProductDetails } from './product-details';
 import { ProductHeading } from './product-heading';
 import { StockSummary } from './stock-summary';
-
-const PRODUCT_PAGE_URL = 'https://tr.openfoodfacts.org/product/';
+import { useStorageActions } from './use-storage-actions';
 
 export function ProductScreen() {
   const { productId = '' } = useLocalSearchParams<{ productId?: string }>();
   const stock = useProductStock(productId);
+  const storageActions = useStorageActions();
   if (!stock) return <NotFoundScreen />;
 
   const { product } = stock;
@@ -48,37 +42,19 @@ export function ProductScreen() {
           onPress={() => router.navigate({ pathname: '/edit-product', params: { productId } })}
         />
       </StackHeader>
-      <ScreenBody footer={isInStock ? <ConsumeBar stock={stock} /> : <Button {...addPackageAction} />}>
-        <ProductHeading product={product} />
-        <DietBanner productId={productId} />
-        <AllergenChips product={product} />
-        {isInStock ? (
+      <ScreenList
+        contentAbove={
           <>
-            <StockSummary stock={stock} />
-            <PackagesSection stock={stock} action={addPackageAction} />
+            <ProductHeading product={product} />
+            <DietBanner productId={productId} />
+            <AllergenChips product={product} />
+            {isInStock ? <StockSummary stock={stock} /> : <Banner title={productStrings.outOfStock} />}
           </>
-        ) : (
-          <Banner title={productStrings.outOfStock} />
-        )}
-        {isFoodCategory(product.category) && <NutritionSection product={product} />}
-        <PriceSection productId={productId} />
-        {product.ingredientsText !== null && (
-          <Section title={productStrings.ingredients}>
-            <Card>
-              <Text variant="caption" color="text">
-                {product.ingredientsText}
-              </Text>
-            </Card>
-          </Section>
-        )}
-        {product.fetchedAtMs !== null && (
-          <Button
-            variant="text"
-            label={productStrings.attribution}
-            onPress={() => openLink(PRODUCT_PAGE_URL + product.barcode)}
-          />
-        )}
-      </ScreenBody>
+        }
+        entries={createPackageEntries(stock, addPackageAction, storageActions)}
+        contentBelow={<ProductDetails product={product} />}
+        footer={isInStock ? <ConsumeBar stock={stock} /> : <Button {...addPackageAction} />}
+      />
     </Screen>
   );
 }

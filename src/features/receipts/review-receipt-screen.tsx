@@ -11,15 +11,19 @@ import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialog/dialog-context';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
-import { ScreenBody } from '../../ui/screen-body';
+import { ScreenList } from '../../ui/screen-list';
 import { StackHeader } from '../../ui/stack-header';
-import { AmountField, CategoryField, ExpenseDateField, ItemsSection, MerchantField } from '../expense-form';
+import { AmountField, CategoryField, ExpenseDateField, MerchantField, useItemEntries } from '../expense-form';
+import { createProposalEntries } from '../stocking';
 import { clearScannedReceipt, getScannedReceipt } from './receipt-scan';
-import { StockingSection } from './stocking-section';
+import { StockingSwitch } from './stocking-switch';
 import { useReceiptForm } from './use-receipt-form';
 
 function ReceiptForm({ receipt }: { receipt: Receipt }) {
   const { form, duplicate, stocking } = useReceiptForm(receipt);
+  const { listRef } = stocking.review;
+  const proposalEntries = stocking.isOn ? createProposalEntries(stocking.review) : [];
+  const itemEntries = useItemEntries(form.control);
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
   const isTotalUnread = receipt.totalKurus === null && !receipt.isRefund;
@@ -34,32 +38,39 @@ function ReceiptForm({ receipt }: { receipt: Receipt }) {
     <FormProvider {...form}>
       <Screen>
         <StackHeader title={receiptStrings.review} />
-        <ScreenBody
+        <ScreenList
+          ref={listRef}
+          contentAbove={
+            <>
+              {receipt.isRefund && <Banner tone="warning" {...receiptStrings.refundWarning} />}
+              {duplicate && (
+                <Banner
+                  tone="warning"
+                  title={receiptStrings.duplicateTitle}
+                  message={receiptStrings.duplicateMessage(
+                    formatExpenseTitle(duplicate),
+                    duplicate.amountKurus,
+                  )}
+                />
+              )}
+              <AmountField
+                autoFocus={isTotalUnread}
+                hint={isTotalUnread ? receiptStrings.totalUnread : undefined}
+              />
+              <ExpenseDateField hasShortcuts={receipt.date === null} />
+              <MerchantField />
+              <CategoryField />
+              <StockingSwitch stocking={stocking} />
+            </>
+          }
+          entries={[...proposalEntries, ...itemEntries]}
           footer={
             <Button
               label={duplicate ? receiptStrings.saveAnyway : commonStrings.save}
               onPress={form.submitForm}
             />
           }
-        >
-          {receipt.isRefund && <Banner tone="warning" {...receiptStrings.refundWarning} />}
-          {duplicate && (
-            <Banner
-              tone="warning"
-              title={receiptStrings.duplicateTitle}
-              message={receiptStrings.duplicateMessage(formatExpenseTitle(duplicate), duplicate.amountKurus)}
-            />
-          )}
-          <AmountField
-            autoFocus={isTotalUnread}
-            hint={isTotalUnread ? receiptStrings.totalUnread : undefined}
-          />
-          <ExpenseDateField hasShortcuts={receipt.date === null} />
-          <MerchantField />
-          <CategoryField />
-          <StockingSection stocking={stocking} />
-          <ItemsSection />
-        </ScreenBody>
+        />
       </Screen>
     </FormProvider>
   );

@@ -12,13 +12,15 @@ import { Button } from '../../ui/button';
 import { closeScreen } from '../../ui/close-screen';
 import { useDialogs } from '../../ui/dialog/dialog-context';
 import { Box } from '../../ui/primitives';
-import { SheetScreen } from '../../ui/sheet-screen';
+import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
+import { SheetHeader } from '../../ui/sheet-screen';
 import { useExecuteCommand } from '../data-access';
 import { FormTextField, useAppForm } from '../forms';
 import { useVoiceInput, VoiceButton } from '../voice';
 import { productNameSchema } from './product-search-sheet';
 import { ProductSuggestions } from './product-suggestions';
-import { ProposalCard } from './proposal-card';
+import { createProposalEntries } from './proposal-entries';
 import { StockButton } from './stock-button';
 import { useSentenceReview } from './use-sentence-review';
 
@@ -43,6 +45,7 @@ export function AddByNameScreen() {
   });
   const text = useWatch({ control, name: 'name' });
   const { review, error } = useSentenceReview(text);
+  const { listRef } = review;
   const isSentence = review.proposals.length > 0;
   const voice = useVoiceInput((transcript) => {
     Keyboard.dismiss();
@@ -59,43 +62,51 @@ export function AddByNameScreen() {
       navigation.dispatch(data.action);
   });
 
-  return (
-    <SheetScreen
-      title={stockingStrings.addByName}
-      footer={
-        isSentence ? (
-          <StockButton source="manual" review={review} onSaved={closeAfterSaving} />
-        ) : (
-          <Button label={stockingStrings.continue} onPress={submitForm} />
-        )
+  const nameField = (
+    <FormTextField
+      control={control}
+      name="name"
+      label={stockingStrings.productName}
+      placeholder={stockingStrings.namePlaceholder}
+      hint={voice.isListening ? voice.partialTranscript || voiceStrings.listening : stockingStrings.nameHint}
+      autoFocus
+      returnKeyType={isSentence ? 'done' : 'next'}
+      onSubmitEditing={isSentence ? undefined : submitForm}
+      trailing={
+        <Box padding="xs">
+          <VoiceButton voice={voice} />
+        </Box>
       }
-    >
-      <FormTextField
-        control={control}
-        name="name"
-        label={stockingStrings.productName}
-        placeholder={stockingStrings.namePlaceholder}
-        hint={
-          voice.isListening ? voice.partialTranscript || voiceStrings.listening : stockingStrings.nameHint
+    />
+  );
+
+  return (
+    <Screen isSheet>
+      <SheetHeader title={stockingStrings.addByName} />
+      <ScreenList
+        ref={listRef}
+        contentAbove={
+          <>
+            {nameField}
+            {error ? <Banner tone="warning" title={error} /> : null}
+          </>
         }
-        autoFocus
-        returnKeyType={isSentence ? 'done' : 'next'}
-        onSubmitEditing={isSentence ? undefined : submitForm}
-        trailing={
-          <Box padding="xs">
-            <VoiceButton voice={voice} />
-          </Box>
+        entries={createProposalEntries(review)}
+        contentBelow={
+          isSentence ? (
+            <Button variant="text" label={stockingStrings.addAsOneProduct} onPress={submitForm} />
+          ) : (
+            <ProductSuggestions text={text} onChoose={chooseProduct} />
+          )
+        }
+        footer={
+          isSentence ? (
+            <StockButton source="manual" review={review} onSaved={closeAfterSaving} />
+          ) : (
+            <Button label={stockingStrings.continue} onPress={submitForm} />
+          )
         }
       />
-      {error ? <Banner tone="warning" title={error} /> : null}
-      {isSentence ? (
-        <>
-          <ProposalCard review={review} />
-          <Button variant="text" label={stockingStrings.addAsOneProduct} onPress={submitForm} />
-        </>
-      ) : (
-        <ProductSuggestions text={text} onChoose={chooseProduct} />
-      )}
-    </SheetScreen>
+    </Screen>
   );
 }

@@ -1,4 +1,4 @@
 export { checkSizes } from './edit-request';
-export { ProposalCard } from './proposal-card';
+export { createProposalEntries } from './proposal-entries';
 export { ScanBatchPanel } from './scan-batch-panel';
 export { useDraftReview } from './use-draft-review';

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { removeScanDrafts, updateScanDraft } from '../../commands/scan-batch';
 import { stockScanBatch } from '../../commands/stock-proposals';
@@ -10,8 +9,9 @@ import { Button } from '../../ui/button';
 import { closeScreen } from '../../ui/close-screen';
 import { Box } from '../../ui/primitives';
 import { useIsMotionReduced } from '../../ui/use-is-motion-reduced';
+import { VirtualList, type VirtualListRef } from '../../ui/virtual-list';
 import { useActiveHome, useExecuteCommand, useIsOnline, useStorageQuery } from '../data-access';
-import { checkSizes } from './edit-request';
+import { checkSizes, getProposalKey } from './edit-request';
 import { ProposalRow } from './proposal-row';
 
 function Divider() {
@@ -25,12 +25,12 @@ export function ScanBatchPanel({ proposals }: { proposals: StockingProposal[] })
   const pendingLookups = useStorageQuery(pendingLookupsQuery);
   const isOnline = useIsOnline();
   const isMotionReduced = useIsMotionReduced();
-  const list = useRef<FlashListRef<StockingProposal>>(null);
+  const listRef = useRef<VirtualListRef>(null);
   const isSaved = useRef(false);
   const latestDraftId = proposals[0]?.draft.id;
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }, [isMotionReduced, latestDraftId]);
 
   function getLookupStatus({ draft, product }: StockingProposal): string | undefined {
@@ -51,26 +51,28 @@ export function ScanBatchPanel({ proposals }: { proposals: StockingProposal[] })
   }
 
   function saveBatch(): void {
-    if (isSaved.current || !checkSizes({ proposals, changeDraft })) return;
+    if (isSaved.current || !checkSizes({ proposals, changeDraft, listRef })) return;
     isSaved.current = executeCommand(stockScanBatch, { homeId }, stockingStrings.packagesAdded).isSaved;
     if (isSaved.current) closeScreen();
   }
 
   return (
     <>
-      <FlashList
-        ref={list}
-        data={proposals}
-        keyExtractor={({ draft }) => draft.id}
-        renderItem={({ item }) => (
-          <ProposalRow proposal={item} changeDraft={changeDraft} lookupStatus={getLookupStatus(item)} />
-        )}
+      <VirtualList
+        ref={listRef}
+        entries={proposals.map((proposal) => ({
+          key: getProposalKey(proposal),
+          type: 'proposal',
+          render: () => (
+            <ProposalRow
+              proposal={proposal}
+              changeDraft={changeDraft}
+              lookupStatus={getLookupStatus(proposal)}
+            />
+          ),
+        }))}
         ItemSeparatorComponent={Divider}
-        ListFooterComponent={
-          <Button variant="text" label={stockingStrings.clearBatch} onPress={clearBatch} />
-        }
-        // The default keeps the visible rows in position, which hides a row added at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
+        footer={<Button variant="text" label={stockingStrings.clearBatch} onPress={clearBatch} />}
       />
       <Box paddingHorizontal="l" paddingVertical="m">
         <Button label={stockingStrings.addPackages(countPackages(proposals))} onPress={saveBatch} />

@@ -4,9 +4,11 @@ import { listShoppingItems } from '../../storage/queries/shopping-items';
 import { listItemDrafts } from '../../storage/queries/stocking-drafts';
 import { closeScreen } from '../../ui/close-screen';
 import { NotFoundScreen } from '../../ui/not-found-screen';
-import { SheetScreen } from '../../ui/sheet-screen';
+import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
+import { SheetHeader } from '../../ui/sheet-screen';
 import { useActiveHome, useConnection, useToday } from '../data-access';
-import { ProposalCard } from './proposal-card';
+import { createProposalEntries } from './proposal-entries';
 import { StockButton } from './stock-button';
 import { useDraftReview } from './use-draft-review';
 
@@ -20,14 +22,17 @@ export function StockListScreen() {
     return listItemDrafts(connection, checkedItems);
   });
   const review = useDraftReview('list', drafts);
+  const { listRef } = review;
   if (drafts.length === 0) return <NotFoundScreen />;
 
   return (
-    <SheetScreen
-      title={stockingStrings.moveToPantry}
-      footer={<StockButton source="list" review={review} onSaved={closeScreen} />}
-    >
-      <ProposalCard review={review} />
-    </SheetScreen>
+    <Screen isSheet>
+      <SheetHeader title={stockingStrings.moveToPantry} />
+      <ScreenList
+        ref={listRef}
+        entries={createProposalEntries(review)}
+        footer={<StockButton source="list" review={review} onSaved={closeScreen} />}
+      />
+    </Screen>
   );
 }

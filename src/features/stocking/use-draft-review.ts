@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { LocalDate } from '../../domain/calendar/local-date';
 import type { StockingDraft, StockingSource } from '../../domain/stocking/stocking-draft';
 import { listProposals } from '../../storage/queries/stocking-proposals';
+import type { VirtualListRef } from '../../ui/virtual-list';
 import { useActiveHome, useConnection, useToday } from '../data-access';
 import type { DraftReview } from './edit-request';
 
@@ -16,6 +17,7 @@ export function useDraftReview(
   const today = useToday();
   const purchasedOn = purchaseDate ?? today;
   const [correctedDrafts, setCorrectedDrafts] = useState(new Map<string, StockingDraft>());
+  const listRef = useRef<VirtualListRef>(null);
 
   // A subscribed query would show the saved packages as already stocked while the screen closes.
   const proposals = useMemo(() => {
@@ -26,5 +28,6 @@ export function useDraftReview(
   return {
     proposals,
     changeDraft: (draft) => setCorrectedDrafts((drafts) => new Map(drafts).set(draft.id, draft)),
+    listRef,
   };
 }

@@ -1,3 +1,0 @@
-export const pagingStrings = {
-  showMore: (rowCount: number) => `Devamını göster (${rowCount} ürün)`,
-};
