@@ -56,3 +56,17 @@ test('saving a long receipt scrolls back to a field with an error', async ({ pag
 
   await expect(page.getByText(/^Tutarı yazın/)).toBeInViewport();
 });
+
+test('saving a long review scrolls to the row with an amount that cannot be stocked', async ({ page }) => {
+  await openAddByName(page);
+  await typeText(page, 'Ürün adı', '4 adet kömbe');
+  await pressButton(page, '1 ürünü kilere ekle');
+  await pressButton(page, 'Barkodsuz ürün ekle');
+  await typeText(page, 'Ürün adı', `${LONG_SENTENCE}, yarım kilo kömbe, ${LONG_SENTENCE}`);
+
+  await pressButton(page, '401 ürünü kilere ekle');
+  await page.getByRole('heading', { name: 'Eklenecek ürün' }).waitFor();
+  await pressButton(page, 'Kapat');
+
+  await expect(page.getByRole('button', { name: /^Kömbe, 500 g, Miktarı düzeltin/ })).toBeInViewport();
+});

@@ -48,5 +48,5 @@ export function VirtualList({ entries, header, footer, emptyState, ...listProps 
 /** Centres the entry with `key` in the viewport, whether or not it is mounted. */
 export function scrollToEntry(list: VirtualListRef, key: string): void {
   const item = list.props.data?.find((entry) => entry.key === key);
-  if (item) list.scrollToItem({ item, viewPosition: 0.5 });
+  if (item) list.scrollToItem({ item, viewPosition: 0.5, animated: false });
 }
