@@ -4,8 +4,9 @@ import type { FoodLogEntry } from '../domain/health/food-log-entry';
 import { convertServing } from '../domain/health/serving';
 import { type EntryStock, findEntryStock } from '../storage/queries/entry-stock';
 import { stockEvents } from '../storage/schema/stock';
-import { deleteRow, updateRow } from '../storage/write-rows';
+import { deleteRow } from '../storage/write-rows';
 import type { CommandContext } from './command';
+import { rewriteSubtraction } from './rewrite-subtraction';
 
 /** `null` is a deletion. */
 type Replacement = { food: Food; serving: Serving } | null;
@@ -43,7 +44,7 @@ export function adjustEntryStock(
     if (changeMilli === 0) return;
     const amountMilli = Math.max(0, takenMilli + changeMilli);
     if (amountMilli === 0) deleteRow(context, stockEvents, eventId);
-    else updateRow(context, stockEvents, eventId, { operation: 'subtract', amountMilli });
+    else rewriteSubtraction(context, eventId, { amountMilli });
     changeMilli -= amountMilli - takenMilli;
   }
 }

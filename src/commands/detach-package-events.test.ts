@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import {
   consumeStock,
   listRemainingAmounts,
@@ -5,6 +6,7 @@ import {
   stockProduct,
 } from '../../tests/support/stock-builders';
 import { createTestHome, type TestHome } from '../../tests/support/test-database';
+import { exchangeFiles, joinHome } from '../../tests/support/transfer';
 import { getEntryChoice } from '../domain/health/food-log-entry';
 import { listDayEntries } from '../storage/queries/food-log';
 import { packages } from '../storage/schema/stock';
@@ -62,6 +64,15 @@ test('the overflow of a later consumption that an edit displaced stays taken', (
   expect(listRemainingAmounts(home, productId)).toEqual([900_000, 1_000_000]);
 });
 
+test('deleting the package that took a whole displaced consumption does not move it to the third', () => {
+  consumeStock(home, productId, { amountMilli: 200_000 });
+  editMeal(1_000_000);
+
+  home.run(deletePackage, { packageId: secondId });
+
+  expect(listRemainingAmounts(home, productId)).toEqual([1_000_000]);
+});
+
 describe('after a meal is edited to overflow by 200 ml', () => {
   beforeEach(() => editMeal(1_200_000));
 
@@ -75,6 +86,20 @@ describe('after a meal is edited to overflow by 200 ml', () => {
     home.run(editPackage, { packageId: firstId, initialMilli: 500_000 });
 
     expect(listRemainingAmounts(home, productId)).toEqual([800_000, 1_000_000]);
+  });
+
+  test('a smaller second package does not move the overflow to the third', () => {
+    home.run(editPackage, { packageId: secondId, initialMilli: 100_000 });
+
+    expect(listRemainingAmounts(home, productId)).toEqual([1_000_000]);
+  });
+
+  test('a smaller second package does not move its own consumption to the third', () => {
+    consumeStock(home, productId, { amountMilli: 700_000 });
+
+    home.run(editPackage, { packageId: secondId, initialMilli: 800_000 });
+
+    expect(listRemainingAmounts(home, productId)).toEqual([1_000_000]);
   });
 
   test('a later stock check of the second package stands when the first is deleted', () => {
@@ -91,6 +116,17 @@ describe('after a meal is edited to overflow by 200 ml', () => {
     home.run(deleteFoodLogEntry, { entryId: getMeal().id, returnsStock: true });
 
     expect(listRemainingAmounts(home, productId)).toEqual([1_000_000, 1_000_000]);
+  });
+
+  test("a later edit of the meal does not merge with another phone's deletion into a new overflow", async () => {
+    const partner = await joinHome(home);
+    partner.run(deletePackage, { packageId: firstId });
+    home = home.atTime(addMinutes(home.now, 1));
+    editMeal(900_000);
+
+    await exchangeFiles(home, partner);
+
+    expect(listRemainingAmounts(partner, productId)).toEqual([1_000_000, 1_000_000]);
   });
 
   test('undoing the deletion restores the amounts', () => {

@@ -1,12 +1,11 @@
 import { sumBy } from '../domain/collections/sum';
-import { replayStockEvents } from '../domain/stock/replay-stock-events';
-import { listOverflowedEvents } from '../storage/queries/overflowed-events';
-import { listStockEventsSince } from '../storage/queries/stock-events';
+import { listPackageEvents } from '../storage/queries/package-events';
 import { packages, stockEvents } from '../storage/schema/stock';
 import type { StockKey } from '../storage/stock-key';
 import { getRow, insertRow, type RowValues, updateRow } from '../storage/write-rows';
 import { assertIntegerInRange, type CommandContext } from './command';
 import { correctProduct } from './correct-product';
+import { rewriteSubtraction } from './rewrite-subtraction';
 
 type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey | 'unit'>> & {
   packageId: string;
@@ -18,18 +17,17 @@ type EditPackageInput = Partial<Omit<RowValues<typeof packages>, keyof StockKey 
 
 /** Reduces the subtractions that no longer fit in the package, so that other packages lose only what they had lost. */
 function clampSubtractions(context: CommandContext, packageRow: typeof packages.$inferSelect): void {
-  const events = listStockEventsSince(context.transaction, packageRow, packageRow.createdTimestamp).filter(
-    (event) => event.packageId === packageRow.id,
-  );
-  const movements = replayStockEvents([{ ...packageRow, remainingMilli: packageRow.initialMilli }], events);
-  const overflows = listOverflowedEvents(context.transaction, packageRow, packageRow.createdTimestamp);
-  for (const event of events.filter(({ operation }) => operation === 'subtract')) {
-    const amountMilli = movements.find((movement) => movement.event === event)?.amountMilli ?? 0;
-    const overflowMilli = sumBy(
-      overflows.find((overflow) => overflow.event.id === event.id)?.movements ?? [],
-      (movement) => (movement.packageId === packageRow.id ? 0 : movement.amountMilli),
-    );
-    updateRow(context, stockEvents, event.id, { amountMilli: amountMilli + overflowMilli });
+  let remainingMilli = packageRow.initialMilli;
+  for (const { event, takenMilli, otherMovements } of listPackageEvents(context.transaction, packageRow)) {
+    if (event.operation === 'setRemaining') {
+      remainingMilli = Math.min(event.amountMilli, packageRow.initialMilli);
+      continue;
+    }
+    if (takenMilli > remainingMilli) {
+      const otherMilli = sumBy(otherMovements, ({ amountMilli }) => amountMilli);
+      rewriteSubtraction(context, event.id, { amountMilli: remainingMilli + otherMilli });
+    }
+    remainingMilli = Math.max(0, remainingMilli - takenMilli);
   }
 }
 

@@ -81,12 +81,16 @@ export function insertRow<Table extends MergeableTable>(
   return row.id;
 }
 
-/** Writes and timestamps the fields whose value differs. An `undefined` value leaves its field unchanged. */
+/**
+ * Writes and timestamps the fields whose value differs. An `undefined` value leaves its field unchanged.
+ * `linkedFields` get the timestamp of any such write too, so that a merge takes them together with it.
+ */
 export function updateRow<Table extends MergeableTable>(
   context: WriteContext,
   table: Table,
   id: string,
   values: Partial<RowValues<Table>> & { isDeleted?: boolean },
+  linkedFields: (keyof RowValues<Table> & string)[] = [],
 ): void {
   const previousRow = findRow<MergeableTable>(context.transaction, table, id);
   if (!previousRow) throw new Error(`${getTableName(table)} has no row with id "${id}" to update`);
@@ -98,6 +102,7 @@ export function updateRow<Table extends MergeableTable>(
 
   const timestamp = context.createTimestamp();
   const fieldTimestamps = { ...previousRow.fieldTimestamps };
+  for (const field of linkedFields) fieldTimestamps[field] = timestamp;
   const previousValues: FieldValues = {};
   for (const [field] of changedEntries) {
     fieldTimestamps[field] = timestamp;
