@@ -13,6 +13,7 @@ describe('allergens', () => {
     ['Yer fıstığı', 'peanuts'],
     ['Emülgatör (soya lesitini)', 'soybeans'],
     ['Peynir altı suyu tozu', 'milk'],
+    ['P. altı suyu tozu', 'milk'],
     ['Sodyum kazeinat', 'milk'],
     ['Antep fıstığı', 'nuts'],
     ['Kereviz sapı', 'celery'],

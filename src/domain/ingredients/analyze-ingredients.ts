@@ -4,7 +4,7 @@ import { type Allergen, ALLERGENS } from '../product/allergen';
 import { findNegatedTerms } from './find-negated-terms';
 import { findTraceTerms } from './find-trace-terms';
 import { findUnnamedSources, type UnnamedSource } from './find-unnamed-sources';
-import { isLegibleList, omitNutritionTable } from './is-legible-list';
+import { isLegibleList } from './is-legible-list';
 import { type IngredientFinding, listFindings } from './list-findings';
 import { matchTerms } from './match-terms';
 import type { Presence, Substance } from './substance';
@@ -44,7 +44,7 @@ export function analyzeIngredients(ingredientsText: string | null): IngredientAn
     traces: ALLERGENS.filter((allergen) => hasFinding(allergen, 'mayContain') && !isContained(allergen)),
     conflictingDiets: DIETS.filter((diet) => EXCLUDED_SUBSTANCES[diet].some(isContained)),
     findings,
-    unnamedSources: findUnnamedSources(text, omitNutritionTable(terms)),
+    unnamedSources: findUnnamedSources(text, terms),
     hasLactoseFreeClaim: [...negatedTerms].some((term) => term.entry.substances?.includes('lactose')),
     isVerified:
       text.length < MAX_INGREDIENTS_LENGTH &&

@@ -16,6 +16,9 @@ test.each([
   ['Patates (nişasta, tuz)', ['gluten']],
   ['Su, kıvam artırıcı (E1422)', ['gluten']],
   ['Tuz, hidrolize bitkisel protein', ['gluten', 'soybeans']],
+  ['Su, enerji karışımı (taurin, kafein), nişasta', ['gluten']],
+  ['Salt, nutritional yeast, lecithin (2%)', ['soybeans']],
+  ['Su, enerji karışımı, bitkisel protein', ['gluten', 'soybeans']],
   ['Hurma, protein tozu', ['gluten', 'soybeans', 'milk']],
 ])('"%s" leaves %j open', (text, expectedAllergens) => {
   expect(listDoubtfulAllergens(text)).toEqual(expectedAllergens);

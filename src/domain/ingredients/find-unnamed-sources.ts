@@ -42,6 +42,9 @@ const QUALIFIER_ROLES = new Set<Term['role']>(['otherWord', 'filler', 'colon', '
 
 const MAX_SOURCE_DISTANCE = 5;
 
+/** As in "protein (g) 3". */
+const MAX_AMOUNT_DISTANCE = 4;
+
 /** Returns whether a source of `derivative` comes before any other name or separator in `neighbors`. */
 function startsWithSource(neighbors: readonly Term[], derivative: Derivative, crossesBrackets: boolean) {
   for (const { role, text } of neighbors) {
@@ -64,12 +67,25 @@ function hasNamedSource(terms: readonly Term[], index: number, derivative: Deriv
   );
 }
 
-/** `listedTerms` are the terms of `text` without those of a nutrition table. */
-export function findUnnamedSources(text: string, listedTerms: readonly Term[]): UnnamedSource[] {
+/** A heading word alone is no table: "enerji karışımı" and "nutritional yeast" are ingredients. */
+function isNutritionRow(terms: readonly Term[], index: number, headingIndex: number): boolean {
+  const neighbors = terms.slice(Math.max(0, index - MAX_AMOUNT_DISTANCE), index + 1 + MAX_AMOUNT_DISTANCE);
+  return (
+    headingIndex >= 0 &&
+    index > headingIndex &&
+    terms[index]?.text.startsWith('protein') === true &&
+    neighbors.some(({ role }) => role === 'number')
+  );
+}
+
+export function findUnnamedSources(text: string, terms: readonly Term[]): UnnamedSource[] {
+  const headingIndex = terms.findIndex(({ role }) => role === 'nutritionHeading');
   return DERIVATIVES.flatMap((derivative) => {
-    const term = listedTerms.find(
+    const term = terms.find(
       (candidate, index) =>
-        derivative.name.test(candidate.text) && !hasNamedSource(listedTerms, index, derivative),
+        derivative.name.test(candidate.text) &&
+        !hasNamedSource(terms, index, derivative) &&
+        !isNutritionRow(terms, index, headingIndex),
     );
     if (!term) return [];
     const words = text.slice(term.startIndex, term.endIndex);

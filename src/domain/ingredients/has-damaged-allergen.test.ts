@@ -11,6 +11,17 @@ test.each(['St', 'üt', 'Sü', 'sü tozu', 'n', 'emülgatör sya lesitini', 'van
   },
 );
 
+test.each(['b. unu', 'P.A.S. TOZU', 'yağsız s. tozu', 'y.s.t.'])(
+  'a list with the abbreviation "%s" is not verified',
+  (item) => {
+    expect(analyzeListWith(item).isVerified).toBe(false);
+  },
+);
+
+test('groundwater is not whey', () => {
+  expect(analyzeListWith('yer altı suyu').allergens).toEqual([]);
+});
+
 test.each(['yumrta', 'vanilyalı yumrta akı'])('"%s" is long enough to be read as egg', (item) => {
   expect(analyzeListWith(item).allergens).toEqual(['eggs']);
 });

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../text/normalize-search-text';
 import { hasDamagedAllergen } from './has-damaged-allergen';
 import { indicatesLanguage, type Term } from './match-terms';
 
@@ -9,6 +10,9 @@ const ENCODING_DAMAGE = /\ufffd|[a-z]\?[a-z]|[ÃÄÅ][\u0080-\u00bfŸœ‡–]/;
 
 /** Folding would read a "süt" that has lost its last letter as "su". */
 const TRUNCATED_MILK = /(?<!\p{L})sü(?!\p{L})/iu;
+
+/** In folded text, an initial in place of a food's name (`b. unu`), or an item of initials (`y.s.t.`). */
+const ABBREVIATED_NAME = /\b[a-z]\. ?(?:alti|suyu|tozu|unu|yagi|proteini|aki|sarisi)\b|, ?(?:[a-z]\.){2}/;
 
 const ITEM_SEPARATORS = new Set<Term['role']>([
   'comma',
@@ -80,7 +84,7 @@ function hasUnknownItem(terms: readonly Term[]): boolean {
   return hasUnknownWord && !hasFood;
 }
 
-export function omitNutritionTable(terms: readonly Term[]): Term[] {
+function omitNutritionTable(terms: readonly Term[]): Term[] {
   let isInNutritionTable = false;
   return terms.filter(({ role }) => {
     if (role === 'nutritionHeading') isInNutritionTable = true;
@@ -101,6 +105,7 @@ export function isLegibleList(
   return (
     !ENCODING_DAMAGE.test(text) &&
     !TRUNCATED_MILK.test(text) &&
+    !ABBREVIATED_NAME.test(normalizeSearchText(text)) &&
     !isTruncated(text, terms) &&
     isCoveredLanguage(terms) &&
     !hasUnknownItem(terms) &&

@@ -9,7 +9,7 @@ export const ANIMAL_ALLERGENS: readonly VocabularyEntry[] = [
       sade yağ, kaşar, lor, labne, çökelek, hellim, gravyer, mozarella, çedar, rokfor, kazein, kazeinat,
       laktalbümin, laktoglobulin, laktoferrin, laktoserum, kolostrum, sütlaç, muhallebi, kazandibi,
       beyaz|fildişi çikolata, keşkül, cacık, haydari, kaşkaval, teleme, tulum, şanti, yayıkaltı, yayık altı,
-      krem şanti, kremşanti, dondurma`,
+      krem şanti, kremşanti, dondurma, altı suyu`,
     en: `milk, milky, cheesy, buttered, dairy, whey, cheese, butter, buttermilk, butterfat, butteroil,
       milkfat, cream, creamer, yogurt, yoghurt, yoghourt, curd, ghee, casein, caseinate, lactalbumin,
       lactoglobulin, lactoferrin, colostrum, cheddar, mozzarella, parmesan, mascarpone, ricotta, gouda, edam,

@@ -24,7 +24,7 @@ export const LOOK_ALIKES: readonly VocabularyEntry[] = [
   },
   {
     role: 'plainFood',
-    tr: `süt asidi|mısır|dikeni, bal kabak,
+    tr: `süt asidi|mısır|dikeni, bal kabak, yer altı suyu,
       bitkisel|vegan süt|krema|peynir|yoğurt|mayonez|köfte|sucuk|jelatin|kıyma, beyaz çikolata aroma,
       şeker alkolü|alkolleri, setil|setearil|benzil|stearil|polivinil alkol, şarap|alkol sirkesi,
       bira|ekmek mayası, un işlem|işleme, un ( ${PLANTS_TR}, çörek ot, makarna|pizza sosu,
