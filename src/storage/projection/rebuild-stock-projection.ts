@@ -8,6 +8,7 @@ import type { Connection } from '../connection';
 import { matchUndeleted } from '../schema/mergeable-columns';
 import { packages, stockEvents } from '../schema/stock';
 import { packageBalances, stockMovements, stockSummaries } from '../schema/stock-projection';
+import { insertProjectedStocks } from './insert-projected-stocks';
 import { projectStockEvents } from './project-stock-events';
 import { summarizeStock } from './summarize-stock';
 
@@ -47,16 +48,7 @@ function projectProducts(transaction: Connection, homeId: string, productIds: st
     });
     return { movements, balances, summaries: summary ? [{ homeId, productId, ...summary }] : [] };
   });
-  insertInBatches(
-    transaction,
-    stockMovements,
-    stocks.flatMap((stock) => stock.movements),
-  );
-  insertInBatches(
-    transaction,
-    packageBalances,
-    stocks.flatMap((stock) => stock.balances),
-  );
+  insertProjectedStocks(transaction, stocks);
   insertInBatches(
     transaction,
     stockSummaries,

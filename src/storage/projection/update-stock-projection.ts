@@ -1,6 +1,6 @@
 import { and, getTableColumns, gte, isNull, sql } from 'drizzle-orm';
 import { groupBy } from '../../domain/collections/group-by';
-import { insertInBatches, matchAnyValue } from '../bulk-statements';
+import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
 import { defineRowList } from '../define-row-list';
 import { defineStatement } from '../define-statement';
@@ -8,6 +8,7 @@ import { listEventsOfStocks } from '../queries/stock-events';
 import { packages } from '../schema/stock';
 import { packageBalances, stockMovements } from '../schema/stock-projection';
 import { matchStockKeys } from '../stock-key';
+import { insertProjectedStocks } from './insert-projected-stocks';
 import type { HomeStockChange } from './list-stock-changes';
 import { projectStockEvents } from './project-stock-events';
 import { updateStockSummaries } from './update-stock-summaries';
@@ -84,15 +85,6 @@ export function updateStockProjection(transaction: Connection, change: HomeStock
   );
 
   deleteBalances(transaction).run({ packageIds });
-  insertInBatches(
-    transaction,
-    stockMovements,
-    stocks.flatMap((stock) => stock.movements),
-  );
-  insertInBatches(
-    transaction,
-    packageBalances,
-    stocks.flatMap((stock) => stock.balances),
-  );
+  insertProjectedStocks(transaction, stocks);
   updateStockSummaries(transaction, change);
 }
