@@ -5,6 +5,7 @@ import { dietResultsQuery } from './queries/diet-profiles';
 import { homesQuery } from './queries/homes';
 import { pantryQuery } from './queries/pantry';
 import { getQueryScope, isScopeChanged } from './query-scope';
+import { ensureUnitVariant } from './transfer/unit-variants';
 
 async function correctMilk() {
   const home = await createTestHome();
@@ -32,4 +33,12 @@ test("a correction leaves the scope of another product's diet results unchanged"
   const { changes } = await correctMilk();
   const scope = getQueryScope(dietResultsQuery, { productId: 'generic:ayran', people: [] });
   expect(isScopeChanged(scope, changes)).toBe(false);
+});
+
+test("a correction changes the scope of its unit variant's diet results", async () => {
+  const { home, productId } = await correctMilk();
+  const variantId = home.run((context) => ensureUnitVariant(context, productId, 'g'), undefined).result;
+  const { changes } = home.run(correctProduct, { productId, correction: { allergens: ['eggs'] } });
+  const scope = getQueryScope(dietResultsQuery, { productId: variantId, people: [] });
+  expect(isScopeChanged(scope, changes)).toBe(true);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { findActiveHome, listHomes } from '../../src/storage/queries/homes';
+import { runWithFailingStatements } from '../reliability/support/database-failure';
 import { getControl, isControlChecked } from '../support/controls';
 import { recordExpense } from '../support/expense-builders';
 import { expirePremium, grantPremium } from '../support/premium';
@@ -54,6 +55,40 @@ test('the only home cannot be deleted', async () => {
   await pressButton('Ev: seçenekler');
 
   expect(screen.queryByRole('button', { name: 'Evi sil' })).toBeNull();
+});
+
+describe('deleting the active home', () => {
+  async function askToDeleteActiveHome(): Promise<void> {
+    const summerHome = addTestHome(home.connection, { name: 'Yazlık' });
+    consumeStock(summerHome, stockProduct(summerHome, { name: 'Ayran' }).productId, { amountMilli: 300_000 });
+    await launchApp(services);
+    await pressButton(/^Yazlık: ev değiştir/);
+    await pressButton('Yazlık: seçenekler');
+    await pressWhenShown('Evi sil');
+  }
+
+  test("shows the remaining home's pantry", async () => {
+    await askToDeleteActiveHome();
+
+    await pressWhenShown('Evi sil');
+    await pressWhenShown('Geri');
+
+    expect(screen.getByRole('button', { name: /^Süt, 2 L/ })).toBeVisible();
+    expect(screen.queryByText('Ayran')).toBeNull();
+  });
+
+  test('keeps its stock and tells the user when the commit fails', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    await askToDeleteActiveHome();
+
+    await runWithFailingStatements(/^commit$/, async () => {
+      await pressWhenShown('Evi sil');
+      await pressWhenShown('Tamam');
+    });
+    await pressWhenShown('Geri');
+
+    expect(screen.getByRole('button', { name: /^Ayran, 700 ml/ })).toBeVisible();
+  });
 });
 
 describe('after Premium has expired', () => {

@@ -15,6 +15,7 @@ import {
   readUserTables,
   receiveHome,
   replaceColumn,
+  restoreBytes,
   sealChunks,
   type SealedBytes,
   sendFile,
@@ -91,6 +92,20 @@ describe('QR frames', () => {
     home.run(editPackage, { packageId: stockProduct(home).packageId, purchasedOn: '2027-01-02' });
     home.run(deleteHome, { homeId: first.homeId, newDeviceId: 'd' });
     expect(await countRowsByTable(await answerRequest(await joinHome(home), home))).toEqual({});
+  });
+
+  test('return its own writes to a phone that restored a backup from before it first shared the home', async () => {
+    const home = addTestHome(first.connection);
+    const flour = stockProduct(home, { name: 'Un' });
+    const backup = await writeBackup(home);
+    consumeStock(home, flour.productId, { amountMilli: 300_000 });
+    const partner = await joinHome(home, 'c');
+    await restoreBytes(home, backup);
+    await writeHome(home);
+
+    await sendQrFrames(partner, home);
+
+    expect(listRemainingAmounts(home, flour.productId)).toEqual([700_000]);
   });
 
   test('carry a product that is older than the last exchange and new to the home', async () => {
