@@ -1,3 +1,4 @@
+import { isWithinEditDistance } from '../ocr/edit-distance';
 import type { Allergen } from '../product/allergen';
 import type { Term } from './match-terms';
 
@@ -35,7 +36,21 @@ const DERIVATIVES: readonly Derivative[] = [
     sources: new RegExp(`^(?:${PROTEIN_SOURCES}|bitkisel|vegetable|plant)$`),
     allergens: ['milk'],
   },
+  {
+    name: /^(?:hayvansal|animal)$/,
+    sources: /^(?:sigir|dana|kuzu|koyun|tavuk|hindi|domuz|sirden|beef|calf|chicken|pork)/,
+    allergens: ['milk', 'eggs'],
+  },
 ];
+
+const CORRECTED_SPELLINGS = ['lesitin', 'lecithin', 'nisasta', 'protein'];
+
+/** Reads `lesitn` as `lesitin`. */
+function correctSpelling(term: Term): Term {
+  if (term.role !== 'unknownWord') return term;
+  const text = CORRECTED_SPELLINGS.find((spelling) => isWithinEditDistance(term.text, spelling, 1));
+  return text ? { ...term, text } : term;
+}
 
 /** These can stand between an ingredient and its source: "mısır bazlı nişasta", "lesitin: ayçiçek". */
 const QUALIFIER_ROLES = new Set<Term['role']>(['otherWord', 'filler', 'colon', 'number']);
@@ -61,9 +76,11 @@ function hasNamedSource(terms: readonly Term[], index: number, derivative: Deriv
   const followingTerms = terms.slice(index + 1, index + 1 + MAX_SOURCE_DISTANCE);
   // "Soya lesitini (E322)" names one ingredient twice, whereas "mısır (nişasta, tuz)" opens a nested list.
   const isSynonym = precedingTerms.slice(0, 2).some(({ text }) => derivative.name.test(text));
+  // In "lesitin ayçiçek yağı" a comma is lost, and the plant belongs to the next ingredient.
+  const precedesIngredient = followingTerms[0]?.role !== 'openBracket' && followingTerms[1]?.role === 'form';
   return (
     startsWithSource(precedingTerms, derivative, isSynonym) ||
-    startsWithSource(followingTerms, derivative, true)
+    (!precedesIngredient && startsWithSource(followingTerms, derivative, true))
   );
 }
 
@@ -78,7 +95,8 @@ function isNutritionRow(terms: readonly Term[], index: number, headingIndex: num
   );
 }
 
-export function findUnnamedSources(text: string, terms: readonly Term[]): UnnamedSource[] {
+export function findUnnamedSources(text: string, textTerms: readonly Term[]): UnnamedSource[] {
+  const terms = textTerms.map(correctSpelling);
   const headingIndex = terms.findIndex(({ role }) => role === 'nutritionHeading');
   return DERIVATIVES.flatMap((derivative) => {
     const term = terms.find(
