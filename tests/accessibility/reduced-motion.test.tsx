@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo, Animated, ScrollView } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
+import { addScan } from '../../src/commands/scan-batch';
 import { showToast } from '../../src/ui/toast/show-toast';
 import { createTestApp, launchApp } from '../support/test-app';
-import { emitDeviceEvent } from '../support/user-actions';
+import { emitDeviceEvent, pressControl } from '../support/user-actions';
 
 async function launchWithSetting(isMotionReduced: boolean): Promise<void> {
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(isMotionReduced);
@@ -44,3 +45,19 @@ test.each([false, true])('a toast slides in unless motion is reduced (%s)', asyn
 
   expect(startSpring.mock.calls.length > 0).toBe(!isMotionReduced);
 });
+
+test.each([false, true])(
+  'the scan list slides to a new scan unless motion is reduced (%s)',
+  async (isMotionReduced) => {
+    jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(isMotionReduced);
+    const { services, home } = await createTestApp();
+    home.run(addScan, { homeId: home.homeId, barcode: '8690000000024' });
+
+    await launchApp(services, '/scan');
+    await pressControl('radio', 'Seri');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+      expect.objectContaining({ animated: !isMotionReduced }),
+    );
+  },
+);
