@@ -26,7 +26,7 @@ type StockingInput = {
   proposals: StockingProposal[];
 };
 
-/** Stocks the proposals that are not skipped. It throws when one lacks a convertible size. */
+/** Stocks the proposals that are not skipped. It throws when one needs a size correction. */
 export function stockProposals(context: CommandContext, { homeId, source, proposals }: StockingInput): void {
   for (const proposal of proposals.filter(isIncluded)) {
     const { draft, size, purchasedOn, tripMatches } = proposal;

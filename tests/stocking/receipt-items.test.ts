@@ -29,6 +29,8 @@ test.each([
   ['MADEN SUYU 6X200ML', null, ['Maden suyu 1,2 L']],
   ['DOMATES KG', { amountMilli: 1_250_000, unit: 'g' }, ['Domates 1,25 kg']],
   ['ROKA DEMET', TWO_PIECES, ['Roka 2 adet']],
+  ['SUT 1030G', null, ['Süt 1 L']],
+  ['SUT KG', { amountMilli: 2_060_000, unit: 'g' }, ['Süt 2 L']],
   ['TEMEL GIDA', null, []],
 ] as const)('"%s" with the quantity %j is stocked as %j', (name, quantity, expectedStock) => {
   stockFromReceipt(home, [buildReceiptItem(name, { quantity })]);

@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH, MAX_PACKAGE_COUNT } from '../limits';
 import { normalizeNameCase } from '../open-food-facts/normalize-name-case';
 import { MILLI_PER_UNIT, type Quantity } from '../quantity/quantity';
 import { type ReceiptItem, sumPricesKurus } from '../receipt/receipt';
-import { getSinglePackageSize, proposePackages } from './propose-packages';
+import { convertByDensity, getSinglePackageSize, proposePackages } from './propose-packages';
 import { findPrintedSize, listNameWords } from './receipt-name';
 import {
   createDraft,
@@ -53,12 +53,13 @@ function proposePurchasedPackages(
   product: StockingProduct,
   correctedSize: Quantity | null,
 ): Pick<StockingDraft, 'size' | 'packageCount'> {
-  if (quantity.unit !== 'pcs') return { size: quantity, packageCount: 1 };
+  if (quantity.unit !== 'pcs') return { size: convertByDensity(quantity, product), packageCount: 1 };
 
   const count = quantity.amountMilli / MILLI_PER_UNIT;
   const usualSize = getSinglePackageSize(product);
   const isCounted = usualSize.unit === 'pcs';
-  const size = correctedSize ?? findPrintedSize(name, { prefersPieces: isCounted });
+  const printedSize = findPrintedSize(name, { prefersPieces: isCounted });
+  const size = correctedSize ?? (printedSize && convertByDensity(printedSize, product));
   if (size && Number.isInteger(count) && count <= MAX_PACKAGE_COUNT) return { size, packageCount: count };
   if (size) return { size: { ...size, amountMilli: Math.round(size.amountMilli * count) }, packageCount: 1 };
 

@@ -1,13 +1,13 @@
 import type { LocalDate } from '../calendar/local-date';
 import { sumBy } from '../collections/sum';
-import type { Quantity } from '../quantity/quantity';
+import { convertQuantity, type Quantity } from '../quantity/quantity';
 import type { Expiry } from '../stock/expiry';
 import { createSimilarityCheck } from './create-similarity-check';
 import type { StockingProduct, StockingSource } from './stocking-draft';
 
 type TripProduct = Pick<
   StockingProduct,
-  'id' | 'name' | 'brand' | 'barcode' | 'genericFoodId' | 'packageSize'
+  'id' | 'name' | 'brand' | 'barcode' | 'genericFoodId' | 'packageSize' | 'gramsPerPiece'
 >;
 
 /** A package that was already stocked from the same shopping trip. */
@@ -46,11 +46,16 @@ function isSameProduct(left: TripProduct, right: TripProduct): boolean {
   return left.id === right.id;
 }
 
-/** A barcode is more exact than a receipt, and a receipt's amount is more exact than the list's. */
-function shouldReplace(stock: TripPackage, product: TripProduct, source: StockingSource): boolean {
+/** A barcode is more exact than a receipt, and a receipt's amount than the list's, if it converts to the stocked unit. */
+function shouldReplace(
+  stock: TripPackage,
+  { product, size }: ReportedPackages,
+  source: StockingSource,
+): boolean {
   if (stock.remainingMilli !== stock.size.amountMilli || stock.sources.includes('manual')) return false;
   if (source === 'manual') return product.barcode !== null;
-  return source === 'receipt' && isSameProduct(product, stock.product);
+  const isConvertible = convertQuantity(size, stock.size.unit, product.gramsPerPiece) !== null;
+  return source === 'receipt' && isSameProduct(product, stock.product) && isConvertible;
 }
 
 /** A stated total can be several packages. A scanned size, or the catalogue's default, is one. */
@@ -76,7 +81,8 @@ export function matchTripPackages(
   const results = reports.map((report) => ({ ...report, matches: [] as TripMatch[] }));
 
   for (const isMatch of [isSameProduct, createSimilarityCheck()]) {
-    for (const { product, size, packageCount, matches } of results) {
+    for (const { matches, ...report } of results) {
+      const { product, size, packageCount } = report;
       let unmatchedCount = packageCount - countMatchedPackages(matches);
       if (unmatchedCount === 0) continue;
       const matchingProducts = tripProducts.filter((tripProduct) => isMatch(product, tripProduct));
@@ -91,7 +97,7 @@ export function matchTripPackages(
         const hasSurplus = source === 'manual' && coveredCount > unmatchedCount;
         matches.push({
           stock,
-          isReplaced: shouldReplace(stock, product, source),
+          isReplaced: shouldReplace(stock, report, source),
           packageCount: Math.min(coveredCount, unmatchedCount),
           surplusMilli: hasSurplus ? stock.size.amountMilli - unmatchedCount * size.amountMilli : 0,
         });

@@ -28,10 +28,10 @@ export function getSinglePackageSize(product: StockingProduct): Quantity {
 }
 
 /** People buy milk by the kilo. Without a density the quantity stays as it is. */
-function convertByDensity(quantity: Quantity, product: StockingProduct): Quantity {
+export function convertByDensity(quantity: Quantity, product: StockingProduct): Quantity {
   const unit = product.stockedUnit ?? getUsualSize(product).unit;
   const gramsPerMl = findGenericFood(product.genericFoodId ?? '')?.gramsPerMl;
-  if (!gramsPerMl || unit === 'pcs' || unit === quantity.unit) return quantity;
+  if (!gramsPerMl || unit === 'pcs' || quantity.unit === 'pcs' || unit === quantity.unit) return quantity;
   const amountMilli = unit === 'g' ? quantity.amountMilli * gramsPerMl : quantity.amountMilli / gramsPerMl;
   return { amountMilli: Math.round(amountMilli / MILLI_PER_UNIT) * MILLI_PER_UNIT, unit };
 }

@@ -1,10 +1,6 @@
 import type { RefObject } from 'react';
 import type { StockingDraft } from '../../domain/stocking/stocking-draft';
-import {
-  hasConvertibleSize,
-  isIncluded,
-  type StockingProposal,
-} from '../../domain/stocking/stocking-proposal';
+import { needsSizeCorrection, type StockingProposal } from '../../domain/stocking/stocking-proposal';
 import { stockingStrings } from '../../i18n/stocking';
 import { createRequestRoute } from '../../ui/create-request-route';
 import { showToast } from '../../ui/toast/show-toast';
@@ -28,7 +24,7 @@ export function getProposalKey({ draft }: StockingProposal): string {
 
 /** Returns whether every size can be stocked. Otherwise it scrolls to the first one that cannot, opens it and says why. */
 export function checkSizes({ proposals, changeDraft, listRef }: DraftReview): boolean {
-  const proposal = proposals.filter(isIncluded).find((candidate) => !hasConvertibleSize(candidate));
+  const proposal = proposals.find(needsSizeCorrection);
   if (!proposal) return true;
   if (listRef.current) scrollToEntry(listRef.current, getProposalKey(proposal));
   showToast(stockingStrings.sizeNeeded(proposal.product.name));

@@ -4,9 +4,10 @@ import { isFoodCategory } from '../../domain/product/category';
 import { getStorageProfile } from '../../domain/stock/storage-profile';
 import { countMatchedPackages } from '../../domain/stocking/match-trip-packages';
 import {
+  createsPackage,
   getProposedExpiry,
-  hasConvertibleSize,
   isIncluded,
+  needsSizeCorrection,
   type StockingProposal,
 } from '../../domain/stocking/stocking-proposal';
 import { formatExpiry, formatProposedEstimate } from '../../i18n/format-expiry';
@@ -31,7 +32,7 @@ export function listProposalBadges(proposal: StockingProposal, today: LocalDate)
   const expiryText = formatProposedExpiry(proposal, today);
   const badges: ProposalBadge[] = [];
   if (!product.hasName) badges.push({ label: stockingStrings.giveName, tone: 'primary' });
-  if (!hasConvertibleSize(proposal)) badges.push({ label: stockingStrings.fixSize, tone: 'danger' });
+  if (needsSizeCorrection(proposal)) badges.push({ label: stockingStrings.fixSize, tone: 'danger' });
   if (product.hasName && draft.scan && isShopAssigned(draft.scan.barcode)) {
     badges.push({ label: stockingStrings.checkWeighedGoods, tone: 'warning' });
   }
@@ -40,8 +41,7 @@ export function listProposalBadges(proposal: StockingProposal, today: LocalDate)
   }
 
   // A package that stays keeps its own date.
-  const addsPackage = matchedCount < draft.packageCount || tripMatches.some(({ isReplaced }) => isReplaced);
-  if (!addsPackage && draft.expiry === null) return badges;
+  if (!createsPackage(proposal) && draft.expiry === null) return badges;
   if (expiryText) badges.push({ label: joinDetails([expiryText, stockingStrings.change]) });
   else if (product.hasName && isFoodCategory(product.category))
     badges.push({ label: stockingStrings.addDate });

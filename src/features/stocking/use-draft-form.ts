@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { correctProduct } from '../../commands/correct-product';
 import { getSinglePackageSize } from '../../domain/stocking/propose-packages';
 import type { DraftProductReference } from '../../domain/stocking/stocking-draft';
+import { createsPackage, hasConvertibleSize, isIncluded } from '../../domain/stocking/stocking-proposal';
 import { capitalizeText } from '../../domain/text/capitalize-text';
 import { createProductLoader } from '../../storage/queries/stocking-products';
 import { areValuesEqual } from '../../storage/write-rows';
@@ -24,10 +25,15 @@ export function useDraftForm({ proposal, changeDraft }: EditRequest) {
   const executeCommand = useExecuteCommand();
   const checkExpiry = usePastExpiryCheck();
   const [{ draft, product }, setChoice] = useState({ draft: proposal.draft, product: proposal.product });
-  const target: TargetUnit = product.stockedUnit && {
-    unit: product.stockedUnit,
-    gramsPerPiece: draft.gramsPerPiece ?? product.gramsPerPiece,
-  };
+  // A size that will not be stored must not block the other fields. The review checks it again before saving.
+  const acceptsAnyUnit = isIncluded(proposal) && !createsPackage(proposal) && !hasConvertibleSize(proposal);
+  const target: TargetUnit =
+    product.stockedUnit === null || acceptsAnyUnit
+      ? null
+      : {
+          unit: product.stockedUnit,
+          gramsPerPiece: draft.gramsPerPiece ?? product.gramsPerPiece,
+        };
 
   const form = useSheetForm({
     schema: z.object({
