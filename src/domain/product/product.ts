@@ -42,6 +42,11 @@ export function getGenericProductId(genericFoodId: string): string {
   return `generic:${genericFoodId}`;
 }
 
+/** Whether the outcome is known without asking: the user has chosen one on this phone, or the product is no food. */
+export function hasUsualOutcome(product: Pick<Product, 'usualOutcome' | 'category'>): boolean {
+  return product.usualOutcome !== null || !isFoodCategory(product.category);
+}
+
 export function getDefaultOutcome(product: Pick<Product, 'usualOutcome' | 'category'>): ConsumptionOutcome {
   if (!isFoodCategory(product.category)) return 'used';
   return product.usualOutcome ?? 'eaten';
