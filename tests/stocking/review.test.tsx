@@ -117,6 +117,19 @@ test('each row of a product that was never stored shows its diet conflict', asyn
   expect(screen.getAllByRole('button', { name: /, Vegan değil/ })).toHaveLength(3);
 });
 
+test.each([
+  ['1 litre süt', 'Vegan değil'],
+  ['1 kilo kömbe', 'Tercihleriniz için doğrulanmadı'],
+])('for a vegan, the row of "%s" shows and speaks "%s"', async (sentence, expectedText) => {
+  await grantPremium(services);
+  addRestriction(home, { kind: 'diet', diet: 'vegan' });
+
+  await typeSentence(sentence);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(screen.getByRole('button', { name: new RegExp(`, ${expectedText},`) })).toBeVisible();
+});
+
 test('a row takes a photographed date', async () => {
   await typeSentence('1 kilo yoğurt');
 

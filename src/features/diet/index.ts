@@ -1,5 +1,4 @@
 export { AllergenChips } from './allergen-chips';
-export { DietBadge } from './diet-badge';
 export { DietBanner } from './diet-banner';
-export { useDietMark } from './diet-mark';
+export { useDietMark, useDietStatusMark } from './diet-mark';
 export { useConflictAlert } from './use-conflict-alert';

@@ -10,7 +10,7 @@ import { scanStrings } from '../../i18n/scan';
 import { scannedProductQuery } from '../../storage/queries/product-aliases';
 import type { ProductStock } from '../../storage/queries/product-stock';
 import { scannedStockQuery } from '../../storage/queries/scanned-stock';
-import { BadgeRow } from '../../ui/badge';
+import { Badge, BadgeRow } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Box, Text } from '../../ui/primitives';
@@ -18,7 +18,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { ConsumeBar, useDoubleTapFilter, useExpiryQuestion } from '../consume';
 import { useActiveHome, useExecuteCommand, useStorageQuery, useToday } from '../data-access';
-import { DietBadge, useDietMark } from '../diet';
+import { useDietStatusMark } from '../diet';
 
 /** An empty package was used over days and by anyone, so it is not logged as one meal of the user's. */
 function FinishPackageButton({ stock, packageId }: { stock: ProductStock; packageId: string }) {
@@ -46,7 +46,7 @@ function FinishPackageButton({ stock, packageId }: { stock: ProductStock; packag
 
 function StockSummary({ stock: { product, packages } }: { stock: ProductStock }) {
   const isLargeText = useIsLargeText();
-  const dietMark = useDietMark(product.id);
+  const dietMark = useDietStatusMark(product.id);
   const details = [
     formatQuantity({ amountMilli: sumRemainingMilli(packages), unit: product.unit }),
     pantryStrings.packageCount(packages.length),
@@ -61,6 +61,11 @@ function StockSummary({ stock: { product, packages } }: { stock: ProductStock })
       <Text variant="caption">{joinDetails(details)}</Text>
     </Box>
   );
+}
+
+function DietStatus({ productId }: { productId: string }) {
+  const dietMark = useDietStatusMark(productId);
+  return <BadgeRow>{dietMark && <Badge {...dietMark} />}</BadgeRow>;
 }
 
 /** The stock of the last scanned barcode, with the ways to consume it. */
@@ -99,9 +104,7 @@ export function ConsumePanel({ barcode }: { barcode: string }) {
         <StockSummary stock={stock} />
         <FinishPackageButton stock={stock} packageId={emptiedPackage.id} />
       </Box>
-      <BadgeRow>
-        <DietBadge productId={id} />
-      </BadgeRow>
+      <DietStatus productId={id} />
       <ConsumeBar key={id} stock={stock} />
     </Box>
   );

@@ -14,7 +14,7 @@ import { Stepper } from '../../ui/stepper';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useToday } from '../data-access';
-import { DietBadge, useDietMark } from '../diet';
+import { useDietStatusMark } from '../diet';
 import { type EditRequest, openDraftEditor } from './edit-request';
 import { listProposalBadges } from './list-proposal-badges';
 
@@ -32,7 +32,7 @@ export function ProposalRow({
   const { sizes, spacing } = useAppTheme();
   const isLargeText = useIsLargeText();
   const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH && !isLargeText;
-  const dietMark = useDietMark(product.id);
+  const dietMark = useDietStatusMark(product.id);
   const badges = listProposalBadges(proposal, useToday());
   const details = [
     product.brand,
@@ -78,7 +78,7 @@ export function ProposalRow({
           </Box>
           {printedName ? <Text variant="caption">{printedName}</Text> : null}
           <BadgeRow>
-            <DietBadge productId={product.id} />
+            {dietMark && <Badge {...dietMark} />}
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
