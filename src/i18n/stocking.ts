@@ -11,8 +11,9 @@ export const stockingStrings = {
   checkWeighedGoods: 'Adı ve miktarı kontrol edin',
   fixSize: 'Miktarı düzeltin',
   sizeNeeded: (name: string) => `${name}: miktar kilerdeki birime çevrilemedi. Düzeltince hepsi eklenebilir.`,
-  alreadyStocked: (matchedCount: number, packageCount: number) =>
-    matchedCount === packageCount ? 'Zaten kilerde, eklenmez' : `${matchedCount} paketi zaten kilerde`,
+  alreadyStocked: 'Zaten kilerde, eklenmez',
+  replacesStocked: 'Zaten kilerde, güncellenir',
+  partlyStocked: (matchedCount: number) => `${matchedCount} paketi zaten kilerde`,
 
   giveName: 'Ad ver',
   lookupStatuses: {

@@ -6,7 +6,7 @@ import { addRestriction } from '../support/diet-builders';
 import { grantPremium } from '../support/premium';
 import { RECEIPT_ROWS, scanReceipt } from '../support/receipt-actions';
 import { buildProductRecord, listRows, stockProduct } from '../support/stock-builders';
-import { buildReceiptItem, listStock, stockFromReceipt } from '../support/stocking-builders';
+import { buildReceiptItem, listStock, stockFromList, stockFromReceipt } from '../support/stocking-builders';
 import { createTestApp, launchApp } from '../support/test-app';
 import type { TestHome } from '../support/test-database';
 import { pressButton, pressControl, scanBarcode, typeText } from '../support/user-actions';
@@ -166,6 +166,17 @@ test('the product of a receipt row is corrected, and another row is skipped', as
   await pressButton('Kaydet');
 
   expect(listStock(home)).toEqual(['Kefir 1 L', 'Domates 1,25 kg']);
+});
+
+test("a receipt row that replaces the list's amount says that the package is updated", async () => {
+  stockFromList(home, '1 kilo domates');
+  await launchApp(services, '/expenses');
+
+  await scanReceipt(services);
+
+  expect(
+    screen.getByRole('button', { name: /^Domates, 1,25 kg, .*Zaten kilerde, güncellenir/ }),
+  ).toBeVisible();
 });
 
 test('a receipt that is saved twice is stocked once', async () => {

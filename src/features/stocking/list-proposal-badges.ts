@@ -24,11 +24,16 @@ function formatProposedExpiry(proposal: StockingProposal, today: LocalDate): str
   return formatProposedEstimate(expiry.date, getStorageProfile(proposal.product).storageLocation, today);
 }
 
+function formatTripMatches(proposal: StockingProposal): string {
+  const matchedCount = countMatchedPackages(proposal.tripMatches);
+  if (matchedCount < proposal.draft.packageCount) return stockingStrings.partlyStocked(matchedCount);
+  return createsPackage(proposal) ? stockingStrings.replacesStocked : stockingStrings.alreadyStocked;
+}
+
 export function listProposalBadges(proposal: StockingProposal, today: LocalDate): ProposalBadge[] {
   if (!isIncluded(proposal)) return [{ label: stockingStrings.skipped }];
 
   const { draft, product, tripMatches } = proposal;
-  const matchedCount = countMatchedPackages(tripMatches);
   const expiryText = formatProposedExpiry(proposal, today);
   const badges: ProposalBadge[] = [];
   if (!product.hasName) badges.push({ label: stockingStrings.giveName, tone: 'primary' });
@@ -36,9 +41,7 @@ export function listProposalBadges(proposal: StockingProposal, today: LocalDate)
   if (product.hasName && draft.scan && isShopAssigned(draft.scan.barcode)) {
     badges.push({ label: stockingStrings.checkWeighedGoods, tone: 'warning' });
   }
-  if (matchedCount > 0) {
-    badges.push({ label: stockingStrings.alreadyStocked(matchedCount, draft.packageCount), tone: 'primary' });
-  }
+  if (tripMatches.length > 0) badges.push({ label: formatTripMatches(proposal), tone: 'primary' });
 
   // A package that stays keeps its own date.
   if (!createsPackage(proposal) && draft.expiry === null) return badges;
