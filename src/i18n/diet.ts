@@ -23,6 +23,9 @@ export function formatAllergen(allergen: Allergen, presence: Presence): string {
 export const dietStrings = {
   title: 'Diyet ve alerjiler',
   description: 'Taradığınız ürün size ya da evdekilere uymuyorsa uyarır.',
+  activeAllergyAlerts: 'Alerji uyarıları sürüyor',
+  personAllergies: (name: string, allergens: readonly Allergen[]) =>
+    `${name}: ${allergens.map((allergen) => allergenNames[allergen]).join(', ')}`,
   person: 'Kişi',
   ownProfile: 'Ben',
   addMember: 'Kişi ekle',

@@ -70,7 +70,8 @@ export const sharingStrings = {
   },
   codeRequest: 'Bu eve ilk kez katılıyorsunuz. Gönderenin “Birini davet et” ekranındaki kodu bir kez yazın.',
   preview: {
-    newHome: 'Bu ev telefonunuza eklenecek.',
+    newHome:
+      'Bu ev telefonunuza eklenecek. Alerjiler paylaşılmaz; uyarı almak için bu telefonda Ayarlar’dan ayrıca seçin.',
     changes: 'Bunlar sizin kayıtlarınızla birleştirilecek.',
     noChanges: 'Yeni bir şey yok; bu telefon güncel.',
     changeKinds: {

@@ -79,6 +79,14 @@ describe('joining from onboarding', () => {
     expect(await waitForRole('button', 'Eve katıl')).toBeVisible();
   });
 
+  test('the preview says that allergies have to be set on this phone too', async () => {
+    await pickFile(services, 'Dosyadan al', file.bytes);
+    await enterCode('Ev kodu', file.code);
+    await waitForRole('button', 'Eve katıl');
+
+    expect(screen.getByText(/Alerjiler paylaşılmaz/)).toBeVisible();
+  });
+
   test('the empty home can be kept', async () => {
     await pickFile(services, 'Dosyadan al', file.bytes);
     await enterCode('Ev kodu', file.code.toLowerCase());

@@ -43,6 +43,12 @@ test('the pantry row marks the allergy and not the diet', async () => {
   expect(screen.queryByText(/Vegan/)).toBeNull();
 });
 
+test('the locked preferences list the allergies that still raise alerts', async () => {
+  await launchApp(services, '/diet');
+
+  expect(screen.getByText('Ada: Sert kabuklu yemişler')).toBeVisible();
+});
+
 test('the list of what to eat first marks the allergy', async () => {
   stockProduct(home, {
     product: { kind: 'record', record: WAFER },

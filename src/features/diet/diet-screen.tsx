@@ -3,6 +3,7 @@ import { deleteDietMember } from '../../commands/diet-profiles';
 import { commonStrings } from '../../i18n/common';
 import { dietStrings } from '../../i18n/diet';
 import { type DietProfile, dietProfilesQuery } from '../../storage/queries/diet-profiles';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { Text } from '../../ui/primitives';
@@ -11,7 +12,7 @@ import { ScreenBody } from '../../ui/screen-body';
 import { Section } from '../../ui/section';
 import { StackHeader } from '../../ui/stack-header';
 import { useExecuteCommand, useStorageQuery } from '../data-access';
-import { PremiumGuard } from '../premium';
+import { PremiumGuard, useIsPremium } from '../premium';
 import { MemberForm } from './member-form';
 import { RestrictionToggles } from './restriction-toggles';
 
@@ -74,11 +75,22 @@ function DietPreferences() {
   );
 }
 
+/** Lists the allergies that still raise alerts while the screen is locked. */
+function ActiveAllergyAlerts() {
+  const lines = useStorageQuery(dietProfilesQuery)
+    .filter(({ allergens }) => allergens.length > 0)
+    .map((profile) => dietStrings.personAllergies(getProfileName(profile), profile.allergens));
+  if (lines.length === 0) return null;
+  return <Banner title={dietStrings.activeAllergyAlerts} message={lines.join('\n')} />;
+}
+
 export function DietScreen() {
+  const isPremium = useIsPremium();
   return (
     <Screen>
       <StackHeader title={dietStrings.title} />
       <ScreenBody>
+        {!isPremium && <ActiveAllergyAlerts />}
         <PremiumGuard featureName={dietStrings.title} description={dietStrings.description}>
           <DietPreferences />
         </PremiumGuard>
