@@ -37,6 +37,9 @@ export function VirtualList({ entries, header, footer, emptyState, ...listProps 
         ListEmptyComponent={emptyState}
         // The default keeps the visible rows in position, which hides a row added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
+        // A pooled cell can keep an index beyond a list that has shrunk, and rendering it throws:
+        // https://github.com/Shopify/flash-list/issues/2440
+        maxItemsInRecyclePool={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         {...listProps}
