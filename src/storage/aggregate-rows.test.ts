@@ -1,6 +1,8 @@
 import { getTableColumns } from 'drizzle-orm';
 import { createTestHome } from '../../tests/support/test-database';
+import { renameHome } from '../commands/rename-home';
 import { aggregateRows } from './aggregate-rows';
+import { homes } from './schema/homes';
 import { products } from './schema/products';
 import { insertRow } from './write-rows';
 
@@ -21,4 +23,28 @@ test('returns the same values as a plain select', async () => {
 
   expect(result?.rows).toEqual(connection.select().from(products).all());
   expect(result?.rows[0]).toMatchObject(values);
+});
+
+async function prepareNameList() {
+  const home = await createTestHome();
+  const statement = home.connection
+    .select({ rows: aggregateRows({ name: homes.name }) })
+    .from(homes)
+    .prepare();
+  return { home, listNames: () => statement.get()?.rows };
+}
+
+test('a prepared statement returns the same rows while they are unchanged', async () => {
+  const { listNames } = await prepareNameList();
+
+  expect(listNames()).toBe(listNames());
+});
+
+test('a prepared statement returns a changed row', async () => {
+  const { home, listNames } = await prepareNameList();
+  listNames();
+
+  home.run(renameHome, { homeId: home.homeId, name: 'Yazlık' });
+
+  expect(listNames()).toEqual([{ name: 'Yazlık' }]);
 });

@@ -31,12 +31,18 @@ function createRow(names: string[], values: unknown[]): Record<string, unknown> 
 
 /**
  * Returns an aggregate of all selected rows, in no defined order. For hundreds of rows, parsing one JSON text is
- * several times as fast as fetching and mapping each cell.
+ * several times as fast as fetching and mapping each cell. While the text stays the same, a prepared statement
+ * returns the same objects again, so the rows must not be mutated.
  */
-export function aggregateRows<Selection extends Fields>(fields: Selection): SQL<AggregatedRow<Selection>[]> {
+export function aggregateRows<Selection extends Fields>(
+  fields: Selection,
+): SQL<readonly Readonly<AggregatedRow<Selection>>[]> {
   const names = Object.keys(fields);
   const columns = sql.join(Object.values(fields).map(selectField), sql`, `);
-  return sql`json_group_array(json_array(${columns}))`.mapWith((json: string) =>
-    JSON.parse(json).map((values: unknown[]) => createRow(names, values)),
-  );
+  let latest = { json: '[]', rows: [] };
+  return sql`json_group_array(json_array(${columns}))`.mapWith((json: string) => {
+    if (json !== latest.json)
+      latest = { json, rows: JSON.parse(json).map((values: unknown[]) => createRow(names, values)) };
+    return latest.rows;
+  });
 }

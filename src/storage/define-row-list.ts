@@ -17,5 +17,5 @@ export function defineRowList<Selection extends Fields>(
       .where(condition),
   );
   return (connection: Connection, placeholderValues: Record<string, unknown>) =>
-    selectRows(connection).get(placeholderValues)?.rows as AggregatedRow<Selection>[];
+    selectRows(connection).get(placeholderValues)?.rows as readonly Readonly<AggregatedRow<Selection>>[];
 }

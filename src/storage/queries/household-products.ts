@@ -22,7 +22,7 @@ const listProductsWithBalances = defineProductList(SUMMARY_FIELDS, (connection) 
 
 /** Returns the products that the home has ever stocked. */
 function listHouseholdProducts(connection: Connection, homeId: string): ProductSummary[] {
-  return listProductsWithBalances(connection, { homeId });
+  return [...listProductsWithBalances(connection, { homeId })];
 }
 
 export const householdProductsQuery = defineQuery(

@@ -73,7 +73,7 @@ export function listPantry(
 
 /** Returns the products that the home has stocked and no longer has, by name. */
 export function listFinishedProducts(connection: Connection, homeId: string): ProductSummary[] {
-  return listProductsByStatus(connection, { homeId, status: 'usedUp' }).sort((left, right) =>
+  return [...listProductsByStatus(connection, { homeId, status: 'usedUp' })].sort((left, right) =>
     compareTurkishText(left.name, right.name),
   );
 }

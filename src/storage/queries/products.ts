@@ -50,7 +50,7 @@ export function defineProductList<Selection extends Fields>(
       .where(createCondition(connection)),
   );
   return (connection: Connection, placeholderValues?: Record<string, unknown>) =>
-    selectRows(connection).get(placeholderValues)?.rows as AggregatedRow<Selection>[];
+    selectRows(connection).get(placeholderValues)?.rows as readonly Readonly<AggregatedRow<Selection>>[];
 }
 
 const listSummariesWithIds = defineProductList(SUMMARY_FIELDS, () =>

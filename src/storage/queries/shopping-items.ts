@@ -32,7 +32,7 @@ const listItemRows = defineRowList(
 );
 
 export function listShoppingItemRows(connection: Connection, homeId: string): ShoppingItemRow[] {
-  return listItemRows(connection, { homeId });
+  return [...listItemRows(connection, { homeId })];
 }
 
 /** Matches the products that have the id or the generic food of an item. Run it with `getItemReferences`. */

@@ -67,7 +67,7 @@ export function listTripPackages(
     endDate: addDays(purchasedOn, 1),
     sourcePattern: `%"${source}"%`,
   });
-  const rows = (result?.rows ?? [])
+  const rows = [...(result?.rows ?? [])]
     .sort((left, right) => compareCodeUnits(left.id, right.id))
     .filter((row) => row.purchasedOn === purchasedOn || (row.reportedOn ?? row.purchasedOn) === today);
 
