@@ -33,7 +33,10 @@ export const productStrings = {
   oneOfPackages: (packageCount: number) => `${packageCount} paketten biri`,
   purchasedOn: (date: string) => `Alış: ${date}`,
   consumePackage: 'Bu paketten tüket',
-  deletePackage: { label: 'Paketi sil', description: 'Yanlış eklendiyse silin; tüketim ya da israf sayılmaz.' },
+  deletePackage: {
+    label: 'Paketi sil',
+    description: 'Yanlış eklendiyse silin; tüketim ya da israf sayılmaz.',
+  },
   packageDeleted: 'Paket silindi',
   per100: (unit: string) => `100 ${unit} için`,
   typicalPer100: (unit: string) => `100 ${unit} için tipik değerler`,
