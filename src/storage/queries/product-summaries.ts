@@ -1,16 +1,8 @@
-import { sql } from 'drizzle-orm';
-import { matchAnyValue } from '../bulk-statements';
 import type { Connection } from '../connection';
-import { products } from '../schema/products';
-import { defineProductList, type ProductSummary, SUMMARY_FIELDS } from './products';
+import { listLinkedSummaries, type ProductSummary } from './products';
 
 /** A summary with its link to the catalogue. */
 export type LinkedProductSummary = ProductSummary & { genericFoodId: string | null };
-
-const listLinkedSummaries = defineProductList(
-  { ...SUMMARY_FIELDS, genericFoodId: products.genericFoodId },
-  () => matchAnyValue(products.id, sql.placeholder('productIds')),
-);
 
 /** Returns the stored products among `productIds`, by id. */
 export function getProductSummaries(

@@ -53,8 +53,9 @@ export function defineProductList<Selection extends Fields>(
     selectRows(connection).get(placeholderValues)?.rows as readonly Readonly<AggregatedRow<Selection>>[];
 }
 
-const listSummariesWithIds = defineProductList(SUMMARY_FIELDS, () =>
-  matchAnyValue(products.id, sql.placeholder('productIds')),
+export const listLinkedSummaries = defineProductList(
+  { ...SUMMARY_FIELDS, genericFoodId: products.genericFoodId },
+  () => matchAnyValue(products.id, sql.placeholder('productIds')),
 );
 
 export function findCorrection(connection: Connection, productId: string) {
@@ -63,7 +64,7 @@ export function findCorrection(connection: Connection, productId: string) {
 }
 
 export function findProduct(connection: Connection, productId: string): Product | null {
-  const [summary] = listSummariesWithIds(connection, { productIds: [productId] });
+  const [summary] = listLinkedSummaries(connection, { productIds: [productId] });
   const row = findRow(connection, products, productId);
   if (!summary || !row) return null;
   const correction = findCorrection(connection, productId);
@@ -72,7 +73,6 @@ export function findProduct(connection: Connection, productId: string): Product 
   return {
     ...summary,
     barcode: row.barcode,
-    genericFoodId: row.genericFoodId,
     hasName: (correction?.name ?? row.name) !== null,
     packageSize: correction?.packageSize ?? row.packageSize,
     gramsPerPiece: correction?.gramsPerPiece ?? row.gramsPerPiece,
