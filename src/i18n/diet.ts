@@ -13,6 +13,10 @@ const diets: Record<Diet, { title: string; subtitle: string }> = {
   lowSugar: { title: 'Az şekerli', subtitle: '100 g’da 5 g’ı, 100 ml’de 2,5 g’ı aşan şeker' },
 };
 
+function joinAllergenNames(allergens: readonly Allergen[]): string {
+  return allergens.map((allergen) => allergenNames[allergen]).join(', ');
+}
+
 export const presenceVerbs: Record<Presence, string> = { contains: 'içerir', mayContain: 'içerebilir' };
 
 /** `Süt içerir` */
@@ -25,7 +29,7 @@ export const dietStrings = {
   description: 'Taradığınız ürün size ya da evdekilere uymuyorsa uyarır.',
   activeAllergyAlerts: 'Alerji uyarıları sürüyor',
   personAllergies: (name: string, allergens: readonly Allergen[]) =>
-    `${name}: ${allergens.map((allergen) => allergenNames[allergen]).join(', ')}`,
+    `${name}: ${joinAllergenNames(allergens)}`,
   person: 'Kişi',
   ownProfile: 'Ben',
   addMember: 'Kişi ekle',
@@ -54,5 +58,5 @@ export const allergenStrings = {
   unnamedSource: ({ allergen, words }: UnnamedSource) =>
     `${allergenNames[allergen]} doğrulanmadı: “${words}” için kaynak belirtilmemiş.`,
   hidden: (allergens: Allergen[]) =>
-    `Ürün kaydından kaldırdığınız alerjenler: ${allergens.map((allergen) => allergenNames[allergen]).join(', ')}.`,
+    `Ürün kaydından kaldırdığınız alerjenler: ${joinAllergenNames(allergens)}.`,
 };
