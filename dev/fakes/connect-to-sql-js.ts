@@ -2,6 +2,8 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import type { BindParams, Database, Statement } from 'sql.js';
 import { createConnection } from '../../src/adapters/database/create-connection';
 
+const RESTORED_PRAGMAS = ['foreign_keys', 'cache_size', 'journal_mode', 'temp_store'];
+
 /**
  * Runs the production connection on a sql.js `database`, which stands in for expo-sqlite.
  * `onExecute` receives each source text before it runs.
@@ -35,10 +37,12 @@ export function connectToSqlJs(database: Database, onExecute?: (source: string) 
   /** Returns the SQLite file. Must not be called inside a transaction. */
   function exportFile(): Uint8Array {
     // sql.js reopens the database in `export`, which frees every statement and resets every pragma.
-    const foreignKeys = Number(database.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0]);
+    const assignments = RESTORED_PRAGMAS.map(
+      (name) => `PRAGMA ${name} = ${database.exec(`PRAGMA ${name}`)[0]?.values[0]?.[0]}`,
+    );
     const file = database.export();
     statements.clear();
-    database.run(`PRAGMA foreign_keys = ${foreignKeys}`);
+    database.run(assignments.join('; '));
     return file;
   }
 
