@@ -2,19 +2,12 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import { noConflictNotice } from '../../src/i18n/format-diet-result';
 import { addRestriction } from '../support/diet-builders';
+import { stockWithQueuedLookup } from '../support/lookup-actions';
 import { expirePremium } from '../support/premium';
 import { buildProductRecord, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp } from '../support/test-app';
 import type { TestHome } from '../support/test-database';
-import {
-  advanceTime,
-  emitDeviceEvent,
-  pressButton,
-  pressControl,
-  scanBarcode,
-  showBarcode,
-  typeText,
-} from '../support/user-actions';
+import { pressButton, pressControl, scanBarcode, showBarcode, typeText } from '../support/user-actions';
 
 const WAFER = buildProductRecord({ name: 'Çıtır', allergens: [], ingredientsText: 'Şeker, fındık, süt' });
 const ALLERGY_MARK = 'Ada: Sert kabuklu yemişler içerir';
@@ -108,14 +101,7 @@ test('the stocking review marks the allergy', async () => {
 });
 
 test('an allergen that arrives with a queued lookup is reported', async () => {
-  services.networkMonitor.setOnline(false);
-  await launchApp(services);
-  await scanBarcode(services, WAFER.barcode);
-  await typeText('Ürün adı', 'Atıştırmalık');
-  await pressButton('Kilere ekle');
-
-  await emitDeviceEvent(() => services.networkMonitor.setOnline(true));
-  await advanceTime(7000);
+  await stockWithQueuedLookup(services, WAFER.barcode, 'Atıştırmalık');
 
   expect(screen.getByText(`Atıştırmalık için uyarı. ${ALLERGY_MARK}`)).toBeOnTheScreen();
 });

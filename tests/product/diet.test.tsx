@@ -3,17 +3,11 @@ import type { ProductRecord } from '../../src/domain/product/product-record';
 import { listDietProfiles } from '../../src/storage/queries/diet-profiles';
 import { isControlChecked } from '../support/controls';
 import { addRestriction } from '../support/diet-builders';
+import { stockWithQueuedLookup } from '../support/lookup-actions';
 import { grantPremium } from '../support/premium';
 import { buildProductRecord, stockProduct } from '../support/stock-builders';
 import { createTestApp, getProductUrl, launchApp } from '../support/test-app';
-import {
-  advanceTime,
-  emitDeviceEvent,
-  pressButton,
-  pressControl,
-  scanBarcode,
-  typeText,
-} from '../support/user-actions';
+import { advanceTime, pressButton, pressControl, scanBarcode, typeText } from '../support/user-actions';
 
 const WAFER = buildProductRecord({ name: 'Çıtır', allergens: [], ingredientsText: 'Şeker, fındık, kakao' });
 
@@ -94,14 +88,7 @@ test('lecithin of unnamed source leaves a soy allergy unverified', async () => {
 test('a conflict that arrives with a queued lookup is raised and marks the pantry row', async () => {
   const { services } = await createHousehold();
   services.productDatabase.addRecord(WAFER);
-  services.networkMonitor.setOnline(false);
-  await launchApp(services);
-  await scanBarcode(services, WAFER.barcode);
-  await typeText('Ürün adı', 'Atıştırmalık');
-  await pressButton('Kilere ekle');
-
-  await emitDeviceEvent(() => services.networkMonitor.setOnline(true));
-  await advanceTime(7000);
+  await stockWithQueuedLookup(services, WAFER.barcode, 'Atıştırmalık');
 
   expect(screen.getByText('Atıştırmalık için uyarı. Ada: Sert kabuklu yemişler içerir')).toBeOnTheScreen();
   expect(
